@@ -1,0 +1,34 @@
+import { z } from 'zod'
+
+import { barrier, membership } from './membership.ts'
+import { route } from './route.ts'
+import { scheme } from './schemes.ts'
+
+export const tileCounts = z.object({
+	noticeboard: z.number(),
+	chat: z.number(),
+	gallery: z.number(),
+	meetings: z.number(),
+	votes: z.number(),
+	members: z.number()
+})
+export type TileCounts = z.infer<typeof tileCounts>
+export type CountedTile = keyof TileCounts
+
+export const myScheme = z.object({
+	scheme,
+	membership,
+	/** Null while the person has access. Otherwise every count is 0. */
+	barrier: barrier.nullable(),
+	counts: tileCounts
+})
+export type MyScheme = z.infer<typeof myScheme>
+
+export const listMySchemes = route({
+	method: 'GET',
+	path: '/me/schemes',
+	summary: 'All the caller’s schemes, with what waits on each tile',
+	access: 'user',
+	topics: ['schemes'],
+	reply: z.object({ items: z.array(myScheme), next: z.null() })
+})

@@ -1,0 +1,40 @@
+import { z } from 'zod'
+
+import { id, instant } from './fields.ts'
+
+/** Each type opens one screen, and has its own switch in Settings. */
+export const NOTIFICATION_TYPES = {
+	post: 'Noticeboard posts',
+	message: 'Chat messages',
+	gallery: 'Gallery entries',
+	incident: 'Incidents',
+	meeting: 'Meetings and reminders',
+	vote: 'Votes',
+	member: 'Members joining and leaving',
+	request: 'Requests to join',
+	invite: 'Invitations to you',
+	link: 'Links between schemes',
+	handover: 'Handovers',
+	organisation: 'Your organisation',
+	notice: 'Changes to your membership'
+} as const
+
+export type NotificationType = keyof typeof NOTIFICATION_TYPES
+export const notificationType = z.enum(
+	Object.keys(NOTIFICATION_TYPES) as NotificationType[]
+)
+
+export const notification = z.object({
+	id,
+	userId: id,
+	schemeId: id.nullable(),
+	type: notificationType,
+	targetId: id,
+	/** The scheme's name. */
+	title: z.string(),
+	/** The kind of item, never its content. */
+	text: z.string(),
+	urgent: z.boolean(),
+	createdAt: instant
+})
+export type Notification = z.infer<typeof notification>
