@@ -8,7 +8,8 @@ const SHARED = {
 	bar: '#332281',
 	onBar: '#C5C2D6',
 	alarm: '#C91D1D',
-	onAlarm: '#FFFFFF'
+	onAlarm: '#FFFFFF',
+	scrim: '#0B0914'
 } as const
 
 const LIGHT = {
@@ -20,7 +21,21 @@ const LIGHT = {
 	ink: '#211F2E',
 	quiet: '#5C5775',
 	link: '#6C2BEE',
-	tile: '#DFDCEF'
+	tile: '#DFDCEF',
+	/** Between rows. `line` outlines things, and `edge` outlines controls. */
+	rule: '#DFDCEF',
+	edge: '#837E9C',
+	/** Each of these five is readable on the page, a card and its own wash. */
+	danger: '#B01818',
+	success: '#14663A',
+	warning: '#7A4A00',
+	info: '#0A5C6E',
+	accent: '#5B21D1',
+	dangerWash: '#FBE3E3',
+	successWash: '#DAF2E3',
+	warningWash: '#FBECCB',
+	infoWash: '#D7F1F7',
+	accentWash: '#E6DCFC'
 }
 
 export type Palette = Record<keyof typeof LIGHT, string>
@@ -36,7 +51,19 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
 		ink: '#F6F5FF',
 		quiet: '#A5A1BA',
 		link: '#AA84F5',
-		tile: '#454158'
+		tile: '#454158',
+		rule: '#363149',
+		edge: '#7A7594',
+		danger: '#FF9C9C',
+		success: '#7BDDA5',
+		warning: '#F5C56B',
+		info: '#72D8EC',
+		accent: '#C7ADFA',
+		dangerWash: '#451C28',
+		successWash: '#17382E',
+		warningWash: '#3E301C',
+		infoWash: '#153644',
+		accentWash: '#35265F'
 	}
 }
 

@@ -1,0 +1,99 @@
+import type { ExpoConfig } from 'expo/config'
+
+import { PALETTES } from '@crime-watch/contract/theme'
+
+const { bar, action } = PALETTES.dark
+
+const APP_ID = process.env.APP_ID ?? 'org.example.crimewatch'
+
+const REASONS = {
+	camera: 'Crime Watch uses the camera to scan invitations and to take the photos that you attach.',
+	photos: 'Crime Watch attaches the photos that you choose.',
+	faceId: 'Crime Watch uses Face ID to unlock the app.',
+	calendar: 'Crime Watch adds the meetings that you choose to your calendar.'
+}
+
+const UNUSED_ANDROID_PERMISSIONS = [
+	'RECORD_AUDIO',
+	'SYSTEM_ALERT_WINDOW',
+	'READ_CALENDAR',
+	'WRITE_CALENDAR',
+	'READ_EXTERNAL_STORAGE',
+	'WRITE_EXTERNAL_STORAGE',
+	'READ_MEDIA_IMAGES'
+]
+
+const config: ExpoConfig = {
+	name: 'Crime Watch',
+	slug: 'crime-watch',
+	version: '0.1.0',
+	scheme: 'crimewatch',
+	platforms: ['ios', 'android', 'web'],
+	userInterfaceStyle: 'automatic',
+	icon: './app/assets/icon.png',
+	ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+	android: {
+		package: APP_ID,
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: './app/assets/mark.png',
+			monochromeImage: './app/assets/mark-plain.png',
+			backgroundColor: bar
+		},
+		blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map(
+			name => `android.permission.${name}`
+		)
+	},
+	web: {
+		output: 'single',
+		lang: 'en-GB',
+		themeColor: bar,
+		favicon: './app/assets/icon.png'
+	},
+	experiments: { baseUrl: '/app' },
+	plugins: [
+		'expo-background-task',
+		[
+			'expo-calendar',
+			{
+				// Only iOS 16 asks: later versions add an event with no permission.
+				calendarPermission: REASONS.calendar,
+				writeOnlyCalendarPermission: REASONS.calendar,
+				writeOnlyAccess: true,
+				remindersPermission: false
+			}
+		],
+		[
+			'expo-camera',
+			{
+				cameraPermission: REASONS.camera,
+				microphonePermission: false,
+				recordAudioAndroid: false
+			}
+		],
+		[
+			'expo-image-picker',
+			{
+				cameraPermission: REASONS.camera,
+				photosPermission: REASONS.photos,
+				microphonePermission: false
+			}
+		],
+		['expo-local-authentication', { faceIDPermission: REASONS.faceId }],
+		[
+			'expo-notifications',
+			{ icon: './app/assets/notification.png', color: action }
+		],
+		['expo-secure-store', { faceIDPermission: REASONS.faceId }],
+		[
+			'expo-splash-screen',
+			{
+				image: './app/assets/mark.png',
+				imageWidth: 240,
+				backgroundColor: bar
+			}
+		]
+	]
+}
+
+export default config

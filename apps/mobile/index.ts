@@ -1,0 +1,8 @@
+import './app/config/zod.config'
+import './global.css'
+
+import { registerRootComponent } from 'expo'
+
+import { App } from './App'
+
+registerRootComponent(App)
