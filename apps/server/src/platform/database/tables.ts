@@ -4,7 +4,6 @@ import type { Kysely, Transaction } from 'kysely'
  * Every table, by name. Whoever owns a table adds it here by augmentation.
  * Instants are ISO strings in UTC, days are strings and int8 is a number.
  */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface Tables {}
 
 export type Db = Kysely<Tables>

@@ -1,0 +1,118 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely'
+import pg from 'pg'
+
+import { type Config, ConfigError } from '#platform/config'
+import { columnTypes } from '#platform/database/column-types'
+import { createStatementNames } from '#platform/database/statement-names'
+import type { Db, Tables } from '#platform/database/tables'
+import type { Log } from '#platform/log'
+
+export interface Database {
+	db: Db
+	pool: pg.Pool
+	close(): Promise<void>
+}
+
+/** How to reach one kind of database. Both are driven through `pg`. */
+export interface Engine {
+	connection: pg.PoolConfig
+	/** Run first on each new connection. */
+	setUp: string[]
+	close?(): Promise<void>
+}
+
+const CONNECT_TIMEOUT_MS = 15_000
+const SESSION_SET_UP = `set time zone 'UTC'; set datestyle = 'ISO'; set jit = off`
+
+function serverEngine(config: Config): Engine {
+	return {
+		connection: {
+			connectionString: config.databaseUrl,
+			max: config.databasePoolSize,
+			keepAlive: true,
+			application_name: 'crime-watch'
+		},
+		// An instance that hangs must not hold a scheme's lock for ever.
+		setUp: [`set idle_in_transaction_session_timeout = '60s'`]
+	}
+}
+
+async function startEngine(config: Config): Promise<Engine> {
+	if (config.databaseUrl) return serverEngine(config)
+	const { embeddedEngine } =
+		await import('#platform/database/embedded/engine')
+	return embeddedEngine(config.dataDir)
+}
+
+/** Kysely over the pool, with repeated SQL sent as prepared statements. */
+function createQueryBuilder(pool: pg.Pool): Db {
+	const nameOf = createStatementNames()
+	const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>()
+
+	async function connect(): Promise<PostgresPoolClient> {
+		const client = await pool.connect()
+		let wrapper = wrappers.get(client)
+		if (!wrapper) {
+			const query = (text: string, values: unknown[]) =>
+				client.query({
+					text,
+					values,
+					name: nameOf(text, values.length)
+				})
+			wrapper = {
+				query: query as unknown as PostgresPoolClient['query'],
+				release: (discard?: boolean) => client.release(discard)
+			}
+			wrappers.set(client, wrapper)
+		}
+		return wrapper
+	}
+
+	return new Kysely<Tables>({
+		dialect: new PostgresDialect({
+			pool: { connect, end: () => pool.end(), options: pool.options }
+		})
+	})
+}
+
+/** Opens the database as it is, without migrating it. */
+export async function openDatabase(
+	config: Config,
+	log: Log
+): Promise<Database> {
+	const engine = await startEngine(config)
+	const pool = new pg.Pool({
+		...engine.connection,
+		types: columnTypes,
+		connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+		// A connection is worth keeping for the statements that it has prepared.
+		idleTimeoutMillis: 0,
+		// eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this, though its types say void
+		onConnect: async client => {
+			client.on('error', err =>
+				log.warn({ err }, 'Database connection lost')
+			)
+			for (const sql of [...engine.setUp, SESSION_SET_UP])
+				await client.query(sql)
+		}
+	})
+	// The pool repeats an idle client's error, and drops that client itself.
+	pool.on('error', () => {})
+
+	async function close(): Promise<void> {
+		await pool.end()
+		await engine.close?.()
+	}
+
+	try {
+		await pool.query('select 1')
+	} catch (error) {
+		await close()
+		if (!config.databaseUrl) throw error
+		const { message, code } = error as NodeJS.ErrnoException
+		throw new ConfigError(
+			`DATABASE_URL cannot be used: ${message || code}.`
+		)
+	}
+	return { db: createQueryBuilder(pool), pool, close }
+}

@@ -1,0 +1,84 @@
+import { type Clock, systemClock } from '#platform/clock'
+import type { Config } from '#platform/config'
+import { openDatabase } from '#platform/database/database'
+import { migrate } from '#platform/database/migrate'
+import type { Db } from '#platform/database/tables'
+import { makeFolder } from '#platform/disk'
+import { type Bus, createLocalBus } from '#platform/events/bus'
+import { openSharedBus } from '#platform/events/shared-bus'
+import type { Jobs } from '#platform/jobs/jobs'
+import { openJobs } from '#platform/jobs/open-jobs'
+import { type Keys, createKeys, loadSecret } from '#platform/keys'
+import { type Log, createLog } from '#platform/log'
+import { type Mailer, createMailer } from '#platform/mail/mailer'
+import { openStorage } from '#platform/storage/open-storage'
+import type { Storage } from '#platform/storage/storage'
+
+export interface Platform {
+	config: Config
+	clock: Clock
+	log: Log
+	db: Db
+	jobs: Jobs
+	bus: Bus
+	keys: Keys
+	mailer: Mailer
+	storage: Storage
+	/** Writes to the terminal, for the person who started the server. */
+	print: (line: string) => void
+	close(): Promise<void>
+}
+
+export type Overrides = Partial<Pick<Platform, 'clock' | 'print' | 'log'>>
+
+/** Locks, opens and migrates the database, and starts what stands on it. */
+export async function openPlatform(
+	config: Config,
+	overrides: Overrides = {}
+): Promise<Platform> {
+	const {
+		clock = systemClock,
+		print = (line: string) => void process.stdout.write(`${line}\n`),
+		log = createLog(config.logLevel)
+	} = overrides
+	const opened: { close(): unknown }[] = []
+
+	function keep<Part extends { close(): unknown }>(part: Part): Part {
+		opened.push(part)
+		return part
+	}
+
+	async function close(): Promise<void> {
+		for (const part of opened.splice(0).reverse()) await part.close()
+	}
+
+	try {
+		await makeFolder(config.dataDir)
+		const database = keep(await openDatabase(config, log))
+		const { db } = database
+		await migrate(db)
+		const keys = createKeys(await loadSecret(config))
+		const bus = config.databaseUrl
+			? keep(await openSharedBus(config.databaseUrl, log))
+			: createLocalBus(log)
+		const mailer = keep(createMailer({ config, clock, keys, print }))
+		const storage = openStorage(config)
+		const jobs = keep(await openJobs({ config, database, clock, log }))
+		return {
+			config,
+			clock,
+			log,
+			db,
+			jobs,
+			bus,
+			keys,
+			mailer,
+			storage,
+			print,
+			close
+		}
+	} catch (error) {
+		await close()
+		throw error
+	}
+}
