@@ -1,6 +1,24 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+
+import { Navigation } from '@/navigation/Navigation'
+import { LookProvider } from '@/providers/LookProvider'
+import { SessionProvider } from '@/providers/SessionProvider'
 
 export function App(): ReactNode {
-	return <View className='flex-1 bg-page' />
+	return (
+		<GestureHandlerRootView>
+			<SafeAreaProvider>
+				<KeyboardProvider>
+					<SessionProvider>
+						<LookProvider>
+							<Navigation />
+						</LookProvider>
+					</SessionProvider>
+				</KeyboardProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	)
 }

@@ -2,7 +2,9 @@ import './app/config/zod.config'
 import './global.css'
 
 import { registerRootComponent } from 'expo'
+import { preventAutoHideAsync } from 'expo-splash-screen'
 
 import { App } from './App'
 
+void preventAutoHideAsync()
 registerRootComponent(App)

@@ -1,7 +1,26 @@
+const { hash } = require('node:crypto')
+const { readFileSync } = require('node:fs')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname)
+
+// NativeWind's transformer gives Metro no cache key. Without this, a build could
+// reuse code made with another Babel set-up or another server address.
+config.cacheVersion = hash(
+	'sha1',
+	JSON.stringify([
+		readFileSync(require.resolve('./babel.config.js'), 'utf8'),
+		['babel-preset-expo', 'nativewind', 'react-native-worklets'].map(
+			name => require(`${name}/package.json`).version
+		),
+		Object.entries(process.env)
+			.filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+			.sort()
+	])
+)
+
+module.exports = withNativeWind(config, {
 	input: './global.css',
 	configPath: './tailwind.config.ts',
 	inlineRem: 16,

@@ -1,0 +1,59 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
+import { type ReactNode, useState } from 'react'
+import { Pressable, View } from 'react-native'
+
+import type { MyScheme } from '@crime-watch/contract/my-schemes'
+
+import { Heading } from '@/components/ui/Heading'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+
+import { useMe } from '@/hooks/useMe'
+
+import { describeScheme } from '../my-schemes/describe-scheme'
+import { SchemeSwitcher } from './SchemeSwitcher'
+import { greeting } from './greeting'
+
+export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
+	const me = useMe()
+	const [switching, setSwitching] = useState(false)
+	return (
+		<View className='rounded-b-3xl bg-bar px-gutter pb-4 pt-5 lg:rounded-lg lg:p-6'>
+			<Text variant='label' tone='highlight'>
+				{greeting(me.displayName)}
+			</Text>
+			<View className='flex-row items-center gap-3'>
+				<View className='flex-1 gap-0.5 pt-1'>
+					<Heading level={1} tone='onAction' className='lg:text-3xl'>
+						{chosen?.scheme.name ?? 'Welcome to Crime Watch'}
+					</Heading>
+					{chosen && (
+						<Text variant='small' tone='onBar'>
+							{describeScheme(chosen)}
+						</Text>
+					)}
+				</View>
+				{chosen && (
+					<Pressable
+						role='button'
+						aria-label='Switch scheme'
+						onPress={() => setSwitching(true)}
+						className='min-h-control flex-row items-center gap-1 rounded-full bg-on-action/15 pl-4 pr-3 active:opacity-70'
+					>
+						<Text
+							variant='label'
+							tone='onAction'
+							maxFontSizeMultiplier={1.3}
+						>
+							Switch
+						</Text>
+						<Icon icon={ChevronsUpDown} size={16} tone='onAction' />
+					</Pressable>
+				)}
+			</View>
+			{switching && (
+				<SchemeSwitcher onClose={() => setSwitching(false)} />
+			)}
+		</View>
+	)
+}

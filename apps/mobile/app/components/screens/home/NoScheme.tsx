@@ -1,0 +1,20 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { EmptyState } from '@/components/ui/EmptyState'
+
+import { WaysIn } from '../my-schemes/WaysIn'
+
+export function NoScheme(): ReactNode {
+	return (
+		<View className='w-full max-w-column self-center'>
+			<EmptyState
+				icon={ShieldCheck}
+				title='You are not in a scheme yet'
+				hint='A scheme is where local businesses, police and the council warn each other and act together.'
+			/>
+			<WaysIn />
+		</View>
+	)
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+
+import type { Post } from '@crime-watch/contract/posts'
+
+import { PersonAvatar } from '@/components/ui/PersonAvatar'
+import { PersonName } from '@/components/ui/PersonName'
+import { Text } from '@/components/ui/Text'
+
+import { sayWhen } from '@/utils/words'
+
+import { PostTags } from './PostTags'
+
+interface Props {
+	post: Post
+	onPress: () => void
+}
+
+export function PostCard({ post, onPress }: Props): ReactNode {
+	return (
+		<Pressable
+			role='button'
+			onPress={onPress}
+			className='gap-2 rounded-lg bg-card p-gutter active:opacity-70'
+		>
+			<PostTags priority={post.priority} unread={post.unread} />
+			<View className='gap-0.5'>
+				<Text variant='heading' className='leading-snug'>
+					{post.title}
+				</Text>
+				<Text tone='quiet' numberOfLines={2}>
+					{post.body}
+				</Text>
+			</View>
+			<View className='flex-row items-center gap-2 pt-1'>
+				<PersonAvatar person={post.author} size='small' />
+				<View className='flex-1'>
+					<PersonName person={post.author} variant='label' />
+				</View>
+				<Text variant='small' tone='quiet'>
+					{sayWhen(post.createdAt)}
+				</Text>
+			</View>
+		</Pressable>
+	)
+}

@@ -1,0 +1,138 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import { type ReactNode, useState } from 'react'
+import { Pressable, View } from 'react-native'
+
+import type { Person } from '@crime-watch/contract/people'
+
+import { useLargeText } from '@/hooks/useLargeText'
+import { usePress } from '@/hooks/usePress'
+import type { Glyph } from '@/types/icon.types'
+import { cn } from '@/utils/cn'
+
+import { Avatar } from '../Avatar'
+import { Icon } from '../Icon'
+import { PersonName } from '../PersonName'
+import { Text } from '../Text'
+import { IconButton } from '../button/IconButton'
+import { ActionCard, type Actions, offered } from '../overlay/ActionCard'
+
+interface Props {
+	title: string
+	/** A person's badge, drawn after the title. */
+	badge?: Person['badge']
+	avatar?: ReactNode
+	/** Short for an avatar that is only an icon. */
+	icon?: Glyph
+	preview?: string | null
+	/** Tags, in a wrapping line beneath. */
+	tags?: ReactNode
+	/** A time, Count or Tag at the end. Nothing that can be pressed. */
+	trailing?: ReactNode
+	onPress?: () => unknown
+	/** Opened by the "more" button or a long press. */
+	actions?: Actions
+	/** Buttons beneath the row, such as Accept and Decline. */
+	children?: ReactNode
+}
+
+export function Row({
+	title,
+	badge = null,
+	avatar,
+	icon,
+	preview,
+	tags,
+	trailing,
+	onPress,
+	actions,
+	children
+}: Props): ReactNode {
+	// Holds the title, so that a recycled row never shows another's card.
+	const [openFor, setOpenFor] = useState<string | null>(null)
+	const stacked = useLargeText()
+	const hasActions = offered(actions).length > 0
+	const showActions = hasActions ? () => setOpenFor(title) : undefined
+	const [press, pending] = usePress(() => (onPress ?? showActions)?.())
+
+	const end =
+		typeof trailing === 'string' ? (
+			<Text variant='small' tone='quiet'>
+				{trailing}
+			</Text>
+		) : (
+			trailing
+		)
+	const layout = cn(
+		'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-gutter',
+		!hasActions && 'pr-gutter'
+	)
+	const content = (
+		<>
+			{avatar ?? (icon && <Avatar icon={icon} tone='accent' />)}
+			<View className='flex-1 gap-0.5'>
+				<PersonName person={{ displayName: title, badge }} />
+				{!!preview && (
+					<Text
+						variant='small'
+						tone='quiet'
+						numberOfLines={stacked ? 4 : 2}
+					>
+						{preview}
+					</Text>
+				)}
+				{!!tags && (
+					<View className='mt-1 flex-row flex-wrap items-center gap-1.5'>
+						{tags}
+					</View>
+				)}
+				{stacked && <View className='items-start gap-1'>{end}</View>}
+			</View>
+			{!stacked && !!end && (
+				<View className='max-w-[45%] items-end gap-1'>{end}</View>
+			)}
+			{onPress && !hasActions && !end && (
+				<Icon icon={ChevronRight} tone='quiet' />
+			)}
+		</>
+	)
+
+	return (
+		<View>
+			<View className='flex-row items-center'>
+				{onPress || hasActions ? (
+					<Pressable
+						role='button'
+						onPress={pending ? undefined : press}
+						onLongPress={showActions}
+						className={cn(layout, 'active:bg-ink/10')}
+					>
+						{content}
+					</Pressable>
+				) : (
+					<View className={layout}>{content}</View>
+				)}
+				{showActions && (
+					<IconButton
+						icon={EllipsisVertical}
+						label={`More for ${title}`}
+						tone='quiet'
+						onPress={showActions}
+					/>
+				)}
+			</View>
+			{!!children && (
+				<View className='flex-row flex-wrap gap-2 px-gutter pb-3'>
+					{children}
+				</View>
+			)}
+			{actions && openFor === title && (
+				<ActionCard
+					title={title}
+					actions={actions}
+					onClose={() => setOpenFor(null)}
+				/>
+			)}
+		</View>
+	)
+}

@@ -1,0 +1,24 @@
+import {
+	NavigationContext,
+	NavigationRouteContext
+} from '@react-navigation/native'
+import { type PropsWithChildren, type ReactNode, useContext } from 'react'
+import { Portal } from 'react-native-paper'
+
+import { ConfirmContext } from '@/hooks/useConfirm'
+
+/** Paper's Portal drops contexts. This carries over those that a screen's hooks need. */
+export function ScreenPortal({ children }: PropsWithChildren): ReactNode {
+	const navigation = useContext(NavigationContext)
+	const route = useContext(NavigationRouteContext)
+	const confirm = useContext(ConfirmContext)
+	return (
+		<Portal>
+			<NavigationContext value={navigation}>
+				<NavigationRouteContext value={route}>
+					<ConfirmContext value={confirm}>{children}</ConfirmContext>
+				</NavigationRouteContext>
+			</NavigationContext>
+		</Portal>
+	)
+}

@@ -1,0 +1,5 @@
+export { Welcome } from '@/components/screens/welcome/Welcome'
+export { Unlock } from '@/components/screens/unlock/Unlock'
+export { VerifyEmail } from '@/components/screens/verify-email/VerifyEmail'
+export { QuickLogin } from '@/components/screens/quick-login/QuickLogin'
+export { EnterCode } from '@/components/screens/enter-code/EnterCode'

@@ -1,0 +1,1 @@
+export { Files } from '@/components/screens/files/Files'

@@ -1,0 +1,12 @@
+import { area } from '../area'
+import type { InScheme } from '../navigation.types'
+
+declare module '../navigation.types' {
+	interface ScreenParams {
+		Homepage: InScheme
+	}
+}
+
+export const homepageRoutes = area(() => import('./homepage.screens'), {
+	Homepage: { path: 'schemes/:schemeId/homepage' }
+})

@@ -1,0 +1,1 @@
+export { Homepage } from '@/components/screens/homepage/Homepage'

@@ -1,0 +1,1 @@
+export { Invite } from '@/components/screens/invite/Invite'

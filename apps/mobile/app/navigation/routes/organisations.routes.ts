@@ -1,0 +1,3 @@
+import type { ScreenRoute } from '../area'
+
+export const organisationsRoutes: ScreenRoute[] = []

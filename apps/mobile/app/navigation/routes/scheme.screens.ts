@@ -1,0 +1,1 @@
+export { CreateScheme } from '@/components/screens/create-scheme/CreateScheme'

@@ -1,0 +1,1 @@
+export { Votes } from '@/components/screens/votes/Votes'
