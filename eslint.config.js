@@ -151,7 +151,11 @@ export default defineConfig(
 		}
 	},
 	{
-		files: [...TESTS, 'apps/mobile/**/*.{js,cjs}'],
+		files: [
+			...TESTS,
+			'apps/mobile/**/*.{js,cjs}',
+			'apps/mobile/tailwind.config.ts'
+		],
 		rules: {
 			'@typescript-eslint/no-non-null-assertion': 'off',
 			'@typescript-eslint/no-require-imports': 'off'

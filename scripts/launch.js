@@ -12,7 +12,6 @@ const SERVER = 'apps/server/src/cli/main.ts'
 
 /** The programs that each command runs. The last gets the user's arguments. */
 const COMMANDS = {
-	setup: [],
 	start: [[BUILD_WEB], [SERVER, 'serve']],
 	server: [[SERVER, 'serve']],
 	admin: [[SERVER]],
@@ -21,6 +20,10 @@ const COMMANDS = {
 	mobile: [['node_modules/expo/bin/cli', 'start', join(ROOT, 'apps/mobile')]],
 	test: [['scripts/test.ts']],
 	lint: [['scripts/lint.ts']],
+	'check-phone': [
+		['apps/mobile/checks/hermes-export.ts'],
+		['apps/mobile/checks/prebuild.ts']
+	],
 	bench: [['bench/main.ts']]
 }
 
