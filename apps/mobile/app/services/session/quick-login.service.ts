@@ -2,7 +2,6 @@ import { confirmPassword } from '@crime-watch/contract/auth'
 
 import { callApi } from '@/services/api/call-api.service'
 import { passesSensor } from '@/services/device/biometrics.service'
-import { unlocked } from '@/store/session/session.slice'
 import { store } from '@/store/store'
 
 import {
@@ -14,6 +13,8 @@ import {
 } from './local-auth.service'
 import { endSession, rereadQuickLogin } from './session.service'
 
+const SENSOR_PROMPT = 'Confirm that it is you'
+
 export async function setPin(pin: string): Promise<void> {
 	await storePin(pin)
 	await rereadQuickLogin()
@@ -24,46 +25,39 @@ export async function removePin(): Promise<void> {
 	await rereadQuickLogin()
 }
 
-/** Turning it on takes one successful reading. */
-export async function setBiometricLogin(enabled: boolean): Promise<void> {
-	if (enabled && !(await passesSensor('Confirm that it is you'))) return
+/** Turning it on takes one successful reading. False if that did not come. */
+export async function setBiometricLogin(enabled: boolean): Promise<boolean> {
+	if (enabled && !(await passesSensor(SENSOR_PROMPT))) return false
 	await storeBiometricChoice(enabled)
 	await rereadQuickLogin()
+	return true
 }
 
 /** The last wrong try wipes the PIN and ends the sign-in. */
 export async function checkPin(pin: string): Promise<boolean> {
 	const outcome = await tryPin(pin)
-	await (outcome === 'lockedOut'
-		? endSession('pinLockout')
-		: rereadQuickLogin())
+	if (outcome === 'lockedOut') await endSession('pinLockout')
+	else await rereadQuickLogin()
 	return outcome === 'right'
 }
 
-export async function unlockWithPin(pin: string): Promise<boolean> {
-	const right = await checkPin(pin)
-	if (right) store.dispatch(unlocked())
-	return right
-}
-
-async function unlockAfresh(): Promise<void> {
-	store.dispatch(unlocked())
+async function forgiveWrongPins(): Promise<void> {
 	await resetPinTries()
 	await rereadQuickLogin()
 }
 
-export async function unlockWithSensor(): Promise<void> {
+/** False at once unless the person turned it on and the device is enrolled. */
+export async function checkSensor(): Promise<boolean> {
 	await rereadQuickLogin()
 	const { biometricEnabled, sensor } = store.getState().session.quickLogin
-	if (
-		biometricEnabled &&
-		sensor &&
-		(await passesSensor('Unlock Crime Watch'))
-	)
-		await unlockAfresh()
+	if (!biometricEnabled || !sensor) return false
+	const passed = await passesSensor(SENSOR_PROMPT)
+	if (passed) await forgiveWrongPins()
+	return passed
 }
 
-export async function unlockWithPassword(password: string): Promise<void> {
+/** Throws the server's refusal for a wrong password. */
+export async function checkPassword(password: string): Promise<void> {
 	await callApi(confirmPassword, { body: { password } })
-	await unlockAfresh()
+	await forgiveWrongPins()
 }

@@ -143,8 +143,8 @@ export function lock(): void {
 	store.dispatch(locked())
 }
 
-/** For a real tap on a notification only, never for a URL. */
-export function unlockForNotification(): void {
+/** After Unlock's check or a real tap on a notification. Never for a URL. */
+export function unlock(): void {
 	store.dispatch(unlocked())
 }
 

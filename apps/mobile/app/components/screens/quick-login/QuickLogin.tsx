@@ -1,7 +1,12 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
-import { EntryPage } from '@/components/layout/EntryPage'
+import { useSession } from '@/hooks/useSession'
+
+import { FirstSetup } from './FirstSetup'
+import { QuickLoginSettings } from './QuickLoginSettings'
 
 export function QuickLogin(): ReactNode {
-	return <EntryPage title='Quick login'>{null}</EntryPage>
+	// Read once: the screen is still leaving when the status moves on.
+	const [first] = useState(useSession().status === 'setup')
+	return first ? <FirstSetup /> : <QuickLoginSettings />
 }

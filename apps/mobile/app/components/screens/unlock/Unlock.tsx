@@ -1,7 +1,22 @@
 import type { ReactNode } from 'react'
 
-import { EntryPage } from '@/components/layout/EntryPage'
+import { Button } from '@/components/ui/button/Button'
+
+import { useSignOut } from '@/hooks/useSignOut'
+import { unlock } from '@/services/session/session.service'
+
+import { IdentityCheck } from './IdentityCheck'
 
 export function Unlock(): ReactNode {
-	return <EntryPage title='Unlock'>{null}</EntryPage>
+	const signOut = useSignOut()
+	return (
+		<IdentityCheck title='Welcome back' action='Unlock' onPassed={unlock}>
+			<Button
+				variant='quiet'
+				label='Not you? Sign out'
+				className='-mt-3'
+				onPress={signOut}
+			/>
+		</IdentityCheck>
+	)
 }

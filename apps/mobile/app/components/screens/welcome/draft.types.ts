@@ -1,0 +1,11 @@
+/** What is carried from one of Welcome's forms to the next. Never a password. */
+export interface Draft {
+	code: string
+	displayName: string
+	email: string
+}
+
+export interface Drafting {
+	draft: Draft
+	onDraft: (change: Partial<Draft>) => void
+}
