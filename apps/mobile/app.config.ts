@@ -52,6 +52,7 @@ const config: ExpoConfig = {
 	},
 	experiments: { baseUrl: '/app' },
 	plugins: [
+		'./plugins/with-tls-only',
 		'expo-background-task',
 		[
 			'expo-calendar',

@@ -1,3 +1,4 @@
+import nativewind from 'nativewind/preset'
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
 
@@ -21,7 +22,7 @@ const variables = (palette: Palette): Record<string, string> =>
 
 export default {
 	content: ['./App.tsx', './app/**/*.{ts,tsx}'],
-	presets: [require('nativewind/preset')],
+	presets: [nativewind],
 	darkMode: 'class',
 	// Each weight of Geist is a family of its own, so `font-bold` names a family.
 	corePlugins: { fontWeight: false },

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 
 import { BARRIER_MESSAGES } from '@crime-watch/contract/membership'
 
@@ -32,13 +32,9 @@ export function SchemeGate({
 	// The cached list may not yet hold a scheme that has just been joined.
 	const [certain, setCertain] = useState(false)
 	if (allowed && !certain) setCertain(true)
-	const askAgain = useEffectEvent(async () => {
-		await refresh()
-		setCertain(true)
-	})
 	useEffect(() => {
-		if (!certain) void askAgain()
-	}, [certain])
+		if (!certain) void refresh().then(() => setCertain(true))
+	}, [certain, refresh])
 
 	const refusal =
 		!allowed && certain && (mine || !error)
