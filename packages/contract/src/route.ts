@@ -2,34 +2,36 @@ import { z } from 'zod'
 
 import type { Ability } from './policy.ts'
 
-/** A kind of data that the app caches and refetches when it changes. */
-export type Topic =
-	| 'me'
-	| 'sessions'
-	| 'schemes'
-	| 'members'
-	| 'presets'
-	| 'premises'
-	| 'agreement'
-	| 'invites'
-	| 'joining'
-	| 'organisations'
-	| 'handovers'
-	| 'links'
-	| 'posts'
-	| 'chat'
-	| 'files'
-	| 'gallery'
-	| 'incidents'
-	| 'meetings'
-	| 'votes'
-	| 'homepage'
-	| 'activity'
-	| 'notices'
+/** The kinds of data that the app caches and refetches when they change. */
+export const TOPICS = [
+	'me',
+	'sessions',
+	'schemes',
+	'members',
+	'presets',
+	'premises',
+	'agreement',
+	'invites',
+	'joining',
+	'organisations',
+	'handovers',
+	'links',
+	'posts',
+	'chat',
+	'files',
+	'gallery',
+	'incidents',
+	'meetings',
+	'votes',
+	'homepage',
+	'activity',
+	'notices'
+] as const
+export type Topic = (typeof TOPICS)[number]
 
 /**
  * Who may call a route.
- * - `public`: anyone. A sign-in that is sent must still be valid.
+ * - `public`: anyone.
  * - `user`: anyone signed in.
  * - `member`: anyone with access now to the scheme in the path.
  * - `enrolled`: as `member`, or kept out only by the scheme's rules, its

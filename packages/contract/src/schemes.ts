@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { id, instant, line, version } from './fields.ts'
+import { fold } from './fold.ts'
 import { route } from './route.ts'
 
 export const SCHEME_TYPES = ['pub', 'shop', 'town', 'hotel', 'other'] as const
@@ -29,10 +30,7 @@ export const slug = z
 	)
 
 export function suggestSlug(name: string): string {
-	return name
-		.normalize('NFKD')
-		.toLowerCase()
-		.replace(/[\u0300-\u036f'’]/g, '')
+	return fold(name)
 		.replace(/&/g, ' and ')
 		.replace(/[^a-z0-9]+/g, '-')
 		.slice(0, SLUG_LENGTH)

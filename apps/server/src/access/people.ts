@@ -1,0 +1,40 @@
+import { type RawBuilder, sql } from 'kysely'
+
+import type { Badge, Person, User } from '@crime-watch/contract/people'
+
+import type { Db } from '#platform/database/tables'
+
+/** The badge of a row of `users`, while its proof is fresh. */
+export function badgeOf(alias: string, now: string): RawBuilder<Badge | null> {
+	const user = sql.id(alias)
+	return sql`case when ${user}."badgeExpiresAt" > ${now}
+		then json_build_object('kind', ${user}."badgeKind", 'label', ${user}."badgeLabel") end`
+}
+
+/** The person whose id is in a column, such as `posts.authorId`. */
+export function personAt(column: string, now: string): RawBuilder<Person> {
+	return sql`(
+		select json_build_object('id', person.id, 'displayName', person."displayName",
+			'photoId', person."photoId", 'badge', ${badgeOf('person', now)})
+		from users as person where person.id = ${sql.ref(column)}
+	)`
+}
+
+export function loadUser(db: Db, userId: string, now: string): Promise<User> {
+	return db
+		.selectFrom('users')
+		.select(eb => [
+			'id',
+			'id as authId',
+			'displayName',
+			'photoId',
+			'premises',
+			'twoStepEnabled',
+			'deletionRequestedAt',
+			eb.ref('email').$notNull().as('email'),
+			sql<boolean>`"emailVerifiedAt" is not null`.as('emailVerified'),
+			badgeOf('users', now).as('badge')
+		])
+		.where('id', '=', userId)
+		.executeTakeFirstOrThrow()
+}

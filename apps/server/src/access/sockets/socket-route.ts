@@ -1,0 +1,105 @@
+import websocket from '@fastify/websocket'
+import type { FastifyInstance } from 'fastify'
+import type { WebSocket } from 'ws'
+
+import {
+	type ClientFrame,
+	SOCKET_CLOSE,
+	SOCKET_LIMITS,
+	SOCKET_PATH,
+	type ServerFrame,
+	clientFrame
+} from '@crime-watch/contract/socket'
+
+import { identify } from '../caller.ts'
+import type { Server } from '../feature.ts'
+import { checked } from '../http/validation.ts'
+import { Refusal, signedOut } from '../refusal.ts'
+import { type Connection, Hub, sendText } from './hub.ts'
+
+function readFrame(data: Buffer): ClientFrame {
+	let json: unknown
+	try {
+		json = JSON.parse(data.toString())
+	} catch {
+		throw new Refusal(400, 'invalid', 'A frame must be JSON.')
+	}
+	return checked(clientFrame, json)
+}
+
+function attend(server: Server, hub: Hub, socket: WebSocket): void {
+	let connection: Connection | undefined
+	let answered = true
+	const send = (frame: ServerFrame): void => {
+		sendText(socket, JSON.stringify(frame))
+	}
+	const deadline = setTimeout(() => {
+		socket.close(SOCKET_CLOSE.signedOut)
+	}, SOCKET_LIMITS.signInSeconds * 1000)
+	const heartbeat = setInterval(() => {
+		if (answered) socket.ping()
+		else socket.terminate()
+		answered = false
+	}, SOCKET_LIMITS.heartbeatSeconds * 1000)
+
+	async function hear(data: Buffer): Promise<void> {
+		const frame = readFrame(data)
+		if (frame.type === 'ping') {
+			send({ type: 'pong' })
+			return
+		}
+		const bearer = server.tokens.read(frame.token)
+		if (connection) {
+			if (connection.sessionId !== bearer.sessionId) throw signedOut()
+			return
+		}
+		// Listed before it is checked, so that a sign-out in between still finds it.
+		connection = { ...bearer, socket, ready: false }
+		hub.add(connection)
+		await identify(server.db, bearer, server.clock.now().toISOString())
+		clearTimeout(deadline)
+		connection.ready = true
+		send({ type: 'ready' })
+	}
+
+	socket.on('pong', () => (answered = true))
+	socket.on('close', () => {
+		clearTimeout(deadline)
+		clearInterval(heartbeat)
+	})
+	socket.on('message', (data: Buffer) => {
+		hear(data).catch((error: unknown) => {
+			if (error instanceof Refusal) {
+				send({ type: 'error', message: error.message })
+				socket.close(
+					error.status === 401
+						? SOCKET_CLOSE.signedOut
+						: SOCKET_CLOSE.badFrame
+				)
+			} else {
+				server.log.error(
+					{ err: error },
+					'A socket could not be signed in'
+				)
+				socket.close(SOCKET_CLOSE.catchUp)
+			}
+		})
+	})
+}
+
+export async function serveSockets(
+	http: FastifyInstance,
+	server: Server
+): Promise<void> {
+	const hub = new Hub(server)
+	await http.register(websocket, {
+		options: { maxPayload: SOCKET_LIMITS.frameBytes }
+	})
+	http.get(
+		SOCKET_PATH,
+		{ websocket: true, schema: { hide: true } },
+		socket => {
+			attend(server, hub, socket)
+		}
+	)
+}

@@ -1,0 +1,50 @@
+import type { Command, Feature, Job, Server } from './feature.ts'
+import { badField } from './refusal.ts'
+import { sweepThrottles } from './throttle.ts'
+
+type Schedule = 'everyMinute' | 'daily'
+
+/** Runs every feature's sweeps. One that fails does not hold up the rest. */
+export async function runSweeps(
+	server: Server,
+	schedule: Schedule
+): Promise<void> {
+	const failures: unknown[] = []
+	for (const sweep of server.features.flatMap(
+		feature => feature[schedule] ?? []
+	))
+		await sweep(server, server.clock.now().toISOString()).catch(
+			(error: unknown) => failures.push(error)
+		)
+	if (failures.length > 0) throw failures[0]
+}
+
+const jobs: Job[] = [
+	{
+		queue: { name: 'every-minute', cron: '* * * * *', retries: 0 },
+		run: server => runSweeps(server, 'everyMinute')
+	},
+	{
+		queue: { name: 'daily', cron: '5 0 * * *' },
+		run: server => runSweeps(server, 'daily')
+	}
+]
+
+const runJobs: Command = {
+	name: 'run-jobs',
+	usage: 'run-jobs daily',
+	summary: 'Run the daily job now',
+	async run(server, [schedule]) {
+		if (schedule !== 'daily')
+			throw badField('schedule', 'Say which jobs to run: run-jobs daily')
+		await runSweeps(server, 'everyMinute')
+		await runSweeps(server, 'daily')
+		return 'The daily job has run.'
+	}
+}
+
+export const housekeeping: Feature = {
+	jobs,
+	commands: [runJobs],
+	daily: [sweepThrottles, server => server.mailer.sweep()]
+}

@@ -1,0 +1,125 @@
+import { sql } from 'kysely'
+
+import { shift } from '@crime-watch/contract/london'
+
+import type { Server, Sweep } from './feature.ts'
+import { Refusal } from './refusal.ts'
+
+// Counts are kept in the database, so that instances share them, and outside
+// any transaction, so that a refusal does not roll its own count back.
+
+/** So many tries in a window. */
+export interface Allowance {
+	key: string
+	most: number
+	minutes: number
+}
+
+function stored({ keys }: Server, { key }: Allowance): string {
+	return keys.digest('throttle', key)
+}
+
+function tooOften({ minutes }: Allowance): Refusal {
+	return new Refusal(
+		429,
+		'too_often',
+		`That has been tried too often. Wait up to ${minutes} minutes and try again.`
+	)
+}
+
+/** Uses one try, or refuses with a 429. */
+export async function spend(
+	server: Server,
+	allowance: Allowance
+): Promise<void> {
+	const now = server.clock.now().toISOString()
+	const running = sql`throttles."resetAt" > ${now}`
+	const taken = await server.db
+		.insertInto('throttles')
+		.values({
+			key: stored(server, allowance),
+			count: 1,
+			resetAt: shift(now, { minutes: allowance.minutes })
+		})
+		.onConflict(clash =>
+			clash
+				.column('key')
+				.doUpdateSet({
+					count: sql`case when ${running} then throttles.count + 1 else 1 end`,
+					resetAt: sql`case when ${running} then throttles."resetAt" else excluded."resetAt" end`
+				})
+				.where(
+					sql<boolean>`not ${running} or throttles.count < ${allowance.most}`
+				)
+		)
+		.returning('count')
+		.executeTakeFirst()
+	if (!taken) throw tooOften(allowance)
+}
+
+export async function isSpent(
+	server: Server,
+	allowance: Allowance
+): Promise<boolean> {
+	const spent = await server.db
+		.selectFrom('throttles')
+		.select('key')
+		.where('key', '=', stored(server, allowance))
+		.where('count', '>=', allowance.most)
+		.where('resetAt', '>', server.clock.now().toISOString())
+		.executeTakeFirst()
+	return spent !== undefined
+}
+
+function isFailure(error: unknown, code: string): boolean {
+	return error instanceof Refusal && error.code === code
+}
+
+/**
+ * For guesses at one secret. A try is taken first, so that a burst cannot
+ * outrun the count, and given back unless it is refused with `failureCode`.
+ */
+export async function throttleFailures<Result>(
+	server: Server,
+	allowances: Allowance[],
+	failureCode: string,
+	attempt: () => Promise<Result>
+): Promise<Result> {
+	let toRefund: string[] = []
+	try {
+		for (const allowance of allowances) {
+			await spend(server, allowance)
+			toRefund.push(stored(server, allowance))
+		}
+		return await attempt()
+	} catch (error) {
+		if (isFailure(error, failureCode)) toRefund = []
+		throw error
+	} finally {
+		for (const key of toRefund)
+			await server.db
+				.updateTable('throttles')
+				.set({ count: sql`greatest(count - 1, 0)` })
+				.where('key', '=', key)
+				.execute()
+	}
+}
+
+/** For an allowance that a crowd shares. Only failures count, so any number can succeed at once. */
+export async function countFailures<Result>(
+	server: Server,
+	allowance: Allowance,
+	failureCode: string,
+	attempt: () => Promise<Result>
+): Promise<Result> {
+	if (await isSpent(server, allowance)) throw tooOften(allowance)
+	try {
+		return await attempt()
+	} catch (error) {
+		if (isFailure(error, failureCode)) await spend(server, allowance)
+		throw error
+	}
+}
+
+export const sweepThrottles: Sweep = ({ db }, now) =>
+	db.deleteFrom('throttles').where('resetAt', '<=', now).execute()

@@ -1,0 +1,40 @@
+import { type Actor, Change } from './change.ts'
+import type { Server } from './feature.ts'
+
+export const JOB: Actor = { kind: 'job' }
+export const OPERATOR: Actor = { kind: 'operator' }
+export const VISITOR: Actor = { kind: 'visitor' }
+
+const DEADLOCK = '40P01'
+const TRIES = 3
+
+/** PostgreSQL's code for a failure, which both drivers put in `code`. */
+export function errorCode(error: unknown): string {
+	return error instanceof Error && 'code' in error ? String(error.code) : ''
+}
+
+/**
+ * The one write path: the change, its activity rows and its jobs share a
+ * transaction, and socket frames leave after commit. `work` is run again after
+ * a deadlock, so it must touch nothing outside `change`.
+ */
+export async function write<Result>(
+	server: Server,
+	actor: Actor,
+	work: (change: Change) => Promise<Result>
+): Promise<Result> {
+	for (let tried = 1; ; tried++) {
+		try {
+			const done = await server.db.transaction().execute(async trx => {
+				const change = new Change(server, trx, actor)
+				const result = await work(change)
+				await change.beforeCommit()
+				return { change, result }
+			})
+			done.change.afterCommit()
+			return done.result
+		} catch (error) {
+			if (errorCode(error) !== DEADLOCK || tried === TRIES) throw error
+		}
+	}
+}

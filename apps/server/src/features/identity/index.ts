@@ -1,0 +1,21 @@
+import type { Feature } from '#access/feature'
+
+import { eraseExpiredCodes, sendCodeMail } from './email-codes.ts'
+import { endpoints } from './endpoints.ts'
+import { endLapsedSessions } from './sessions.ts'
+
+export {
+	EMAIL_TAKEN,
+	createAccount,
+	markVerified,
+	takenEmailAllowance
+} from './accounts.ts'
+export { hashNewPassword } from './passwords.ts'
+export { sameSecret } from './secrets.ts'
+export { endSessions, startSession } from './sessions.ts'
+
+export const feature: Feature = {
+	endpoints,
+	jobs: [sendCodeMail],
+	daily: [endLapsedSessions, eraseExpiredCodes]
+}

@@ -1,0 +1,5 @@
+import { listMembers } from '@crime-watch/contract/members'
+
+import { example } from '#test/example'
+
+export const examples = [example(listMembers)]

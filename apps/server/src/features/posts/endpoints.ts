@@ -1,0 +1,83 @@
+import { whyNot } from '@crime-watch/contract/policy'
+import {
+	type Post,
+	createPost,
+	getPost,
+	listPosts,
+	readPost
+} from '@crime-watch/contract/posts'
+
+import { activity } from '#access/activity'
+import { type Endpoint, answers, writes } from '#access/http/endpoint'
+import { newId } from '#access/ids'
+import { markRead, notify } from '#access/notify'
+import { paginate } from '#access/paging'
+import { found, refuseIf } from '#access/refusal'
+import type { Scope } from '#access/standing'
+import type { Db } from '#platform/database/tables'
+
+import { visiblePosts } from './queries.ts'
+
+const POSTED = activity('post.created', 'post', 'posted on the noticeboard')
+
+async function loadPost(db: Db, scope: Scope, postId: string): Promise<Post> {
+	return found(
+		await visiblePosts(db, scope)
+			.where('posts.id', '=', postId)
+			.executeTakeFirst(),
+		'post'
+	)
+}
+
+export const endpoints: Endpoint[] = [
+	answers(listPosts, ({ db, scope, query }) =>
+		paginate(visiblePosts(db, scope), query, {
+			by: ['posts.createdAt', 'posts.id'],
+			descending: true
+		})
+	),
+
+	answers(getPost, ({ db, scope, params }) =>
+		loadPost(db, scope, params.postId)
+	),
+
+	writes(createPost, async (change, { scope, standing, body }) => {
+		const { schemeId, userId } = standing
+		const urgent = body.priority === 'urgent'
+		if (urgent) refuseIf(whyNot(standing, 'postUrgent'))
+		const newPostId = newId()
+		// A resend clashes on its clientId, and the no-op update returns the first post's id.
+		const { id } = await change.trx
+			.insertInto('posts')
+			.values({
+				...body,
+				id: newPostId,
+				schemeId,
+				authorId: userId,
+				createdAt: change.now
+			})
+			.onConflict(clash =>
+				clash
+					.columns(['authorId', 'schemeId', 'clientId'])
+					.doUpdateSet({ authorId: userId })
+			)
+			.returning('id')
+			.executeTakeFirstOrThrow()
+		if (id === newPostId) {
+			change.log(POSTED, { schemeId, targetId: id })
+			await notify(change, {
+				type: 'post',
+				targetId: id,
+				urgent,
+				text: urgent ? 'Urgent post' : 'New post',
+				to: { schemeIds: [schemeId] }
+			})
+		}
+		return await loadPost(change.trx, scope, id)
+	}),
+
+	writes(readPost, async (change, { scope, params }) => {
+		const post = await loadPost(change.trx, scope, params.postId)
+		await markRead(change, 'post', post.id)
+	})
+]

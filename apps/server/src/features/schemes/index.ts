@@ -1,0 +1,7 @@
+import type { Feature } from '#access/feature'
+
+import { createSchemeEndpoint } from './create.ts'
+
+export { toScheme } from './present.ts'
+
+export const feature: Feature = { endpoints: [createSchemeEndpoint] }

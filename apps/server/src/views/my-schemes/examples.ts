@@ -1,0 +1,5 @@
+import { listMySchemes } from '@crime-watch/contract/my-schemes'
+
+import { example } from '#test/example'
+
+export const examples = [example(listMySchemes)]

@@ -1,0 +1,64 @@
+import { listMySchemes } from '@crime-watch/contract/my-schemes'
+
+import type { Feature } from '#access/feature'
+import { answers } from '#access/http/endpoint'
+import { standings } from '#access/standing'
+import { toScheme } from '#features/schemes'
+
+import { countWaiting } from './counts.ts'
+
+const listMySchemesEndpoint = answers(
+	listMySchemes,
+	async ({ server, db, now, scope }) => {
+		const [rows, countsFor] = await Promise.all([
+			db
+				.selectFrom(standings(now).as('standing'))
+				.innerJoin(
+					'memberships',
+					'memberships.id',
+					'standing.membershipId'
+				)
+				.innerJoin('schemes', 'schemes.id', 'standing.schemeId')
+				.selectAll('schemes')
+				.select([
+					'membershipId',
+					'standing.role',
+					'standing.permissions',
+					'standing.joinedAt',
+					'barrier'
+				])
+				.select([
+					'status',
+					'endsAt',
+					'suspendedUntil',
+					'statusReason',
+					'memberships.version as membershipVersion'
+				])
+				.where('standing.userId', '=', scope.userId)
+				.where(({ or, eb }) =>
+					or([
+						eb('barrier', 'is', null),
+						eb('barrier', 'not in', ['removed', 'ended'])
+					])
+				)
+				.orderBy('schemes.name')
+				.execute(),
+			countWaiting(server, scope)
+		])
+		const items = rows.map(row => ({
+			scheme: toScheme(row),
+			membership: {
+				...row,
+				id: row.membershipId,
+				schemeId: row.id,
+				userId: scope.userId,
+				version: row.membershipVersion
+			},
+			barrier: row.barrier,
+			counts: countsFor(row.id)
+		}))
+		return { items, next: null }
+	}
+)
+
+export const feature: Feature = { endpoints: [listMySchemesEndpoint] }

@@ -1,0 +1,124 @@
+import { describe, expect, test } from 'vitest'
+
+import type { Route } from '@crime-watch/contract/route'
+
+import { castOf, editMembership, enrol, newPerson } from './cast.ts'
+import type { Example } from './example.ts'
+import { startTestServer } from './server.ts'
+
+const t = await startTestServer()
+const routes = t.server.features
+	.flatMap(feature => feature.endpoints ?? [])
+	.map(endpoint => endpoint.route)
+const examples = Object.values(
+	import.meta.glob<Example[]>('../src/{features,views}/*/examples.ts', {
+		eager: true,
+		import: 'examples'
+	})
+).flat()
+const elsewhere = await castOf(t, 'Harbour Pubs')
+const leaver = await newPerson(t)
+
+const nameOf = (route: Route) => `${route.method} ${route.path}`
+
+async function activityRows(schemeId?: string) {
+	const rows = t.db
+		.selectFrom('activity')
+		.select(eb => eb.fn.countAll<number>().as('count'))
+	return (
+		await (
+			schemeId ? rows.where('schemeId', '=', schemeId) : rows
+		).executeTakeFirstOrThrow()
+	).count
+}
+
+describe.each(routes.map(route => [nameOf(route), route] as const))(
+	'%s',
+	(_, route) => {
+		test('is guarded, and logs what it should', async () => {
+			const example = examples.find(
+				candidate => candidate.route === route
+			)
+			if (!example)
+				throw new Error(
+					'Add an example of this route to its feature’s examples.ts'
+				)
+			const cast = await castOf(t)
+			const {
+				as = route.access === 'public' ? null : cast.coordinator,
+				...input
+			} = await example.arrange(t, cast)
+			const params: Record<string, string> = input.params ?? {}
+			const inScheme = route.path.startsWith('/schemes/:schemeId')
+			const namesItem = /:(?!schemeId)\w+Id\b/.test(route.path)
+			const statusFor = async (who: typeof as, changed = {}) =>
+				(await t.send(who, route, { ...input, ...changed })).status
+
+			if (route.access !== 'public') {
+				expect(await statusFor(null), 'with no sign-in').toBe(401)
+				expect(
+					await statusFor({ ...leaver, accessToken: 'forged' }),
+					'with a forged token'
+				).toBe(401)
+			}
+			if (inScheme) {
+				expect(
+					await statusFor(elsewhere.coordinator),
+					'for another scheme’s Coordinator'
+				).toBe(403)
+				const removed = await enrol(
+					t,
+					params.schemeId,
+					leaver,
+					'coordinator'
+				)
+				await editMembership(t, params.schemeId, removed, {
+					status: 'removed'
+				})
+				expect(
+					await statusFor(removed),
+					'for a removed Coordinator'
+				).toBe(403)
+				if (namesItem)
+					expect(
+						await statusFor(elsewhere.coordinator, {
+							params: { ...params, ...elsewhere.params }
+						}),
+						'for this id under another scheme'
+					).toBe(404)
+			} else if (namesItem && route.access !== 'public')
+				expect([403, 404], 'for a stranger to this id').toContain(
+					await statusFor(elsewhere.coordinator)
+				)
+
+			const logged = inScheme ? params.schemeId : undefined
+			const before = await activityRows(logged)
+			const { status, error } = await t.send(as, route, input)
+			expect(status, error?.message).toBeLessThan(300)
+			expect(
+				(await activityRows(logged)) > before,
+				'an activity row'
+			).toBe(route.logs === true)
+		})
+	}
+)
+
+test('the API description lists exactly the contract’s routes', async () => {
+	const { paths } = (await t.app.http.inject('/openapi.json')).json()
+	const described = Object.entries<object>(paths).flatMap(([path, methods]) =>
+		Object.keys(methods).map(
+			method =>
+				`${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`
+		)
+	)
+	expect(described.sort()).toEqual(routes.map(nameOf).sort())
+})
+
+test('a route under a scheme checks standing in it', () => {
+	const unchecked = routes.filter(
+		route =>
+			route.path.startsWith('/schemes/:schemeId') &&
+			['public', 'user'].includes(route.access)
+	)
+	expect(unchecked.map(nameOf)).toEqual([])
+})
