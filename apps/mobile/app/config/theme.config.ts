@@ -1,11 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native'
 import { createContext } from 'react'
-import {
-	MD3DarkTheme,
-	MD3LightTheme,
-	type MD3Theme,
-	configureFonts
-} from 'react-native-paper'
+// Importing Paper's MD3 themes, or a type, would bundle all of its components.
+import { configureFonts, DefaultTheme as paper } from 'react-native-paper'
 
 import { PALETTES, type Palette } from '@crime-watch/contract/theme'
 
@@ -14,19 +10,19 @@ import { FONTS } from './fonts.config'
 export interface Look {
 	dark: boolean
 	palette: Palette
-	paper: MD3Theme
+	paper: typeof paper
 	navigation: Theme
 }
 
 function lookFor(name: keyof typeof PALETTES): Look {
 	const dark = name === 'dark'
 	const palette = PALETTES[name]
-	const paper = dark ? MD3DarkTheme : MD3LightTheme
 	return {
 		dark,
 		palette,
 		paper: {
 			...paper,
+			dark,
 			fonts: configureFonts({ config: { fontFamily: FONTS.normal } }),
 			colors: {
 				...paper.colors,
