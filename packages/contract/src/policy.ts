@@ -20,6 +20,8 @@ export interface Holder extends Grant {
 /** One person's grant, as the actor or the subject of a change. */
 export interface Party extends Grant {
 	userId: string | null
+	/** Set on a subject who manages a premises. */
+	premisesManager?: boolean
 }
 
 /**
@@ -99,9 +101,11 @@ export function whyNotManage(
 	if (refusal) return refusal
 	if (actor.userId === subject.userId)
 		return 'You cannot change your own membership. Ask a Coordinator.'
-	return subject.role === 'member'
-		? null
-		: `Only a Coordinator can manage ${aRole(subject.role)}.`
+	if (subject.role !== 'member')
+		return `Only a Coordinator can manage ${aRole(subject.role)}.`
+	return subject.premisesManager
+		? 'Only a Coordinator can manage a premises manager.'
+		: null
 }
 
 /**

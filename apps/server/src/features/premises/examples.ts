@@ -1,0 +1,33 @@
+import {
+	createPremises,
+	deletePremises,
+	editPremises,
+	getPremises,
+	listPremises,
+	listWorkplaces
+} from '@crime-watch/contract/premises'
+
+import type { Cast } from '#test/cast'
+import { example } from '#test/example'
+import type { TestServer } from '#test/server'
+
+const body = { name: 'The Anchor' }
+
+async function aPremises(t: TestServer, { params, coordinator }: Cast) {
+	const { id } = await t.call(coordinator, createPremises, { params, body })
+	return { params: { ...params, premisesId: id } }
+}
+
+export const examples = [
+	example(listPremises),
+	example(getPremises, aPremises),
+	example(createPremises, (_, { params }) => ({ params, body })),
+	example(editPremises, async (t, cast) => ({
+		...(await aPremises(t, cast)),
+		body: { postcode: 'ab12cd' }
+	})),
+	example(deletePremises, aPremises),
+	example(listWorkplaces, (_, { params, member }) => ({
+		params: { ...params, membershipId: member.membershipId }
+	}))
+]

@@ -1,0 +1,33 @@
+import { on } from '#access/events'
+import type { Feature } from '#access/feature'
+
+import { detachFromPremises } from './attach.ts'
+import { details } from './details.ts'
+import { reads } from './reads.ts'
+
+export { attachToPremises } from './attach.ts'
+export { matchOrCreatePremises } from './match.ts'
+export {
+	isPremisesManager,
+	loadPremises,
+	managedPremisesIds,
+	workplacesAt
+} from './queries.ts'
+
+export const feature: Feature = {
+	endpoints: [...reads, ...details],
+	reactions: [
+		on('membershipEnded', (change, { membership }) =>
+			detachFromPremises(change, membership)
+		)
+	],
+	exportUser: async (db, userId) => ({
+		premises: await db
+			.selectFrom('premisesStaff')
+			.innerJoin('memberships', 'memberships.id', 'membershipId')
+			.innerJoin('premises', 'premises.id', 'premisesId')
+			.select(['premises.schemeId', 'premises.name', 'manager'])
+			.where('userId', '=', userId)
+			.execute()
+	})
+}
