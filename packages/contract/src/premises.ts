@@ -76,26 +76,57 @@ export const staffMember = z.object({
 })
 export type StaffMember = z.infer<typeof staffMember>
 
-type Subject = Pick<Party, 'userId' | 'role' | 'premisesManager'>
+type Actor = Party & Holder
 
 /** Why the actor may not attach this person to a premises. */
 export function whyNotAttach(
-	actor: Party & Holder,
-	subject: Subject
+	actor: Actor,
+	{ userId, role }: Pick<Party, 'userId' | 'role'>
 ): string | null {
-	return whyNotManage(actor, { ...subject, permissions: [] })
+	return whyNotManage(actor, { userId, role, permissions: [] })
 }
 
-/** Why the actor, who may be this premises' manager, may not detach this person from it. */
+function whyNotManageStaff(actor: Actor, staff: StaffMember): string | null {
+	return whyNotManage(actor, {
+		userId: staff.person.id,
+		role: staff.role,
+		permissions: [],
+		premisesManager: staff.manager
+	})
+}
+
+/** Over its own staff, a premises' manager stands where `member_manage` would. */
 export function whyNotDetach(
-	actor: Party & Holder,
-	subject: Subject,
-	managesIt: boolean
+	actor: Actor,
+	staff: StaffMember,
+	{ mine }: Pick<Premises, 'mine'>
 ): string | null {
-	return whyNotAttach(
-		managesIt ? { ...actor, permissions: ['member_manage'] } : actor,
-		subject
+	return whyNotManageStaff(
+		mine === 'manager'
+			? { ...actor, permissions: ['member_manage'] }
+			: actor,
+		staff
 	)
+}
+
+export function whyNotChangeHands(
+	actor: Actor,
+	staff: readonly StaffMember[]
+): string | null {
+	return (
+		whyNot(actor, 'manageMembers') ??
+		(staff.some(one => whyNotManageStaff(actor, one))
+			? 'Only a Coordinator can do this, because its staff include someone whom you cannot manage.'
+			: null)
+	)
+}
+
+/** Whether the actor may invite its staff, and see those who are suspended. */
+export function looksAfterStaff(
+	actor: Holder,
+	{ mine }: Pick<Premises, 'mine'>
+): boolean {
+	return mine === 'manager' || may(actor, 'manageMembers')
 }
 
 /** A premises manager's staff are in the scheme only because they work there. */

@@ -1,7 +1,9 @@
 import { z } from 'zod'
 
-import { id, instant, line, version } from './fields.ts'
+import { id, instant, line, prose, version } from './fields.ts'
 import { fold } from './fold.ts'
+import { shift } from './london.ts'
+import { person } from './people.ts'
 import { route } from './route.ts'
 
 export const SCHEME_TYPES = ['pub', 'shop', 'town', 'hotel', 'other'] as const
@@ -53,6 +55,26 @@ export const scheme = z.object({
 })
 export type Scheme = z.infer<typeof scheme>
 
+export const KEPT_AFTER_CLOSING_DAYS = 30
+
+/** When a closed scheme is erased, unless it is reopened first. */
+export function erasureDue(closedAt: string): string {
+	return shift(closedAt, { days: KEPT_AFTER_CLOSING_DAYS })
+}
+
+export const OWN_TWO_STEP_FIRST =
+	'Turn on two-step sign-in for yourself first, or this would lock you out.'
+
+const details = z.object({
+	name: line(100).min(1),
+	type: schemeType,
+	town: line(80).min(1),
+	slug,
+	/** The id of a police force. */
+	forceArea: id.nullable().optional(),
+	advisersOnly: z.boolean().optional()
+})
+
 export const createScheme = route({
 	method: 'POST',
 	path: '/schemes',
@@ -60,12 +82,61 @@ export const createScheme = route({
 	access: 'user',
 	logs: true,
 	topics: ['schemes'],
+	body: details,
+	reply: scheme
+})
+
+export const editScheme = route({
+	method: 'PATCH',
+	path: '/schemes/:schemeId',
+	summary: 'Change the scheme’s settings',
+	access: 'runScheme',
+	logs: true,
+	topics: ['schemes'],
+	body: details.extend({ requireTwoStep: z.boolean(), version }).partial(),
+	reply: scheme
+})
+
+export const listCoordinators = route({
+	method: 'GET',
+	path: '/schemes/:schemeId/coordinators',
+	summary: 'Whom to ask, even while suspended or after the scheme has closed',
+	access: 'enrolled',
+	topics: ['members'],
+	reply: z.object({ items: z.array(person), next: z.null() })
+})
+
+export const handOverScheme = route({
+	method: 'POST',
+	path: '/schemes/:schemeId/succession',
+	summary: 'Make a member Coordinator and step down, in one step',
+	access: 'runScheme',
+	logs: true,
+	topics: ['members', 'schemes'],
 	body: z.object({
-		name: line(100).min(1),
-		type: schemeType,
-		town: line(80).min(1),
-		slug,
-		advisersOnly: z.boolean().default(false)
-	}),
+		membershipId: id,
+		/** What the caller does afterwards. */
+		afterwards: z.enum(['member', 'authority', 'leave']).default('member')
+	})
+})
+
+export const closeScheme = route({
+	method: 'POST',
+	path: '/schemes/:schemeId/close',
+	summary: `Close the scheme, which is erased after ${KEPT_AFTER_CLOSING_DAYS} days unless reopened`,
+	access: 'runScheme',
+	logs: true,
+	topics: ['schemes'],
+	body: z.object({ reason: prose(500).optional() }),
+	reply: scheme
+})
+
+export const reopenScheme = route({
+	method: 'POST',
+	path: '/schemes/:schemeId/reopen',
+	summary: 'Reopen a closed scheme, as one of its Coordinators',
+	access: 'enrolled',
+	logs: true,
+	topics: ['schemes'],
 	reply: scheme
 })

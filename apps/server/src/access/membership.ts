@@ -144,12 +144,12 @@ export function findMembership(
 		.executeTakeFirst()
 }
 
-/** Refuses unless the scheme is closed or has a lasting Coordinator besides this person. */
-export async function assertCoordinatorRemains(
+/** Whether the scheme is closed or has a lasting Coordinator besides this person. */
+export async function coordinatorRemains(
 	change: Change,
 	schemeId: string,
 	withoutUserId: string
-): Promise<void> {
+): Promise<boolean> {
 	const safe = await change.trx
 		.selectFrom('schemes')
 		.select('id')
@@ -171,7 +171,16 @@ export async function assertCoordinatorRemains(
 			])
 		)
 		.executeTakeFirst()
-	if (!safe) throw conflict('last_coordinator', LAST_COORDINATOR)
+	return safe !== undefined
+}
+
+export async function assertCoordinatorRemains(
+	change: Change,
+	schemeId: string,
+	withoutUserId: string
+): Promise<void> {
+	if (!(await coordinatorRemains(change, schemeId, withoutUserId)))
+		throw conflict('last_coordinator', LAST_COORDINATOR)
 }
 
 export function anchorsScheme({

@@ -29,6 +29,17 @@ export interface Standing extends Holder {
 
 export type SchemeAccess = 'member' | 'enrolled' | Ability
 
+/** When membership `m` must accept the rules of scheme `s` again. Null if never. */
+export const AGREEMENT_LAPSES = sql<
+	string | null
+>`(m."agreedAt" + make_interval(months => s."agreementRenewMonths"))`
+
+/** Whether membership `m` has yet to accept the rules of scheme `s`. */
+export function owesAgreement(now: string): RawBuilder<boolean> {
+	return sql`(m."agreedVersion" < s."agreementVersion"
+		or (s."agreementVersion" > 0 and coalesce(${AGREEMENT_LAPSES} <= ${now}, false)))`
+}
+
 /**
  * Every membership with what keeps its holder out. This is the only test of
  * who has access: requests, sockets, notifications and file links all use it.
@@ -44,9 +55,7 @@ export function standings(now: string): RawBuilder<Standing> {
 				when s."closedAt" is not null then 'closed'
 				when s."requireTwoStep" and m.role <> 'member'
 					and not (select "twoStepEnabled" from users where id = m."userId") then 'two_step'
-				when m."agreedVersion" < s."agreementVersion" then 'agreement'
-				when s."agreementVersion" > 0
-					and m."agreedAt" + make_interval(months => s."agreementRenewMonths") <= ${now} then 'agreement'
+				when ${owesAgreement(now)} then 'agreement'
 			end as barrier
 		from memberships m join schemes s on s.id = m."schemeId"
 	)`

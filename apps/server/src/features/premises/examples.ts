@@ -18,7 +18,22 @@ async function aPremises(t: TestServer, { params, coordinator }: Cast) {
 	return { params: { ...params, premisesId: id } }
 }
 
+async function aStaffMember(t: TestServer, cast: Cast) {
+	const { params } = await aPremises(t, cast)
+	const input = {
+		params: { ...params, membershipId: cast.member.membershipId }
+	}
+	await t.call(cast.coordinator, attachStaff, { ...input, body: {} })
+	return input
+}
+
 export const examples = [
+	example(attachStaff, async (t, cast) => ({
+		...(await aStaffMember(t, cast)),
+		body: { manager: true }
+	})),
+	example(detachStaff, aStaffMember),
+	example(changeHands, aStaffMember),
 	example(listPremises),
 	example(getPremises, aPremises),
 	example(createPremises, (_, { params }) => ({ params, body })),

@@ -4,6 +4,7 @@ import type { Feature } from '#access/feature'
 import { detachFromPremises } from './attach.ts'
 import { details } from './details.ts'
 import { reads } from './reads.ts'
+import { staffing } from './staffing.ts'
 
 export { attachToPremises } from './attach.ts'
 export { matchOrCreatePremises } from './match.ts'
@@ -15,7 +16,7 @@ export {
 } from './queries.ts'
 
 export const feature: Feature = {
-	endpoints: [...reads, ...details],
+	endpoints: [...reads, ...details, ...staffing],
 	reactions: [
 		on('membershipEnded', (change, { membership }) =>
 			detachFromPremises(change, membership)

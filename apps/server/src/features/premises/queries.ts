@@ -1,9 +1,11 @@
 import { type RawBuilder, sql } from 'kysely'
 
-import type {
-	Premises,
-	StaffMember,
-	Workplace
+import type { Holder } from '@crime-watch/contract/policy'
+import {
+	type Premises,
+	type StaffMember,
+	type Workplace,
+	looksAfterStaff
 } from '@crime-watch/contract/premises'
 
 import type { Selection } from '#access/paging'
@@ -121,4 +123,16 @@ export async function managedPremisesIds(
 		.where('manager', '=', true)
 		.execute()
 	return rows.map(row => row.premisesId)
+}
+
+export async function visibleStaff(
+	db: Db,
+	viewer: Holder,
+	premises: Premises,
+	now: string
+): Promise<StaffMember[]> {
+	const staff = await staffOf(db, premises.id, now)
+	return looksAfterStaff(viewer, premises)
+		? staff
+		: staff.filter(one => !one.suspended)
 }

@@ -15,8 +15,8 @@ import { found } from '#access/refusal'
 import {
 	loadPremises,
 	managedByViewer,
-	staffOf,
 	visiblePremises,
+	visibleStaff,
 	workplacesAt
 } from './queries.ts'
 
@@ -39,12 +39,9 @@ export const reads: Endpoint[] = [
 
 	answers(getPremises, async ({ db, now, scope, standing, params }) => {
 		const premises = await loadPremises(db, scope, params.premisesId)
-		const staff = await staffOf(db, premises.id, now)
-		const seesSuspended =
-			may(standing, 'manageMembers') || premises.mine === 'manager'
 		return {
 			...premises,
-			staff: staff.filter(one => seesSuspended || !one.suspended)
+			staff: await visibleStaff(db, standing, premises, now)
 		}
 	}),
 

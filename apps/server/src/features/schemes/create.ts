@@ -5,8 +5,8 @@ import { activity } from '#access/activity'
 import { writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
 import { admit } from '#access/membership'
-import { conflict } from '#access/refusal'
 
+import { assertForceArea, slugTaken } from './checks.ts'
 import { toScheme } from './present.ts'
 
 const CREATED = activity('scheme.created', 'membership', 'created the scheme')
@@ -14,6 +14,7 @@ const CREATED = activity('scheme.created', 'membership', 'created the scheme')
 export const createSchemeEndpoint = writes(
 	createScheme,
 	async (change, { server, caller, body }) => {
+		await assertForceArea(change, body.forceArea)
 		const scheme = await change.trx
 			.insertInto('schemes')
 			.values({
@@ -26,12 +27,7 @@ export const createSchemeEndpoint = writes(
 			.onConflict(clash => clash.column('slug').doNothing())
 			.returningAll()
 			.executeTakeFirst()
-		if (!scheme)
-			throw conflict(
-				'slug_taken',
-				'Another scheme already has that web address. Try adding your town to it.',
-				'slug'
-			)
+		if (!scheme) throw slugTaken()
 		await admit(
 			change,
 			{

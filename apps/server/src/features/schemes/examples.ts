@@ -1,4 +1,11 @@
-import { createScheme } from '@crime-watch/contract/schemes'
+import {
+	closeScheme,
+	createScheme,
+	editScheme,
+	handOverScheme,
+	listCoordinators,
+	reopenScheme
+} from '@crime-watch/contract/schemes'
 
 import { example } from '#test/example'
 
@@ -10,5 +17,19 @@ export const examples = [
 			town: 'Avonbridge',
 			slug: `${scheme.slug}-pubs`
 		}
-	}))
+	})),
+	example(editScheme, (_, { params }) => ({
+		params,
+		body: { town: 'Eastmere' }
+	})),
+	example(listCoordinators),
+	example(handOverScheme, (_, { params, member }) => ({
+		params,
+		body: { membershipId: member.membershipId }
+	})),
+	example(closeScheme),
+	example(reopenScheme, async (t, { params, coordinator }) => {
+		await t.call(coordinator, closeScheme, { params, body: {} })
+		return { params }
+	})
 ]

@@ -1,7 +1,22 @@
 import type { Feature } from '#access/feature'
 
+import { appointCoordinator } from './appoint.ts'
+import { closure, eraseClosedSchemes } from './closure.ts'
 import { createSchemeEndpoint } from './create.ts'
+import { editSchemeEndpoint } from './settings.ts'
+import { succession } from './succession.ts'
 
+export { schemeBySlug } from './appoint.ts'
 export { toScheme } from './present.ts'
+export { loadScheme, updateScheme } from './update.ts'
 
-export const feature: Feature = { endpoints: [createSchemeEndpoint] }
+export const feature: Feature = {
+	endpoints: [
+		createSchemeEndpoint,
+		editSchemeEndpoint,
+		...succession,
+		...closure
+	],
+	commands: [appointCoordinator],
+	daily: [eraseClosedSchemes]
+}

@@ -1,0 +1,58 @@
+create table forces (
+	id text primary key,
+	name text not null,
+	"onsCode" text,
+	domains text[] not null
+);
+
+alter table schemes add foreign key ("forceArea") references forces on delete set null;
+
+-- Police force area codes: Office for National Statistics, Open Government Licence v3.0.
+-- Email domains change, and the operator corrects them with set-force.
+insert into forces (id, name, "onsCode", domains) values
+	('avon-and-somerset', 'Avon and Somerset Police', 'E23000036', '{avonandsomerset.police.uk}'),
+	('bedfordshire', 'Bedfordshire Police', 'E23000026', '{bedfordshire.police.uk}'),
+	('british-transport', 'British Transport Police', null, '{btp.police.uk}'),
+	('cambridgeshire', 'Cambridgeshire Constabulary', 'E23000023', '{cambs.police.uk}'),
+	('cheshire', 'Cheshire Constabulary', 'E23000006', '{cheshire.police.uk}'),
+	('city-of-london', 'City of London Police', 'E23000034', '{city-of-london.police.uk}'),
+	('cleveland', 'Cleveland Police', 'E23000013', '{cleveland.police.uk}'),
+	('cumbria', 'Cumbria Constabulary', 'E23000002', '{cumbria.police.uk}'),
+	('derbyshire', 'Derbyshire Constabulary', 'E23000018', '{derbyshire.police.uk}'),
+	('devon-and-cornwall', 'Devon and Cornwall Police', 'E23000035', '{devonandcornwall.police.uk}'),
+	('dorset', 'Dorset Police', 'E23000039', '{dorset.police.uk}'),
+	('durham', 'Durham Constabulary', 'E23000008', '{durham.police.uk}'),
+	('dyfed-powys', 'Dyfed-Powys Police', 'W15000004', '{dyfed-powys.police.uk}'),
+	('essex', 'Essex Police', 'E23000028', '{essex.police.uk}'),
+	('gloucestershire', 'Gloucestershire Constabulary', 'E23000037', '{gloucestershire.police.uk}'),
+	('greater-manchester', 'Greater Manchester Police', 'E23000005', '{gmp.police.uk}'),
+	('gwent', 'Gwent Police', 'W15000002', '{gwent.police.uk}'),
+	('hampshire', 'Hampshire and Isle of Wight Constabulary', 'E23000030', '{hampshire.police.uk}'),
+	('hertfordshire', 'Hertfordshire Constabulary', 'E23000027', '{herts.police.uk}'),
+	('humberside', 'Humberside Police', 'E23000012', '{humberside.police.uk}'),
+	('kent', 'Kent Police', 'E23000032', '{kent.police.uk}'),
+	('lancashire', 'Lancashire Constabulary', 'E23000003', '{lancashire.police.uk}'),
+	('leicestershire', 'Leicestershire Police', 'E23000021', '{leicestershire.police.uk}'),
+	('lincolnshire', 'Lincolnshire Police', 'E23000020', '{lincs.police.uk}'),
+	('merseyside', 'Merseyside Police', 'E23000004', '{merseyside.police.uk}'),
+	('metropolitan', 'Metropolitan Police', 'E23000001', '{met.police.uk}'),
+	('norfolk', 'Norfolk Constabulary', 'E23000024', '{norfolk.police.uk}'),
+	('north-wales', 'North Wales Police', 'W15000001', '{nthwales.police.uk}'),
+	('north-yorkshire', 'North Yorkshire Police', 'E23000009', '{northyorkshire.police.uk}'),
+	('northamptonshire', 'Northamptonshire Police', 'E23000022', '{northants.police.uk}'),
+	('northern-ireland', 'Police Service of Northern Ireland', null, '{psni.police.uk}'),
+	('northumbria', 'Northumbria Police', 'E23000007', '{northumbria.police.uk}'),
+	('nottinghamshire', 'Nottinghamshire Police', 'E23000019', '{nottinghamshire.police.uk}'),
+	('scotland', 'Police Scotland', 'S23000009', '{scotland.police.uk}'),
+	('south-wales', 'South Wales Police', 'W15000003', '{south-wales.police.uk}'),
+	('south-yorkshire', 'South Yorkshire Police', 'E23000011', '{southyorks.police.uk}'),
+	('staffordshire', 'Staffordshire Police', 'E23000015', '{staffordshire.police.uk}'),
+	('suffolk', 'Suffolk Constabulary', 'E23000025', '{suffolk.police.uk}'),
+	('surrey', 'Surrey Police', 'E23000031', '{surrey.police.uk}'),
+	('sussex', 'Sussex Police', 'E23000033', '{sussex.police.uk}'),
+	('thames-valley', 'Thames Valley Police', 'E23000029', '{thamesvalley.police.uk}'),
+	('warwickshire', 'Warwickshire Police', 'E23000017', '{warwickshire.police.uk}'),
+	('west-mercia', 'West Mercia Police', 'E23000016', '{westmercia.police.uk}'),
+	('west-midlands', 'West Midlands Police', 'E23000014', '{westmidlands.police.uk}'),
+	('west-yorkshire', 'West Yorkshire Police', 'E23000010', '{westyorkshire.police.uk}'),
+	('wiltshire', 'Wiltshire Police', 'E23000038', '{wiltshire.police.uk}');

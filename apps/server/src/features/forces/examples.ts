@@ -1,0 +1,5 @@
+import { listForces } from '@crime-watch/contract/forces'
+
+import { example } from '#test/example'
+
+export const examples = [example(listForces)]
