@@ -1,6 +1,9 @@
 import {
+	attachStaff,
+	changeHands,
 	createPremises,
 	deletePremises,
+	detachStaff,
 	editPremises,
 	getPremises,
 	listPremises,
