@@ -1,1 +1,8 @@
 export { CreateScheme } from '@/components/screens/create-scheme/CreateScheme'
+export { Premises } from '@/components/screens/premises/Premises'
+export { PremisesDetail } from '@/components/screens/premises/PremisesDetail'
+export { RulesAcceptances } from '@/components/screens/scheme-rules/RulesAcceptances'
+export { RulesForm } from '@/components/screens/scheme-rules/RulesForm'
+export { SchemeRules } from '@/components/screens/scheme-rules/SchemeRules'
+export { SchemeDetails } from '@/components/screens/scheme-settings/SchemeDetails'
+export { SchemeSettings } from '@/components/screens/scheme-settings/SchemeSettings'

@@ -1,24 +1,21 @@
 import { type ReactNode, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 
-import {
-	SCHEME_TYPE_LABELS,
-	createScheme,
-	suggestSlug
-} from '@crime-watch/contract/schemes'
+import { createScheme, suggestSlug } from '@crime-watch/contract/schemes'
 
 import { Page } from '@/components/layout/Page'
+import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
-import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { TextField } from '@/components/ui/field/TextField'
+import { SwitchField } from '@/components/ui/field/SwitchField'
 
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import type { ScreenProps } from '@/navigation/navigation.types'
-import { optionsFrom } from '@/utils/options'
 
-const TYPES = optionsFrom(SCHEME_TYPE_LABELS)
+import { SchemeFields } from '../scheme-settings/SchemeFields'
+import { ADVISERS_ONLY } from '../scheme-settings/advisers-only.data'
 
 export function CreateScheme({
 	navigation
@@ -28,13 +25,22 @@ export function CreateScheme({
 	const [ownSlug, setOwnSlug] = useState(false)
 	const form = useSchemaForm({
 		schema: createScheme.body,
-		defaults: { name: '', town: '', slug: '' },
+		defaults: {
+			name: '',
+			town: '',
+			slug: '',
+			forceArea: null,
+			advisersOnly: false
+		},
 		onSubmit: async body => {
-			const scheme = await create({ body })
+			// The switch is on show only for a pub watch.
+			const advisersOnly = body.type === 'pub' && body.advisersOnly
+			const scheme = await create({ body: { ...body, advisersOnly } })
 			choose(scheme.id)
 			navigation.popToTop()
 		}
 	})
+	const type = useWatch({ control: form.control, name: 'type' })
 
 	function suggest(name: string): void {
 		if (!ownSlug)
@@ -52,24 +58,26 @@ export function CreateScheme({
 				You will be its Coordinator, and can invite members straight
 				away.
 			</Text>
-			<TextField
+			<SchemeFields
 				form={form}
-				name='name'
-				label='Scheme name'
-				kind='words'
-				onChangeText={suggest}
-			/>
-			<TextField form={form} name='town' label='Town' kind='words' />
-			<ChoiceField form={form} name='type' label='Type' options={TYPES} />
-			<TextField
-				form={form}
-				name='slug'
-				label='Web address'
-				hint='Ends the address of your public page. Other schemes use it to find you.'
-				kind='exact'
-				onChangeText={slug => setOwnSlug(slug !== '')}
-				submits
-			/>
+				slugHint='Ends the address of your public page. Other schemes use it to find you.'
+				onChangeName={suggest}
+				onChangeSlug={slug => setOwnSlug(slug !== '')}
+			>
+				{type === 'pub' && (
+					<>
+						<Notice title='Who decides on bans?'>
+							{ADVISERS_ONLY.why} You can change this later.
+						</Notice>
+						<SwitchField
+							form={form}
+							name='advisersOnly'
+							label={ADVISERS_ONLY.label}
+							hint={ADVISERS_ONLY.hint}
+						/>
+					</>
+				)}
+			</SchemeFields>
 		</Page>
 	)
 }

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react'
+
+import {
+	KEPT_AFTER_CLOSING_DAYS,
+	closeScheme
+} from '@crime-watch/contract/schemes'
+
+import { Notice } from '@/components/ui/Notice'
+import { Text } from '@/components/ui/Text'
+import { SubmitButton } from '@/components/ui/field/SubmitButton'
+import { TextField } from '@/components/ui/field/TextField'
+import { Sheet } from '@/components/ui/overlay/Sheet'
+
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useScheme } from '@/hooks/useScheme'
+import { useWrite } from '@/hooks/useWrite'
+
+export function CloseSchemeSheet({
+	onClose
+}: {
+	onClose: () => void
+}): ReactNode {
+	const { schemeId, scheme } = useScheme()
+	const [close] = useWrite(closeScheme)
+	const form = useSchemaForm({
+		schema: closeScheme.body,
+		defaults: { reason: '' },
+		onSubmit: body => close({ params: { schemeId }, body })
+	})
+	return (
+		<Sheet
+			title={`Close ${scheme.name}?`}
+			onClose={onClose}
+			mayClose={form.mayLeave}
+			footer={
+				<SubmitButton
+					form={form}
+					label='Close scheme'
+					variant='destructive'
+				/>
+			}
+		>
+			<Notice tone='warning' title='Everyone loses access at once'>
+				After {KEPT_AFTER_CLOSING_DAYS} days its posts, chats, gallery,
+				incidents and files are erased for good. Until then a
+				Coordinator can reopen it from Home.
+			</Notice>
+			<Text tone='quiet'>
+				Export any reports that you need first. If only you are leaving,
+				hand over instead.
+			</Text>
+			<TextField
+				form={form}
+				name='reason'
+				label='Message to members (optional)'
+				kind='prose'
+				className='min-h-24'
+			/>
+		</Sheet>
+	)
+}
