@@ -26,3 +26,42 @@ create table notices (
 	primary key ("userId", id)
 );
 create index on notices ("schemeId");
+
+create table "heldSuspensions" (
+	"membershipId" text primary key references memberships on delete cascade,
+	until timestamptz
+);
+
+create table "endWarnings" (
+	"membershipId" text references memberships on delete cascade,
+	"endsAt" timestamptz,
+	primary key ("membershipId", "endsAt")
+);
+
+create table reviews (
+	id text primary key,
+	"schemeId" text not null references schemes on delete cascade,
+	"finishedBy" text references users,
+	"finishedAt" timestamptz
+);
+create index on reviews ("schemeId", "finishedAt");
+create unique index on reviews ("schemeId") where "finishedAt" is null;
+
+create table "reviewDecisions" (
+	"reviewId" text references reviews on delete cascade,
+	"membershipId" text references memberships on delete cascade,
+	decision text not null check (decision in ('keep', 'suspend', 'remove')),
+	primary key ("reviewId", "membershipId")
+);
+create index on "reviewDecisions" ("membershipId");
+
+create table "reviewSettings" (
+	"schemeId" text primary key references schemes on delete cascade,
+	"suspendAfterDays" integer,
+	"promptedAt" timestamptz
+);
+
+create table "dormancyWarnings" (
+	"membershipId" text primary key references memberships on delete cascade,
+	"warnedAt" timestamptz not null
+);

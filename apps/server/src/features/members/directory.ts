@@ -1,43 +1,139 @@
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 
-import { fold } from '@crime-watch/contract/fold'
-import { listMembers } from '@crime-watch/contract/members'
-import { may } from '@crime-watch/contract/policy'
+import {
+	type Member,
+	type MemberCounts,
+	type MemberDetail,
+	type MemberFilter
+} from '@crime-watch/contract/members'
+import type { Page, PageQuery } from '@crime-watch/contract/paging'
+import { may, whyNot } from '@crime-watch/contract/policy'
+import { PERMISSIONS, ROLES } from '@crime-watch/contract/roles'
 
-import { answers } from '#access/http/endpoint'
 import { paginate } from '#access/paging'
-import { badgeOf } from '#access/people'
+import { found, refuseIf } from '#access/refusal'
+import type { Scope } from '#access/standing'
+import type { Db } from '#platform/database/tables'
 
-export const listMembersEndpoint = answers(
-	listMembers,
-	({ db, now, standing, query }) => {
-		const manager = may(standing, 'manageMembers')
-		const members = db
-			.selectFrom('memberships')
-			.innerJoin('users', 'users.id', 'memberships.userId')
-			.selectAll('memberships')
-			.select([
-				'users.displayName',
-				'users.nameKey',
-				'users.photoId',
-				badgeOf('users', now).as('badge')
-			])
-			.$if(manager, rows =>
-				rows.select(eb => eb.ref('users.email').$notNull().as('email'))
+import { countInvited, invitedPage } from './invited.ts'
+import {
+	BY_NAME,
+	type Viewing,
+	awaitingViewer,
+	isUnseen,
+	memberDetails,
+	members,
+	roll,
+	searched,
+	statusAt
+} from './queries.ts'
+
+export type Browsing = Viewing & { scope: Scope }
+
+/** The active, and for managers the suspended. */
+function isListed({ standing, now }: Viewing): RawBuilder<boolean> {
+	return may(standing, 'manageMembers')
+		? sql`${statusAt(now)} <> 'removed'`
+		: sql`${statusAt(now)} = 'active'`
+}
+
+function isAwaiting(db: Db, scope: Scope): RawBuilder<boolean> {
+	return sql`memberships.id in (select id from ${awaitingViewer(db, scope)} as awaiting)`
+}
+
+export async function directoryPage(
+	db: Db,
+	browsing: Browsing,
+	filter: MemberFilter & PageQuery
+): Promise<Page<Member>> {
+	const { standing, scope, now } = browsing
+	const { status, role, permission, premisesId, unseen, awaiting } = filter
+	if (unseen || status === 'suspended' || status === 'removed')
+		refuseIf(whyNot(standing, 'manageMembers'))
+	if (status === 'invited') return await invitedPage(db, browsing, filter)
+
+	let rows = searched(members(db, browsing), browsing, filter.q).where(
+		status ? sql<boolean>`${statusAt(now)} = ${status}` : isListed(browsing)
+	)
+	if (role) rows = rows.where('role', '=', role)
+	if (permission)
+		rows = rows.where(sql<boolean>`${permission} = any(permissions)`)
+	if (premisesId)
+		rows = rows.where(
+			'memberships.id',
+			'in',
+			db
+				.selectFrom('premisesStaff')
+				.select('membershipId')
+				.where('premisesId', '=', premisesId)
+		)
+	if (unseen) rows = rows.where(isUnseen(now))
+	if (awaiting) rows = rows.where(isAwaiting(db, scope))
+	return await paginate(rows, filter, BY_NAME)
+}
+
+export async function loadMember(
+	db: Db,
+	viewing: Viewing,
+	membershipId: string
+): Promise<MemberDetail> {
+	return found(
+		await memberDetails(db, viewing)
+			.where('memberships.id', '=', membershipId)
+			.$if(!may(viewing.standing, 'manageMembers'), rows =>
+				rows.where(isListed(viewing))
 			)
-			.where('schemeId', '=', standing.schemeId)
-			.where(
-				'status',
-				'in',
-				manager ? ['active', 'suspended'] : ['active']
-			)
-			.$if(!!query.q, rows =>
-				rows.where(
-					sql<boolean>`strpos(users."nameKey", ${fold(query.q ?? '')}) > 0`
-				)
-			)
-		return paginate(members, query, {
-			by: ['users.nameKey', 'memberships.id']
-		})
+			.executeTakeFirst(),
+		'member'
+	)
+}
+
+function countEach<Name extends string>(
+	names: readonly Name[],
+	count: (name: Name) => number
+): Record<Name, number> {
+	return Object.fromEntries(names.map(name => [name, count(name)])) as Record<
+		Name,
+		number
+	>
+}
+
+export async function directoryCounts(
+	db: Db,
+	browsing: Browsing
+): Promise<MemberCounts> {
+	const { standing, scope, now } = browsing
+	const manager = may(standing, 'manageMembers')
+	const groups = await roll(db, browsing)
+		.select([
+			'role',
+			'permissions',
+			statusAt(now).as('status'),
+			isUnseen(now).as('unseen'),
+			isAwaiting(db, scope).as('awaiting'),
+			sql<number>`count(*)`.as('count')
+		])
+		.$if(!manager, rows => rows.where(isListed(browsing)))
+		.groupBy(sql`1, 2, 3, 4, 5`)
+		.execute()
+	const total = (some: typeof groups): number =>
+		some.reduce((sum, group) => sum + group.count, 0)
+	const listed = groups.filter(group => group.status !== 'removed')
+	return {
+		listed: total(listed),
+		status: {
+			...countEach(['active', 'suspended', 'removed'] as const, status =>
+				total(groups.filter(group => group.status === status))
+			),
+			invited: await countInvited(db, browsing)
+		},
+		role: countEach(ROLES, role =>
+			total(listed.filter(group => group.role === role))
+		),
+		permission: countEach(PERMISSIONS, name =>
+			total(listed.filter(group => group.permissions.includes(name)))
+		),
+		unseen: total(listed.filter(group => manager && group.unseen)),
+		awaiting: total(listed.filter(group => group.awaiting))
 	}
-)
+}

@@ -15,6 +15,8 @@ export interface News {
 	text: string
 	/** A manager's own words. */
 	reason?: string | null
+	/** Whom to ask, where that is not the actor or the longest-serving Coordinator. */
+	askId?: string
 	/** Emails even those who can still open the scheme, as a warning must. */
 	alwaysEmail?: boolean
 }
@@ -33,7 +35,7 @@ export async function tellMembers(change: Change, news: News): Promise<void> {
 	const { rows } = await sql<Pick<NoticeRow, 'userId'> & { email: boolean }>`
 		with told as (
 			insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
-			select ${noticeId}, u.id, ${schemeId}, ${text}, ${reason}, coalesce(${actorId}, (
+			select ${noticeId}, u.id, ${schemeId}, ${text}, ${reason}, coalesce(${news.askId ?? actorId}, (
 				select "userId" from memberships
 				where "schemeId" = ${schemeId} and role = 'coordinator' and status = 'active' and "userId" <> u.id
 				order by "joinedAt" limit 1

@@ -1,0 +1,104 @@
+import { sayEnd } from '@crime-watch/contract/member-rules'
+import { listMemberHistory } from '@crime-watch/contract/members'
+import { whyNot } from '@crime-watch/contract/policy'
+import {
+	PERMISSION_WORDS,
+	type Permission,
+	ROLE_LABELS
+} from '@crime-watch/contract/roles'
+
+import { knownActivities } from '#access/activity'
+import { answers } from '#access/http/endpoint'
+import { paginate } from '#access/paging'
+import { refuseIf } from '#access/refusal'
+import type { MembershipRow } from '#access/tables'
+
+import { loadMember } from './directory.ts'
+
+/** A logged change holds only the fields that differed. */
+interface Difference {
+	before?: Partial<MembershipRow> | null
+	after?: Partial<MembershipRow>
+}
+
+function sayPermissions(
+	lead: string,
+	these: Permission[] = [],
+	without: Permission[] = []
+): string | false {
+	const labels = these
+		.filter(name => !without.includes(name))
+		.map(name => PERMISSION_WORDS[name].label)
+	return labels.length > 0 && `${lead}: ${labels.join(', ')}`
+}
+
+function sayChanges(
+	{ before, after = {} }: Difference,
+	presetNames: Map<string, string>
+): string[] {
+	const { role, permissions, presetId, suspendedUntil, endsAt } = after
+	return [
+		role &&
+			`Role: ${before?.role ? `${ROLE_LABELS[before.role]} to ` : ''}${ROLE_LABELS[role]}`,
+		presetId === null && 'Preset taken off',
+		presetId &&
+			`Preset: ${presetNames.get(presetId) ?? 'one since deleted'}`,
+		sayPermissions('Gained', permissions, before?.permissions),
+		sayPermissions('Lost', before?.permissions, permissions),
+		suspendedUntil && `Suspended until ${sayEnd(suspendedUntil)}`,
+		endsAt === null && 'End date taken off',
+		endsAt && `Access ends on ${sayEnd(endsAt)}`
+	].filter(line => typeof line === 'string')
+}
+
+export const historyEndpoint = answers(listMemberHistory, async call => {
+	const { db, standing, params, query } = call
+	const member = await loadMember(db, call, params.membershipId)
+	if (member.userId !== standing.userId)
+		refuseIf(whyNot(standing, 'manageMembers'))
+
+	const { items, next } = await paginate(
+		db
+			.selectFrom('activity')
+			.leftJoin('users', 'users.id', 'activity.actorId')
+			.select([
+				'activity.id',
+				'at',
+				'action',
+				'actorKind',
+				'detail',
+				'displayName'
+			])
+			.where('subjectId', '=', member.userId)
+			.where('schemeId', '=', standing.schemeId)
+			.where('targetType', 'in', ['membership', 'premises']),
+		query,
+		{ by: ['activity.at', 'activity.id'], descending: true }
+	)
+	const presets = await db
+		.selectFrom('presets')
+		.select(['id', 'name'])
+		.where('schemeId', '=', standing.schemeId)
+		.execute()
+	const presetNames = new Map(presets.map(({ id, name }) => [id, name]))
+
+	return {
+		next,
+		items: items.map(
+			({ id, at, action, actorKind, displayName, detail }) => {
+				const actor =
+					displayName ??
+					(actorKind === 'operator'
+						? 'The server’s operator'
+						: 'Crime Watch')
+				const says = knownActivities().get(action)?.says ?? action
+				return {
+					id,
+					at,
+					text: `${actor} ${says.split('{subject}').join(member.displayName)}`,
+					changes: sayChanges(detail ?? {}, presetNames)
+				}
+			}
+		)
+	}
+})
