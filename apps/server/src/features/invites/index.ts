@@ -1,10 +1,58 @@
 import type { Feature } from '#access/feature'
 
-import { createInviteEndpoint } from './create.ts'
+import { setAllowance } from './allowance.ts'
+import { followingUp } from './follow-up.ts'
+import { inviting } from './invite.ts'
+import { serveLandingPage } from './landing.ts'
 import { sendInviteMail } from './mail.ts'
-import { redeemInviteEndpoint } from './redeem.ts'
+import { reactions } from './reactions.ts'
+import { reads } from './reads.ts'
+import { redeeming } from './redeem.ts'
+import { serveStopPage } from './stop-mail.ts'
+import { eraseOldInvites, releaseHeldMail, sendReminders } from './sweeps.ts'
+import { waiting } from './waiting.ts'
+
+export { type Batch, type Outcome, inviteAcross, inviteMany } from './invite.ts'
+export { type Inviter, loadInviter } from './inviter.ts'
+export { type Verdict, judgeRows } from './judge.ts'
+export { type PendingInvite, pendingInvites } from './queries.ts'
+export { invitesWithCodes } from './reads.ts'
 
 export const feature: Feature = {
-	endpoints: [createInviteEndpoint, redeemInviteEndpoint],
-	jobs: [sendInviteMail]
+	endpoints: [
+		...inviting,
+		...reads,
+		...followingUp,
+		...redeeming,
+		...waiting
+	],
+	pages(http, server) {
+		serveLandingPage(http, server)
+		serveStopPage(http, server)
+	},
+	reactions,
+	jobs: [sendInviteMail],
+	everyMinute: [sendReminders, releaseHeldMail],
+	daily: [eraseOldInvites],
+	commands: [setAllowance],
+	exportUser: async (db, userId) => ({
+		invitationsAccepted: await db
+			.selectFrom('invites')
+			.select([
+				'schemeId',
+				'email',
+				'name',
+				'role',
+				'note',
+				'createdAt',
+				'usedAt'
+			])
+			.where('usedBy', '=', userId)
+			.execute(),
+		invitationsSent: await db
+			.selectFrom('invites')
+			.select(['schemeId', 'role', 'note', 'createdAt'])
+			.where('invitedBy', '=', userId)
+			.execute()
+	})
 }

@@ -1,118 +1,130 @@
+import type { FastifyRequest } from 'fastify'
+
 import { newAccount } from '@crime-watch/contract/auth'
+import { declineCode, previewCode } from '@crime-watch/contract/invite-replies'
 import { redeemInvite } from '@crime-watch/contract/invites'
 
-import { activity } from '#access/activity'
-import { identify } from '#access/caller'
-import type { Change } from '#access/change'
-import { answers, bearerOf } from '#access/http/endpoint'
+import { type Caller, identify } from '#access/caller'
+import type { Server } from '#access/feature'
+import { type Endpoint, answers, bearerOf } from '#access/http/endpoint'
 import { checked } from '#access/http/validation'
-import { admit } from '#access/membership'
-import { Refusal, conflict } from '#access/refusal'
-import type { MembershipRow } from '#access/tables'
+import { conflict } from '#access/refusal'
 import { countFailures } from '#access/throttle'
 import {
+	EMAIL_TAKEN,
 	createAccount,
 	hashNewPassword,
-	startSession
+	startSession,
+	takenEmailAllowance
 } from '#features/identity'
 
-import { codeDigest } from './codes.ts'
+import { accept, decline } from './answer.ts'
+import { lookUpCode } from './look-up.ts'
 
-const JOINED = activity(
-	'member.joined',
-	'membership',
-	'joined with an invitation'
-)
-const WRONG_CODE = 'wrong_code'
-
-async function redeem(
-	change: Change,
-	code: string,
-	email: string,
-	whose: () => Promise<string>
-): Promise<MembershipRow> {
-	const byCode = change.trx
-		.selectFrom('invites')
-		.selectAll()
-		.where('codeDigest', '=', codeDigest(change.server.keys, code))
-	const glimpse = await byCode.executeTakeFirst()
-	if (glimpse) await change.lock([glimpse.schemeId])
-	const invite = await byCode.executeTakeFirst()
-	if (!invite) {
-		const message = 'That code is not one of ours. Check it and try again.'
-		throw new Refusal(404, WRONG_CODE, message, { code: message })
-	}
-	if (invite.usedAt ?? invite.revokedAt)
-		throw conflict(
-			'code_used',
-			'That code has been used or withdrawn.',
-			'code'
-		)
-	if (invite.expiresAt <= change.now)
-		throw conflict(
-			'code_expired',
-			'That code has expired. Ask for a new one.',
-			'code'
-		)
-	if (invite.email !== email)
-		throw conflict(
-			'wrong_address',
-			'That code was sent to a different email address.',
-			'email'
-		)
-
-	const userId = await whose()
-	change.actor = { kind: 'user', userId }
-	await change.trx
-		.updateTable('invites')
-		.set({ usedAt: change.now })
-		.where('id', '=', invite.id)
-		.execute()
-	return await admit(change, { ...invite, userId }, JOINED)
+/** These routes are open to all, but a token that is sent must be good. */
+async function callerOf(
+	server: Server,
+	request: FastifyRequest,
+	now: string
+): Promise<Caller | undefined> {
+	if (!request.headers.authorization) return undefined
+	return (await identify(server.db, bearerOf(server, request), now)).caller
 }
 
-export const redeemInviteEndpoint = answers(
-	redeemInvite,
-	({ server, db, now, body, request, write }) =>
-		countFailures(
-			server,
-			{ key: `codes from ${request.ip}`, most: 30, minutes: 15 },
-			WRONG_CODE,
-			async () => {
-				if (request.headers.authorization) {
-					const { caller } = await identify(
-						db,
-						bearerOf(server, request),
-						now
-					)
-					return {
-						membership: await write(change =>
-							redeem(change, body.code, caller.email, () =>
-								Promise.resolve(caller.userId)
-							)
-						)
-					}
-				}
-				const { email, displayName, password, deviceName } = checked(
-					newAccount,
-					body
-				)
-				const passwordHash = await hashNewPassword(password, [
-					email,
-					displayName
-				])
-				return await write(async change => {
-					const membership = await redeem(
-						change,
-						body.code,
+function hint(email: string): string {
+	return `${email.slice(0, 1)}•••${email.slice(email.indexOf('@'))}`
+}
+
+function assertAddressed(invited: string, given: string | undefined): void {
+	if (invited !== given)
+		throw conflict(
+			'wrong_address',
+			`That code was sent to a different email address, ${hint(invited)}.`,
+			'email'
+		)
+}
+
+export const redeeming: Endpoint[] = [
+	answers(previewCode, async ({ server, db, now, request, body }) => {
+		const given =
+			body.email ?? (await callerOf(server, request, now))?.email
+		const { invite, proven } = await lookUpCode(server, request.ip, {
+			...body,
+			email: given
+		})
+		const { email, name } = invite
+		const account = db
+			.selectFrom('users')
+			.select('id')
+			.where('email', '=', email)
+		return {
+			...invite,
+			emailHint: hint(email),
+			addressMatches: email === given,
+			invitee: proven
+				? {
 						email,
-						() =>
-							createAccount(change, {
-								email,
-								displayName,
-								passwordHash,
-								verified: false
-							})
+						name,
+						hasAccount: !!(await account.executeTakeFirst())
+					}
+				: null
+		}
+	}),
+
+	answers(declineCode, async ({ server, now, request, body, write }) => {
+		const caller = await callerOf(server, request, now)
+		const { invite } = await lookUpCode(server, request.ip, {
+			...body,
+			email: body.email ?? caller?.email
+		})
+		await write(async change => {
+			if (caller) change.actor = { kind: 'user', userId: caller.userId }
+			await decline(change, invite)
+		})
+	}),
+
+	answers(redeemInvite, async ({ server, now, request, body, write }) => {
+		const caller = await callerOf(server, request, now)
+		const { invite, proven } = await lookUpCode(server, request.ip, {
+			...body,
+			email: caller?.email ?? body.email
+		})
+		if (caller) {
+			assertAddressed(invite.email, caller.email)
+			return await write(async change => {
+				change.refresh([caller.userId], redeemInvite.topics)
+				return {
+					membership: await accept(
+						change,
+						invite,
+						() => caller.userId
+					)
+				}
+			})
+		}
+
+		const { email, displayName, password, deviceName } = checked(
+			newAccount,
+			body
+		)
+		assertAddressed(invite.email, email)
+		const passwordHash = await hashNewPassword(password, [
+			email,
+			displayName
+		])
+		return await countFailures(
+			server,
+			takenEmailAllowance(request.ip),
+			EMAIL_TAKEN,
+			() =>
+				write(async change => {
+					const membership = await accept(change, invite, () =>
+						createAccount(change, {
+							email,
+							displayName,
+							passwordHash,
+							verified: proven
+						})
 					)
 					return {
 						membership,
@@ -123,6 +135,6 @@ export const redeemInviteEndpoint = answers(
 						))
 					}
 				})
-			}
 		)
-)
+	})
+]

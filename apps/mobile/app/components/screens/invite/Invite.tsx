@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react'
 
 import {
 	INVITE_DAYS,
-	type Invite as SentInvite,
+	type IssuedInvite,
 	createInvite
 } from '@crime-watch/contract/invites'
 import { whyNotGrant } from '@crime-watch/contract/policy'
@@ -25,7 +25,7 @@ import { InviteSent } from './InviteSent'
 export function Invite({ navigation }: ScreenProps<'Invite'>): ReactNode {
 	const { schemeId, holder, whyNot } = useScheme()
 	const [send] = useWrite(createInvite)
-	const [sent, setSent] = useState<SentInvite | null>(null)
+	const [sent, setSent] = useState<IssuedInvite | null>(null)
 	const form = useSchemaForm({
 		schema: createInvite.body,
 		defaults: { email: '', role: 'member' },

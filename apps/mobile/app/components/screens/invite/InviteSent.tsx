@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 
-import type { Invite } from '@crime-watch/contract/invites'
+import type { IssuedInvite } from '@crime-watch/contract/invites'
 import { sayDay } from '@crime-watch/contract/london'
 import { aRole } from '@crime-watch/contract/roles'
 
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 import { toast } from '@/components/ui/toast'
 
-export function InviteSent({ invite }: { invite: Invite }): ReactNode {
+export function InviteSent({ invite }: { invite: IssuedInvite }): ReactNode {
 	async function copy(): Promise<void> {
 		if (await setStringAsync(invite.code)) toast.success('Code copied.')
 		else toast.error('The code could not be copied. Select it instead.')
@@ -20,7 +20,7 @@ export function InviteSent({ invite }: { invite: Invite }): ReactNode {
 
 	return (
 		<>
-			{invite.emailed ? (
+			{invite.state === 'waiting' ? (
 				<Notice tone='success' title='Invitation sent'>
 					{invite.email} is invited as {aRole(invite.role)}.
 				</Notice>

@@ -1,0 +1,103 @@
+import { sql } from 'kysely'
+
+import { INVITE_LIMITS } from '@crime-watch/contract/invites'
+import { londonDay } from '@crime-watch/contract/london'
+
+import type { Change } from '#access/change'
+import type { Command } from '#access/feature'
+import { badField, found } from '#access/refusal'
+import { OPERATOR, write } from '#access/write'
+
+import { ALLOWANCE_SET } from './activities.ts'
+
+export interface Sender {
+	schemeId: string
+	userId: string
+}
+
+/**
+ * Takes up to `wanted` emails from today's allowance, and says how many it got.
+ * The scheme and the inviter are each held to it, so that neither more schemes
+ * nor more inviters buy more mail. The higher of their two limits applies.
+ */
+export async function takeAllowance(
+	change: Change,
+	{ schemeId, userId }: Sender,
+	wanted: number
+): Promise<number> {
+	const holders = [schemeId, userId]
+	const { rows } = await sql<{ used: number; most: number | null }>`
+		insert into "inviteMailAllowances" as held ("holderId", day, used)
+		select unnest(${holders}::text[]), ${londonDay(change.now)}, ${wanted}
+		on conflict ("holderId") do update
+			set day = excluded.day, used = excluded.used + case when held.day = excluded.day then held.used else 0 end
+		returning used, most
+	`.execute(change.trx)
+	const limits = rows.flatMap(row => row.most ?? [])
+	const most =
+		limits.length > 0 ? Math.max(...limits) : INVITE_LIMITS.mailADay
+	const over = Math.min(
+		wanted,
+		Math.max(0, ...rows.map(row => row.used - most))
+	)
+	if (over > 0)
+		await change.trx
+			.updateTable('inviteMailAllowances')
+			.set(eb => ({ used: eb('used', '-', over) }))
+			.where('holderId', 'in', holders)
+			.execute()
+	return wanted - over
+}
+
+export function forgetAllowance(
+	change: Change,
+	holderId: string
+): Promise<unknown> {
+	return change.trx
+		.deleteFrom('inviteMailAllowances')
+		.where('holderId', '=', holderId)
+		.execute()
+}
+
+const USAGE = 'mail-allowance SLUG|EMAIL NUMBER'
+
+export const setAllowance: Command = {
+	name: 'mail-allowance',
+	usage: USAGE,
+	summary:
+		'Set how many invitations a scheme or an inviter may email in a day',
+	run: (server, [whose = '', number = '']) =>
+		write(server, OPERATOR, async change => {
+			if (!/^\d{1,6}$/.test(number))
+				throw badField('number', `Give a whole number: ${USAGE}`)
+			const most = Number(number)
+			const name = whose.toLowerCase()
+			const isPerson = name.includes('@')
+			const holder = isPerson
+				? change.trx
+						.selectFrom('users')
+						.select('id')
+						.where('email', '=', name)
+				: change.trx
+						.selectFrom('schemes')
+						.select('id')
+						.where('slug', '=', name)
+			const { id } = found(
+				await holder.executeTakeFirst(),
+				isPerson ? 'person' : 'scheme'
+			)
+			await change.trx
+				.insertInto('inviteMailAllowances')
+				.values({ holderId: id, most })
+				.onConflict(clash =>
+					clash.column('holderId').doUpdateSet({ most })
+				)
+				.execute()
+			change.log(ALLOWANCE_SET, {
+				schemeId: isPerson ? null : id,
+				targetId: id,
+				detail: { most }
+			})
+			return `${name} may now email ${most} invitations a day. Any that are waiting go within a minute.`
+		})
+}

@@ -1,0 +1,80 @@
+import { sql } from 'kysely'
+
+import { whyNotInvite } from '@crime-watch/contract/invite-policy'
+
+import type { Change } from '#access/change'
+import { type Reaction, on } from '#access/events'
+
+import { forgetAllowance } from './allowance.ts'
+import { presentInviter } from './inviter.ts'
+import { isUnanswered } from './queries.ts'
+import { revokeThese, revokeWhere } from './revoke.ts'
+
+/** Revokes whatever this person has sent and could no longer send. */
+async function holdToCeiling(
+	change: Change,
+	{ schemeId, userId }: { schemeId: string; userId: string }
+): Promise<void> {
+	const sent = await change.trx
+		.selectFrom('invites')
+		.select(['id', 'role', 'permissions', 'premisesId'])
+		.where('invitedBy', '=', userId)
+		.where('schemeId', '=', schemeId)
+		.where(isUnanswered)
+		.where('expiresAt', '>', change.now)
+		.execute()
+	if (sent.length === 0) return
+	const inviter = await presentInviter(change, schemeId, userId)
+	await revokeThese(
+		change,
+		schemeId,
+		sent.filter(invite => !inviter || whyNotInvite(inviter, invite)),
+		'inviter'
+	)
+}
+
+export const reactions: Reaction[] = [
+	on('membershipChanged', async (change, { before, after }) => {
+		if (before) await holdToCeiling(change, after)
+		// A spare code must not bring back a role, or a place, that is later taken away.
+		if (before?.status !== after.status || before.role !== after.role)
+			await revokeWhere(
+				change,
+				after.schemeId,
+				sql`email = (select email from users where id = ${after.userId})`,
+				'membership'
+			)
+	}),
+	on('premisesManagerEnded', holdToCeiling),
+	on('premisesChangedHands', (change, { schemeId, premisesId }) =>
+		revokeWhere(
+			change,
+			schemeId,
+			sql`"premisesId" = ${premisesId} and role = 'member'`,
+			'premises'
+		)
+	),
+	on('emailVerified', (change, { userId }) =>
+		change.trx
+			.updateTable('invites')
+			.set({ delivery: 'held' })
+			.where('invitedBy', '=', userId)
+			.where('delivery', '=', 'unverified')
+			.execute()
+	),
+	on('userErased', async (change, { userId, email }) => {
+		await change.trx
+			.deleteFrom('invites')
+			.where(eb => eb.or({ email, usedBy: userId }))
+			.execute()
+		await change.trx
+			.updateTable('invites')
+			.set({ note: null })
+			.where('invitedBy', '=', userId)
+			.execute()
+		await forgetAllowance(change, userId)
+	}),
+	on('schemeErased', (change, { schemeId }) =>
+		forgetAllowance(change, schemeId)
+	)
+]
