@@ -95,6 +95,7 @@ export const appointCoordinator: Command = {
 					.map(one => one.userId)
 					.filter(id => id !== userId),
 				text: 'The operator of this Crime Watch server has appointed a new Coordinator for the scheme.',
+				askId: userId,
 				alwaysEmail: true
 			})
 			await tellMembers(change, {
