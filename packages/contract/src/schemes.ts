@@ -55,6 +55,14 @@ export const scheme = z.object({
 })
 export type Scheme = z.infer<typeof scheme>
 
+/** "Pub watch · Eastmere" */
+export function sayPlace({
+	type,
+	town
+}: Pick<Scheme, 'type' | 'town'>): string {
+	return type === 'other' ? town : `${SCHEME_TYPE_LABELS[type]} · ${town}`
+}
+
 export const KEPT_AFTER_CLOSING_DAYS = 30
 
 /** When a closed scheme is erased, unless it is reopened first. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { listForces } from '@crime-watch/contract/forces'
-import { SCHEME_TYPE_LABELS } from '@crime-watch/contract/schemes'
+import { sayPlace } from '@crime-watch/contract/schemes'
 
 import { Card } from '@/components/ui/Card'
 import { Detail } from '@/components/ui/Detail'
@@ -38,9 +38,7 @@ export function SchemeSummary(): ReactNode {
 			<Card>
 				<View className='gap-0.5'>
 					<Text variant='heading'>{scheme.name}</Text>
-					<Text tone='quiet'>
-						{SCHEME_TYPE_LABELS[scheme.type]} · {scheme.town}
-					</Text>
+					<Text tone='quiet'>{sayPlace(scheme)}</Text>
 				</View>
 				<View className='flex-row flex-wrap gap-x-8 gap-y-3'>
 					<Detail label='Web address' value={scheme.slug} />

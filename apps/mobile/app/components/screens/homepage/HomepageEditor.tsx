@@ -1,0 +1,124 @@
+import Eye from 'lucide-react-native/icons/eye'
+import Plus from 'lucide-react-native/icons/plus'
+import Trash from 'lucide-react-native/icons/trash'
+import { type ReactNode, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+
+import {
+	type Homepage,
+	MOST_NOTICES,
+	saveHomepage
+} from '@crime-watch/contract/homepage'
+
+import { Page } from '@/components/layout/Page'
+import { Notice } from '@/components/ui/Notice'
+import { Button } from '@/components/ui/button/Button'
+import { IconButton } from '@/components/ui/button/IconButton'
+import { SubmitButton } from '@/components/ui/field/SubmitButton'
+import { TextField } from '@/components/ui/field/TextField'
+import { Sheet } from '@/components/ui/overlay/Sheet'
+
+import { useEditVersion } from '@/hooks/useEditVersion'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useScheme } from '@/hooks/useScheme'
+import { useStack } from '@/hooks/useStack'
+import { useWrite } from '@/hooks/useWrite'
+
+import { HomepagePreview } from './HomepagePreview'
+
+export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
+	const { schemeId, whyNot } = useScheme()
+	const stack = useStack()
+	const [save] = useWrite(saveHomepage)
+	const version = useEditVersion(page.version)
+	const [previewing, setPreviewing] = useState(false)
+	const { headline, about, contactLine } = page
+	const form = useSchemaForm({
+		schema: saveHomepage.body,
+		defaults: { headline, about, contactLine, notices: page.notices },
+		onSubmit: async body => {
+			await save({
+				params: { schemeId },
+				body: { ...body, version: version() }
+			})
+			stack.goBack()
+		}
+	})
+	const notices = useWatch({ control: form.control, name: 'notices' }) ?? []
+	const setNotices = (next: string[]): void =>
+		form.setValue('notices', next, { shouldDirty: true })
+
+	return (
+		<Page
+			title='Edit the page'
+			actions={
+				<Button
+					label='Preview'
+					variant='quiet'
+					icon={Eye}
+					onPress={() => setPreviewing(true)}
+				/>
+			}
+			footer={
+				<SubmitButton
+					form={form}
+					label={page.published ? 'Save and publish' : 'Save draft'}
+					whyNot={whyNot('runScheme')}
+				/>
+			}
+		>
+			<Notice>
+				Anyone can read a published page. Never name or picture a banned
+				person or a suspect.
+			</Notice>
+			<TextField form={form} name='headline' label='Headline' />
+			<TextField
+				form={form}
+				name='about'
+				label='About the scheme'
+				kind='prose'
+			/>
+			<TextField
+				form={form}
+				name='contactLine'
+				label='Contact line'
+				hint='Such as an email address or a phone number for the scheme.'
+			/>
+			{notices.map((_, index) => (
+				<TextField
+					key={index}
+					form={form}
+					name={`notices.${index}`}
+					label={`Notice ${index + 1}`}
+					kind='prose'
+					className='min-h-24'
+					trailing={
+						<IconButton
+							icon={Trash}
+							label={`Remove notice ${index + 1}`}
+							tone='quiet'
+							onPress={() =>
+								setNotices(
+									notices.filter((_, at) => at !== index)
+								)
+							}
+						/>
+					}
+				/>
+			))}
+			{notices.length < MOST_NOTICES && (
+				<Button
+					label='Add a public notice'
+					variant='outline'
+					icon={Plus}
+					onPress={() => setNotices([...notices, ''])}
+				/>
+			)}
+			{previewing && (
+				<Sheet title='Preview' onClose={() => setPreviewing(false)}>
+					<HomepagePreview page={form.getValues()} />
+				</Sheet>
+			)}
+		</Page>
+	)
+}

@@ -1,0 +1,83 @@
+import type { FastifyInstance } from 'fastify'
+
+import { sayPlace, slug as slugSchema } from '@crime-watch/contract/schemes'
+
+import type { Server } from '#access/feature'
+import { found } from '#access/refusal'
+import type { SchemeRow } from '#access/tables'
+import { sendPublicImage } from '#features/attachments'
+import { type Page, sendPage } from '#platform/pages/page'
+
+import { type Stored, homepages, logoPath, pagePath } from './queries.ts'
+
+const TEMPLATE = `<% if (it.logoPath) { %><img class="logo" src="<%= it.logoPath %>" alt="" width="96" height="96"><% } %>
+<h1><%= it.name %></h1>
+<p class="quiet"><%= it.place %></p>
+<% if (it.headline) { %><h2><%= it.headline %></h2><% } %>
+<% if (it.about) { %><p class="typed"><%= it.about %></p><% } %>
+<% if (it.notices.length) { %><h2>Notices</h2>
+<% for (const notice of it.notices) { %><div class="card"><p class="typed"><%= notice %></p></div><% } } %>
+<% if (it.contactLine) { %><h2>Contact</h2><p><%= it.contactLine %></p><% } %>
+<p class="quiet">This is not a way to report a crime. In an emergency call 999, or otherwise 101.</p>
+<a class="button outline" href="/app">Members’ sign-in</a>`
+
+const NO_PAGE: Page = {
+	title: 'No such page',
+	template: `<h1>No such page</h1>
+<p>No scheme has published a page at this address. Check it with whoever gave it to you.</p>`,
+	data: {}
+}
+
+type Published = Stored & Pick<SchemeRow, 'name' | 'type' | 'town' | 'slug'>
+
+async function findPublished(
+	{ db }: Server,
+	typed: string
+): Promise<Published | undefined> {
+	const slug = slugSchema.safeParse(typed).data
+	if (!slug) return undefined
+	return await homepages(db)
+		.innerJoin('schemes', 'schemes.id', 'homepages.schemeId')
+		.select(['name', 'type', 'town', 'slug'])
+		.where('slug', '=', slug)
+		.where('published', '=', true)
+		.where('closedAt', 'is', null)
+		.executeTakeFirst()
+}
+
+function publicPage(page: Published): Page {
+	return {
+		title: page.name,
+		template: TEMPLATE,
+		data: {
+			...page,
+			place: sayPlace(page),
+			logoPath: logoPath(page.slug, page)
+		}
+	}
+}
+
+interface BySlug {
+	Params: { slug: string }
+}
+
+export function servePages(http: FastifyInstance, server: Server): void {
+	// A page that is taken down must go at once.
+	http.addHook('onRequest', async (_, reply) => {
+		reply.header('cache-control', 'no-cache')
+	})
+	http.get<BySlug>(pagePath(':slug'), async ({ params }, reply) => {
+		const page = await findPublished(server, params.slug)
+		return page
+			? sendPage(reply, publicPage(page))
+			: sendPage(reply.status(404), NO_PAGE)
+	})
+	http.get<BySlug>(`${pagePath(':slug')}/logo`, async ({ params }, reply) => {
+		const page = await findPublished(server, params.slug)
+		return await sendPublicImage(
+			server,
+			reply,
+			found(page?.logos[0], 'logo').id
+		)
+	})
+}
