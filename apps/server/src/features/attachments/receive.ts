@@ -36,6 +36,7 @@ const PARSING = {
 		fieldSize: 2000
 	}
 }
+const ROOM_FOR_FIELDS = 64 * 1024
 const LEFT_BY_A_CRASH_MS = 3_600_000
 
 const uploadFields = z.object({
@@ -45,6 +46,10 @@ const uploadFields = z.object({
 
 export function incomingFolder({ config }: Server): string {
 	return join(config.dataDir, 'incoming')
+}
+
+function tooLarge(): Refusal {
+	return new Refusal(413, 'too_large', FILE_TOO_LARGE)
 }
 
 function unreadable(error: unknown): never {
@@ -57,6 +62,8 @@ async function readForm(
 	request: FastifyRequest,
 	path: string
 ): Promise<Received> {
+	const declared = Number(request.headers['content-length'])
+	if (declared > ATTACHMENT_LIMITS.bytes + ROOM_FOR_FIELDS) throw tooLarge()
 	const fields: Record<string, unknown> = {}
 	let filename: string | undefined
 	for await (const part of request.parts(PARSING)) {
@@ -67,8 +74,7 @@ async function readForm(
 		// Browsers write a quotation mark in a file's name this way.
 		filename = String(part.filename ?? '').replaceAll('%22', '"')
 		await pipeline(part.file, createWriteStream(path, { mode: 0o600 }))
-		if (part.file.truncated)
-			throw new Refusal(413, 'too_large', FILE_TOO_LARGE)
+		if (part.file.truncated) throw tooLarge()
 	}
 	if (filename === undefined) throw badField('file', 'Choose a file.')
 	const { size } = await stat(path)
