@@ -1,1 +1,8 @@
+export { GalleryAccess } from '@/components/screens/member-access/GalleryAccess'
+export { PermissionGrid } from '@/components/screens/member-access/PermissionGrid'
+export { MemberDetail } from '@/components/screens/member-detail/MemberDetail'
 export { Members } from '@/components/screens/members/Members'
+export { Notices } from '@/components/screens/notices/Notices'
+export { Presets } from '@/components/screens/presets/Presets'
+export { AccessReview } from '@/components/screens/review/AccessReview'
+export { ReviewPass } from '@/components/screens/review/ReviewPass'

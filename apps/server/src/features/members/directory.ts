@@ -50,7 +50,7 @@ export async function directoryPage(
 	const { status, role, permission, premisesId, unseen, awaiting } = filter
 	if (unseen || status === 'suspended' || status === 'removed')
 		refuseIf(whyNot(standing, 'manageMembers'))
-	if (status === 'invited') return await invitedPage(db, browsing, filter)
+	if (status === 'invited') return await invitedPage(db, scope, filter)
 
 	let rows = searched(members(db, browsing), browsing, filter.q).where(
 		status ? sql<boolean>`${statusAt(now)} = ${status}` : isListed(browsing)
@@ -125,7 +125,7 @@ export async function directoryCounts(
 			...countEach(['active', 'suspended', 'removed'] as const, status =>
 				total(groups.filter(group => group.status === status))
 			),
-			invited: await countInvited(db, browsing)
+			invited: await countInvited(db, scope)
 		},
 		role: countEach(ROLES, role =>
 			total(listed.filter(group => group.role === role))

@@ -2,60 +2,75 @@ import { sql } from 'kysely'
 
 import type { Member, MemberFilter } from '@crime-watch/contract/members'
 import type { Page, PageQuery } from '@crime-watch/contract/paging'
-import { may } from '@crime-watch/contract/policy'
+import type { Workplace } from '@crime-watch/contract/premises'
 
 import { paginate } from '#access/paging'
+import type { Scope } from '#access/standing'
+import { pendingInvites } from '#features/invites'
 import type { Db } from '#platform/database/tables'
 
-import { type Viewing, searchWords } from './queries.ts'
+import { searchWords } from './queries.ts'
 
-function invited(db: Db, { standing, now }: Viewing) {
-	return db
-		.selectFrom('invites')
-		.where('schemeId', '=', standing.schemeId)
-		.where('usedAt', 'is', null)
-		.where('revokedAt', 'is', null)
-		.where('expiresAt', '>', now)
-}
+const NOT_YET_JOINED = {
+	userId: null,
+	status: 'invited',
+	suspendedUntil: null,
+	statusReason: null,
+	version: 0,
+	photoId: null,
+	badge: null
+} as const
 
-export async function countInvited(db: Db, viewing: Viewing): Promise<number> {
-	const { count } = await invited(db, viewing)
+export async function countInvited(db: Db, scope: Scope): Promise<number> {
+	const { count } = await pendingInvites(db, scope)
+		.clearSelect()
 		.select(sql<number>`count(*)`.as('count'))
 		.executeTakeFirstOrThrow()
 	return count
 }
 
+/** Open invitations, as rows of the directory. */
 export async function invitedPage(
 	db: Db,
-	viewing: Viewing,
+	scope: Scope,
 	filter: MemberFilter & PageQuery
 ): Promise<Page<Member>> {
-	const manager = may(viewing.standing, 'manageMembers')
-	let rows = invited(db, viewing).selectAll()
-	for (const word of searchWords(filter.q))
+	const { q, role, permission, premisesId } = filter
+	let rows = db
+		.selectFrom(pendingInvites(db, scope).as('invited'))
+		.leftJoin('premises', 'premises.id', 'invited.premisesId')
+		.leftJoin('presets', 'presets.id', 'invited.presetId')
+		.selectAll('invited')
+		.select([
+			'presets.name as title',
+			sql<
+				Workplace[]
+			>`case when premises.id is null then '[]' else json_build_array(
+				json_build_object('id', premises.id, 'name', premises.name, 'manager', false)
+			) end`.as('premises')
+		])
+	for (const word of searchWords(q))
 		rows = rows.where(
-			sql<boolean>`${manager} and strpos(email, ${word}) > 0`
+			sql<boolean>`strpos(concat_ws(' ', invited."nameKey", replace(email, '''', ''), premises."nameKey"), ${word}) > 0`
 		)
-	if (filter.role) rows = rows.where('role', '=', filter.role)
-	const { items, next } = await paginate(rows, filter, { by: ['id'] })
+	if (role) rows = rows.where('role', '=', role)
+	if (permission)
+		rows = rows.where(
+			sql<boolean>`${permission} = any(invited.permissions)`
+		)
+	if (premisesId) rows = rows.where('premisesId', '=', premisesId)
+
+	const { items, next } = await paginate(rows, filter, {
+		by: ['invited.nameKey', 'invited.id']
+	})
 	return {
 		next,
-		items: items.map(({ email, ...row }) => ({
+		items: items.map(row => ({
 			...row,
-			userId: null,
-			status: 'invited',
+			...NOT_YET_JOINED,
 			joinedAt: row.createdAt,
-			endsAt: null,
-			suspendedUntil: null,
-			statusReason: null,
-			version: 0,
-			displayName: manager ? email : 'Invited person',
-			photoId: null,
-			badge: null,
-			presetId: null,
-			title: null,
-			premises: [],
-			...(manager && { email })
+			displayName: row.name ?? row.email ?? 'Invited person',
+			email: row.email ?? undefined
 		}))
 	}
 }

@@ -22,6 +22,7 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 
+import { LeaveButton } from '../member-detail/LeaveButton'
 import { WhomToAsk } from './WhomToAsk'
 
 /** Stands in for Home's tiles while something keeps the person out of the chosen scheme. */
@@ -98,6 +99,7 @@ export function Barred({ barrier }: { barrier: Barrier }): ReactNode {
 			{(suspended || (barrier === 'closed' && !may('runScheme'))) && (
 				<WhomToAsk />
 			)}
+			{barrier !== 'closed' && <LeaveButton />}
 		</View>
 	)
 }

@@ -8,6 +8,7 @@ import { Loaded } from '@/components/ui/Loaded'
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useMySchemes } from '@/hooks/useMySchemes'
 
+import { UnreadNotices } from '../notices/UnreadNotices'
 import { Barred } from './Barred'
 import { HomeHeader } from './HomeHeader'
 import { NoScheme } from './NoScheme'
@@ -43,6 +44,7 @@ export function Home(): ReactNode {
 				<HomeHeader chosen={chosen} />
 				<View className='gap-3 p-gutter lg:px-0'>
 					<VerifyPrompt />
+					<UnreadNotices />
 					<Loaded read={read}>{content}</Loaded>
 				</View>
 			</ScrollView>

@@ -1,32 +1,93 @@
+import Download from 'lucide-react-native/icons/download'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
-import UsersRound from 'lucide-react-native/icons/users-round'
 import { type ReactNode, useState } from 'react'
 
-import { listMembers } from '@crime-watch/contract/members'
-import { ROLE_LABELS } from '@crime-watch/contract/roles'
+import { countMembers, exportMembers } from '@crime-watch/contract/members'
 
 import { Page } from '@/components/layout/Page'
-import { PersonAvatar } from '@/components/ui/PersonAvatar'
-import { SearchBox } from '@/components/ui/SearchBox'
-import { Tag } from '@/components/ui/Tag'
+import { Tabs } from '@/components/ui/Tabs'
 import { Button } from '@/components/ui/button/Button'
-import { PagedList } from '@/components/ui/list/PagedList'
-import { Row } from '@/components/ui/list/Row'
+import { MoreButton } from '@/components/ui/button/MoreButton'
 
-import { useList } from '@/hooks/useList'
+import { useRead } from '@/hooks/useRead'
+import { useSaveFile } from '@/hooks/useSaveFile'
 import { useScheme } from '@/hooks/useScheme'
 import type { ScreenProps } from '@/navigation/navigation.types'
+import { callApi } from '@/services/api/call-api.service'
+
+import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
+import { BulkChange } from '../member-edit/BulkChange'
+import { Directory } from './Directory'
+import { Hub } from './Hub'
+import { UNFILTERED, useFilters } from './useFilters'
 
 export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
-	const { schemeId, may } = useScheme()
+	const { schemeId, scheme, may, counts: tiles } = useScheme()
+	const [tab, setTab] = useState<'people' | 'hub'>('people')
 	const [q, setQ] = useState('')
-	const list = useList(listMembers, { params: { schemeId }, query: { q } })
+	const [selecting, setSelecting] = useState(false)
+	const filters = useFilters()
+	const counts = useRead(countMembers, { params: { schemeId } }).data
+	const whyNotOffline = useNeedsConnection()
+	const manager = may('manageMembers')
+	const query = { ...filters.query, q }
+	const { save } = useSaveFile()
+	const spreadsheet = {
+		name: `${scheme.slug}-members.csv`,
+		mime: exportMembers.reply,
+		content: () => callApi(exportMembers, { params: { schemeId }, query })
+	}
+
+	const tabs = (
+		<Tabs
+			value={tab}
+			onChange={chosen => {
+				if (chosen !== tab) setQ('')
+				setTab(chosen)
+			}}
+			options={[
+				{ value: 'people', label: 'People' },
+				{
+					value: 'hub',
+					label: manager ? 'Manage' : 'More',
+					count: tiles.members
+				}
+			]}
+		/>
+	)
+
 	return (
 		<Page
 			title='Members'
-			scroll={false}
+			scroll={tab === 'hub'}
+			actions={
+				manager && (
+					<MoreButton
+						title='Members'
+						actions={[
+							{
+								label: 'Change several people',
+								icon: ListChecks,
+								whyNot:
+									whyNotOffline ??
+									(query.status === 'invited'
+										? 'People who are invited can be changed once they join.'
+										: null),
+								onPress: () => setSelecting(true)
+							},
+							{
+								label: 'Save this list as CSV',
+								icon: Download,
+								whyNot: whyNotOffline,
+								onPress: () => save(spreadsheet)
+							}
+						]}
+					/>
+				)
+			}
 			footer={
-				may('manageMembers') && (
+				manager && (
 					<Button
 						label='Invite someone'
 						icon={UserRoundPlus}
@@ -37,31 +98,32 @@ export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
 				)
 			}
 		>
-			<PagedList
-				list={list}
-				keyOf={member => member.id}
-				header={<SearchBox label='Search members' onSearch={setQ} />}
-				empty={{
-					icon: UsersRound,
-					title: 'Nobody matches',
-					hint: 'Try part of their name.'
-				}}
-				renderItem={member => (
-					<Row
-						avatar={<PersonAvatar person={member} />}
-						title={member.displayName}
-						badge={member.badge}
-						preview={[ROLE_LABELS[member.role], member.email]
-							.filter(Boolean)
-							.join(' · ')}
-						trailing={
-							member.status === 'suspended' && (
-								<Tag tone='warning' label='Suspended' />
-							)
-						}
+			{tab === 'people' ? (
+				<Directory
+					tabs={tabs}
+					filters={filters}
+					counts={counts}
+					q={q}
+					onSearch={setQ}
+				/>
+			) : (
+				<>
+					{tabs}
+					<Hub
+						counts={counts}
+						onShowAwaiting={() => {
+							filters.choose({ ...UNFILTERED, view: 'awaiting' })
+							setTab('people')
+						}}
 					/>
-				)}
-			/>
+				</>
+			)}
+			{selecting && (
+				<BulkChange
+					filter={query}
+					onClose={() => setSelecting(false)}
+				/>
+			)}
 		</Page>
 	)
 }

@@ -12,7 +12,7 @@ import type {
 import type { Glyph } from '@/types/icon.types'
 
 /** The screens that need only a scheme to open. */
-type SchemeScreen = {
+export type SchemeScreen = {
 	[Name in ScreenName]: InScheme extends ScreenParams[Name] ? Name : never
 }[ScreenName]
 

@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { getMember } from '@crime-watch/contract/members'
+
+import { Page } from '@/components/layout/Page'
+import { Loaded } from '@/components/ui/Loaded'
+import { Section } from '@/components/ui/Section'
+import { Button } from '@/components/ui/button/Button'
+import { MoreButton } from '@/components/ui/button/MoreButton'
+
+import { useRead } from '@/hooks/useRead'
+import { useScheme } from '@/hooks/useScheme'
+import type { ScreenProps } from '@/navigation/navigation.types'
+
+import { useMemberActions } from '../member-edit/useMemberActions'
+import { MemberPremises } from '../premises/MemberPremises'
+import { HandOverButton } from '../succession/HandOverButton'
+import { AccessNotice } from './AccessNotice'
+import { LeaveButton } from './LeaveButton'
+import { MemberFacts } from './MemberFacts'
+import { MemberHeading } from './MemberHeading'
+import { MemberHistory } from './MemberHistory'
+import { MemberPermissions } from './MemberPermissions'
+import { MemberTerms } from './MemberTerms'
+
+export function MemberDetail({
+	route
+}: ScreenProps<'MemberDetail'>): ReactNode {
+	const { schemeId, membershipId } = route.params
+	const { may, membership } = useScheme()
+	const read = useRead(getMember, { params: { schemeId, membershipId } })
+	const actions = useMemberActions()
+	const manager = may('manageMembers')
+	const own = membershipId === membership.id
+	const shown = read.data
+	const ending =
+		shown && manager && !own && shown.status !== 'removed' ? shown : null
+
+	return (
+		<Page
+			title={own ? 'Your membership' : 'Member'}
+			actions={
+				shown &&
+				manager && (
+					<MoreButton
+						title={shown.displayName}
+						actions={actions.actionsFor(shown)}
+					/>
+				)
+			}
+			footer={
+				ending &&
+				!actions.whyNot(ending, {}) && (
+					<View className='flex-row flex-wrap gap-2'>
+						{ending.status === 'active' && (
+							<Button
+								{...actions.edit(ending, 'suspend')}
+								label='Suspend'
+								variant='outline'
+								className='grow'
+							/>
+						)}
+						<Button
+							{...actions.edit(ending, 'remove')}
+							label='Remove'
+							variant='outline'
+							className='grow'
+						/>
+					</View>
+				)
+			}
+		>
+			<Loaded read={read}>
+				{member => (
+					<>
+						<MemberHeading member={member} />
+						{manager && (
+							<AccessNotice
+								member={member}
+								restore={actions.restore(member)}
+							/>
+						)}
+						{member.status !== 'removed' && (manager || own) && (
+							<>
+								<MemberTerms
+									member={member}
+									actions={actions}
+								/>
+								<MemberPermissions
+									member={member}
+									actions={actions}
+								/>
+							</>
+						)}
+						<MemberPremises member={member} />
+						<Section title='About'>
+							<MemberFacts member={member} />
+						</Section>
+						{(manager || own) && <MemberHistory member={member} />}
+						<HandOverButton member={member} />
+						{own && <LeaveButton />}
+					</>
+				)}
+			</Loaded>
+			{actions.sheet}
+		</Page>
+	)
+}

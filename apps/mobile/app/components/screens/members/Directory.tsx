@@ -1,0 +1,88 @@
+import UsersRound from 'lucide-react-native/icons/users-round'
+import type { ReactNode } from 'react'
+
+import type { MemberCounts } from '@crime-watch/contract/members'
+
+import { Text } from '@/components/ui/Text'
+import { PagedList } from '@/components/ui/list/PagedList'
+
+import { useScheme } from '@/hooks/useScheme'
+
+import { useMemberActions } from '../member-edit/useMemberActions'
+import { DirectoryFilters } from './DirectoryFilters'
+import { MemberRow } from './MemberRow'
+import { useDirectory } from './useDirectory'
+import { type Filters, UNFILTERED } from './useFilters'
+
+interface Props {
+	/** Drawn first, and scrolls away with the list. */
+	tabs: ReactNode
+	filters: Filters
+	counts: MemberCounts | undefined
+	q: string
+	onSearch: (text: string) => void
+}
+
+export function Directory({
+	tabs,
+	filters,
+	counts,
+	q,
+	onSearch
+}: Props): ReactNode {
+	const { may } = useScheme()
+	const list = useDirectory({ ...filters.query, q })
+	const { actionsFor, sheet } = useMemberActions()
+	const manager = may('manageMembers')
+	const soleCoordinator =
+		may('runScheme') &&
+		counts?.role.coordinator === 1 &&
+		!filters.narrowed &&
+		!q
+
+	return (
+		<>
+			<PagedList
+				list={list}
+				keyOf={member => member.id}
+				header={
+					<>
+						{tabs}
+						<DirectoryFilters
+							filters={filters}
+							counts={counts}
+							onSearch={onSearch}
+						/>
+						{soleCoordinator && (
+							<Text variant='small' tone='quiet'>
+								You are the only Coordinator. A second would
+								keep the scheme going if you were away.
+							</Text>
+						)}
+					</>
+				}
+				empty={{
+					icon: UsersRound,
+					title: 'Nobody matches',
+					hint: manager
+						? 'Try part of a name, premises or email address.'
+						: 'Try part of a name or premises.',
+					action: filters.narrowed
+						? {
+								label: 'Clear filters',
+								variant: 'outline',
+								onPress: () => filters.choose(UNFILTERED)
+							}
+						: undefined
+				}}
+				renderItem={member => (
+					<MemberRow
+						member={member}
+						actions={manager ? actionsFor(member) : undefined}
+					/>
+				)}
+			/>
+			{sheet}
+		</>
+	)
+}

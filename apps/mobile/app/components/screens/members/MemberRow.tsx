@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+
+import type { Member } from '@crime-watch/contract/members'
+
+import { PersonAvatar } from '@/components/ui/PersonAvatar'
+import { Row } from '@/components/ui/list/Row'
+import type { Actions } from '@/components/ui/overlay/ActionCard'
+
+import { useStack } from '@/hooks/useStack'
+
+import { sayWho } from './describe-member'
+import { memberTags } from './member-tags'
+
+interface Props {
+	member: Member
+	/** In place of their position and premises. */
+	preview?: string
+	actions?: Actions
+}
+
+export function MemberRow({
+	member,
+	preview = sayWho(member),
+	actions
+}: Props): ReactNode {
+	const stack = useStack()
+	const { schemeId, id: membershipId } = member
+	return (
+		<Row
+			avatar={<PersonAvatar person={member} />}
+			title={member.displayName}
+			badge={member.badge}
+			preview={preview}
+			tags={memberTags(member)}
+			actions={actions}
+			onPress={
+				member.userId
+					? () =>
+							stack.navigate('MemberDetail', {
+								schemeId,
+								membershipId
+							})
+					: undefined
+			}
+		/>
+	)
+}

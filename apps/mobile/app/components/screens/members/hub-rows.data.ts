@@ -1,0 +1,73 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import Eye from 'lucide-react-native/icons/eye'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import Settings from 'lucide-react-native/icons/settings'
+import Store from 'lucide-react-native/icons/store'
+import Tags from 'lucide-react-native/icons/tags'
+import type { ComponentType } from 'react'
+
+import type { Ability } from '@crime-watch/contract/policy'
+
+import type { Glyph } from '@/types/icon.types'
+
+import type { SchemeScreen } from '../scheme-settings/settings-rows.data'
+import { ReviewDue } from './ReviewDue'
+
+export interface HubRow {
+	screen: SchemeScreen
+	icon: Glyph
+	title: string
+	preview: string
+	/** Left out, every member sees the row. */
+	needs?: Ability
+	/** Draws what this row adds to the Members tile's count. */
+	Waiting?: ComponentType
+}
+
+export const HUB_GROUPS: Record<string, HubRow[]> = {
+	Access: [
+		{
+			screen: 'GalleryAccess',
+			icon: Eye,
+			title: 'Who can see the gallery',
+			preview: 'Everyone who can see offenders’ photos, and why.',
+			needs: 'manageMembers'
+		},
+		{
+			screen: 'AccessReview',
+			icon: ClipboardCheck,
+			title: 'Access review',
+			preview: 'Check that everyone still needs to be here.',
+			needs: 'runScheme',
+			Waiting: ReviewDue
+		},
+		{
+			screen: 'PermissionGrid',
+			icon: LayoutGrid,
+			title: 'Who can do what',
+			preview: 'Each person’s permissions, side by side.'
+		},
+		{
+			screen: 'Presets',
+			icon: Tags,
+			title: 'Presets',
+			preview:
+				'Named sets of permissions, and what each role starts with.',
+			needs: 'manageMembers'
+		}
+	],
+	'The scheme': [
+		{
+			screen: 'Premises',
+			icon: Store,
+			title: 'Premises',
+			preview: 'The businesses in the scheme, and who works at each.'
+		},
+		{
+			screen: 'SchemeSettings',
+			icon: Settings,
+			title: 'Scheme settings',
+			preview: 'Its details, rules and safeguards.'
+		}
+	]
+}

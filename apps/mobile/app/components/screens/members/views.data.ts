@@ -1,0 +1,33 @@
+import type { MemberCounts, MemberFilter } from '@crime-watch/contract/members'
+import type { MembershipStatus } from '@crime-watch/contract/membership'
+
+export interface DirectoryView {
+	label: string
+	filter: MemberFilter
+	count: (counts: MemberCounts) => number
+}
+
+const byStatus = (label: string, status: MembershipStatus): DirectoryView => ({
+	label,
+	filter: { status },
+	count: counts => counts.status[status]
+})
+
+export const VIEWS = {
+	everyone: { label: 'Everyone', filter: {}, count: counts => counts.listed },
+	awaiting: {
+		label: 'Awaiting approval',
+		filter: { awaiting: true },
+		count: counts => counts.awaiting
+	},
+	invited: byStatus('Invited', 'invited'),
+	suspended: byStatus('Suspended', 'suspended'),
+	unseen: {
+		label: 'Not seen lately',
+		filter: { unseen: true },
+		count: counts => counts.unseen
+	},
+	removed: byStatus('Former members', 'removed')
+} satisfies Record<string, DirectoryView>
+
+export type ViewName = keyof typeof VIEWS
