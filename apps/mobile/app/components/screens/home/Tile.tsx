@@ -27,14 +27,13 @@ export function Tile({ tile, counts, onPress }: Props): ReactNode {
 		<Pressable
 			role='button'
 			testID={`tile-${tile.name}`}
-			aria-label={waiting ? `${tile.name}, ${waiting}` : tile.name}
 			onPress={onPress}
 			className={cn(
 				'min-h-28 grow justify-between gap-2 rounded-lg px-3.5 py-3 active:opacity-80 lg:min-h-44 lg:p-gutter',
 				waiting ? 'bg-alarm' : 'bg-tile'
 			)}
 		>
-			<View className='flex-row items-start justify-between'>
+			<View aria-hidden className='flex-row items-start justify-between'>
 				<Icon icon={tile.icon} size={desk ? 48 : 34} tone={tone} />
 				<Count count={count} inverse />
 			</View>

@@ -15,13 +15,13 @@ export function TileGrid({ mine }: { mine: MyScheme }): ReactNode {
 	return (
 		<View className='-m-[5px] flex-row flex-wrap'>
 			{TILES.map(tile => (
-				// A basis in rems lets a browser's larger text wrap the grid too.
+				// A browser reports no text scale, so there a label's own width wraps the grid.
 				<View
 					key={tile.name}
 					className={
 						stacked
 							? 'w-full p-[5px]'
-							: 'min-w-36 grow basis-1/2 p-[5px] md:basis-1/5'
+							: 'grow basis-1/2 p-[5px] md:basis-1/5 web:min-w-min'
 					}
 				>
 					<Tile
