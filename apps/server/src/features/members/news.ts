@@ -63,7 +63,8 @@ export async function tellOfChange(
 		text,
 		reason: after.statusReason,
 		// Someone who has been kept out has no cause to open the app and look.
-		alwaysEmail: before.status !== after.status
+		alwaysEmail: before.status !== after.status,
+		appOnly: before.status === 'active' && after.status === 'active'
 	})
 }
 

@@ -22,6 +22,7 @@ import { may } from '@crime-watch/contract/policy'
 import type { Order } from '#access/paging'
 import { badgeOf, personAt } from '#access/people'
 import { type Scope, type Standing, holds, standings } from '#access/standing'
+import type { UserRow } from '#access/tables'
 import { isPremisesManager, workplacesAt } from '#features/premises'
 import type { Db, Tables } from '#platform/database/tables'
 
@@ -53,9 +54,11 @@ export function isUnseen(now: string): RawBuilder<boolean> {
 
 /** Everyone who is or was in the viewer's scheme, unless they have been erased. */
 export function roll(db: Db, { standing }: Viewing): Roll<object> {
+	// The offset stops the planner reading every user on the server to list a small scheme.
+	const user = sql<UserRow>`(select * from users where id = memberships."userId" offset 0)`
 	return db
 		.selectFrom('memberships')
-		.innerJoin('users', 'users.id', 'memberships.userId')
+		.innerJoinLateral(user.as('users'), join => join.onTrue())
 		.where('memberships.schemeId', '=', standing.schemeId)
 		.where('users.erasedAt', 'is', null)
 }
@@ -85,7 +88,9 @@ export function members(db: Db, viewing: Viewing): Roll<Member> {
 			badgeOf('users', now).as('badge'),
 			sql<
 				string | null
-			>`(select name from presets where id = "presetId")`.as('title'),
+			>`case when "presetId" is not null then (select name from presets where id = "presetId") end`.as(
+				'title'
+			),
 			workplacesAt('memberships.id').as('premises')
 		])
 		.$if(manager, rows =>

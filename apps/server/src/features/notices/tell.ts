@@ -19,6 +19,38 @@ export interface News {
 	askId?: string
 	/** Emails even those who can still open the scheme, as a warning must. */
 	alwaysEmail?: boolean
+	/** Emails nobody, for news that leaves access as it was. */
+	appOnly?: boolean
+}
+
+const LONGEST_SERVING_COORDINATOR = sql`(
+	select "userId" from memberships
+	where "schemeId" = scheme.id and role = 'coordinator' and status = 'active' and "userId" <> users.id
+	order by "joinedAt" limit 1
+)`
+
+async function queueMail(
+	change: Change,
+	noticeId: string,
+	{ schemeId, userIds, alwaysEmail = false }: News
+): Promise<void> {
+	const actorId = change.actor.userId ?? null
+	// An unverified actor may not have mail sent to an address that nobody has proved.
+	const { rows } = await sql<Pick<NoticeRow, 'userId'>>`
+		select "userId" from notices
+		where id = ${noticeId} and "userId" = any(${userIds})
+			and (${alwaysEmail} or not exists (
+				select from ${standings(change.now)} as standing
+				where "schemeId" = ${schemeId} and "userId" = notices."userId" and barrier is null
+			))
+			and (${actorId}::text is null or exists (
+				select from users where id in (notices."userId", ${actorId}) and "emailVerifiedAt" is not null
+			))
+	`.execute(change.trx)
+	await change.enqueue(
+		NOTICE_MAIL,
+		rows.map(({ userId }) => ({ noticeId, userId }))
+	)
 }
 
 /**
@@ -26,44 +58,22 @@ export interface News {
  * after the change: those who cannot now open the scheme are emailed too.
  */
 export async function tellMembers(change: Change, news: News): Promise<void> {
-	const { schemeId, text, reason = null, alwaysEmail = false } = news
-	const actorId = change.actor.userId ?? null
-	const userIds = [...new Set(news.userIds)].filter(id => id !== actorId)
+	const { schemeId, text, reason = null, askId = change.actor.userId } = news
+	const userIds = news.userIds.filter(id => id !== change.actor.userId)
 	if (userIds.length === 0) return
 	const noticeId = newId()
-	// An unverified actor may not have mail sent to an address that nobody has proved.
-	const { rows } = await sql<Pick<NoticeRow, 'userId'> & { email: boolean }>`
-		with told as (
-			insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
-			select ${noticeId}, u.id, ${schemeId}, ${text}, ${reason}, coalesce(${news.askId ?? actorId}, (
-				select "userId" from memberships
-				where "schemeId" = ${schemeId} and role = 'coordinator' and status = 'active' and "userId" <> u.id
-				order by "joinedAt" limit 1
-			)), ${change.now}
-			from users u where u.id = any(${userIds}) and u."erasedAt" is null
-			returning "userId"
-		)
-		select "userId",
-			(${alwaysEmail} or not exists (
-				select from ${standings(change.now)} as standing
-				where "schemeId" = ${schemeId} and "userId" = told."userId" and barrier is null
-			)) and (${actorId}::text is null or exists (
-				select from users where id in (told."userId", ${actorId}) and "emailVerifiedAt" is not null
-			)) as email
-		from told
+	await sql`
+		insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
+		select ${noticeId}, users.id, scheme.id, ${text}, ${reason}, ${askId ?? LONGEST_SERVING_COORDINATOR}, ${change.now}
+		from users, (values (${schemeId})) as scheme (id)
+		where users.id = any(${userIds}) and "erasedAt" is null
 	`.execute(change.trx)
-
 	await notify(change, {
 		type: 'notice',
 		targetId: noticeId,
 		text: 'News about your membership',
-		to: { people: userIds, schemeId }
+		to: { people: [...new Set(userIds)], schemeId }
 	})
 	change.refresh(userIds, ['notices'])
-	await change.enqueue(
-		NOTICE_MAIL,
-		rows
-			.filter(row => row.email)
-			.map(({ userId }) => ({ noticeId, userId }))
-	)
+	if (!news.appOnly) await queueMail(change, noticeId, news)
 }

@@ -21,5 +21,5 @@ export function sayAccess({
 }: MemberDetail): string {
 	if (barrier) return KEPT_OUT_BECAUSE[barrier]
 	const inviter = invitedBy ? `, invited by ${invitedBy.displayName}` : ''
-	return `${ROLE_LABELS[role]}, in the scheme since ${sayDay(joinedAt)}${inviter}.`
+	return `${ROLE_LABELS[role]}. Joined ${sayDay(joinedAt)}${inviter}.`
 }
