@@ -25,7 +25,7 @@ export function PersonName({
 	tone
 }: Props): ReactNode {
 	return (
-		<View className='shrink flex-row flex-wrap items-center gap-x-2 gap-y-0.5'>
+		<View className='max-w-full shrink flex-row flex-wrap items-center gap-x-2 gap-y-0.5'>
 			<Text variant={variant} tone={tone} className='max-w-full shrink'>
 				{displayName}
 			</Text>

@@ -7,9 +7,9 @@ import { Notice } from './Notice'
 
 const KINDS: ToastConfig = {
 	notice: ({ text1, props, isVisible }) => (
-		<View aria-live='polite' className='w-full max-w-entry px-gutter'>
+		<View aria-live='polite' className='w-full max-w-entry px-8'>
 			{isVisible && (
-				<View className='rounded-lg border border-line'>
+				<View className='rounded-[14px] border-2 border-edge'>
 					<Notice tone={props.tone}>{text1}</Notice>
 				</View>
 			)}
@@ -17,15 +17,19 @@ const KINDS: ToastConfig = {
 	)
 }
 
-/** Where `toast` draws. It never takes a tap from the header beneath it. */
+// Clears the bottom bar and a page's main button.
+const ABOVE_FOOTER = 148
+
+/** Where `toast` draws. It never takes a tap from what is beneath it. */
 export function Toasts(): ReactNode {
-	const { top } = useSafeAreaInsets()
+	const { bottom } = useSafeAreaInsets()
 	return (
 		<View pointerEvents='none' className='absolute inset-0'>
 			<Toast
 				config={KINDS}
 				type='notice'
-				topOffset={top + 8}
+				position='bottom'
+				bottomOffset={bottom + ABOVE_FOOTER}
 				swipeable={false}
 			/>
 		</View>

@@ -8,7 +8,9 @@ import { Heading } from '@/components/ui/Heading'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 
+import { useLargeText } from '@/hooks/useLargeText'
 import { useMe } from '@/hooks/useMe'
+import { cn } from '@/utils/cn'
 
 import { describeScheme } from '../my-schemes/describe-scheme'
 import { SchemeSwitcher } from './SchemeSwitcher'
@@ -16,14 +18,25 @@ import { greeting } from './greeting'
 
 export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
 	const me = useMe()
+	const stacked = useLargeText()
 	const [switching, setSwitching] = useState(false)
 	return (
 		<View className='rounded-b-3xl bg-bar px-gutter pb-4 pt-5 lg:rounded-lg lg:p-6'>
 			<Text variant='label' tone='highlight'>
 				{greeting(me.displayName)}
 			</Text>
-			<View className='flex-row items-center gap-3'>
-				<View className='flex-1 gap-0.5 pt-1'>
+			<View
+				className={cn(
+					'gap-3',
+					stacked ? 'items-start' : 'flex-row flex-wrap items-center'
+				)}
+			>
+				<View
+					className={cn(
+						'gap-0.5 pt-1',
+						!stacked && 'flex-1 min-w-[224px]'
+					)}
+				>
 					<Heading level={1} tone='onAction' className='lg:text-3xl'>
 						{chosen?.scheme.name ?? 'Welcome to Crime Watch'}
 					</Heading>

@@ -51,7 +51,9 @@ export function Profile({ navigation }: ScreenProps<'Profile'>): ReactNode {
 					<PersonAvatar person={me} size='large' />
 				</View>
 				<PersonName person={me} variant='heading' />
-				<Text tone='quiet'>{me.email}</Text>
+				<Text tone='quiet' className='max-w-full text-center'>
+					{me.email}
+				</Text>
 			</View>
 			<Section title='Appearance'>
 				<ChoiceList
