@@ -52,7 +52,11 @@ export async function directoryPage(
 		refuseIf(whyNot(standing, 'manageMembers'))
 	if (status === 'invited') return await invitedPage(db, scope, filter)
 
-	let rows = searched(members(db, browsing), browsing, filter.q).where(
+	let rows = searched(
+		members(db, { standing, now, searching: !!filter.q }),
+		browsing,
+		filter.q
+	).where(
 		status ? sql<boolean>`${statusAt(now)} = ${status}` : isListed(browsing)
 	)
 	if (role) rows = rows.where('role', '=', role)

@@ -29,6 +29,8 @@ import type { Db, Tables } from '#platform/database/tables'
 export interface Viewing {
 	standing: Standing
 	now: string
+	/** A search reads the whole scheme, which is quicker in one pass than person by person. */
+	searching?: boolean
 }
 
 export type Roll<Row> = SelectQueryBuilder<Tables, 'memberships' | 'users', Row>
@@ -53,14 +55,16 @@ export function isUnseen(now: string): RawBuilder<boolean> {
 }
 
 /** Everyone who is or was in the viewer's scheme, unless they have been erased. */
-export function roll(db: Db, { standing }: Viewing): Roll<object> {
+export function roll(db: Db, { standing, searching }: Viewing): Roll<object> {
+	const memberships = db
+		.selectFrom('memberships')
+		.where('memberships.schemeId', '=', standing.schemeId)
 	// The offset stops the planner reading every user on the server to list a small scheme.
 	const user = sql<UserRow>`(select * from users where id = memberships."userId" offset 0)`
-	return db
-		.selectFrom('memberships')
-		.innerJoinLateral(user.as('users'), join => join.onTrue())
-		.where('memberships.schemeId', '=', standing.schemeId)
-		.where('users.erasedAt', 'is', null)
+	const joined: Roll<object> = searching
+		? memberships.innerJoin('users', 'users.id', 'memberships.userId')
+		: memberships.innerJoinLateral(user.as('users'), join => join.onTrue())
+	return joined.where('users.erasedAt', 'is', null)
 }
 
 export function members(db: Db, viewing: Viewing): Roll<Member> {

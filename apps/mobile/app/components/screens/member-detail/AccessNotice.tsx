@@ -2,7 +2,6 @@ import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactNode } from 'react'
 
-import { statusReason } from '@crime-watch/contract/members'
 import type { MemberDetail } from '@crime-watch/contract/members'
 
 import { Notice } from '@/components/ui/Notice'
