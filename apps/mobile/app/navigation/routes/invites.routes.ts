@@ -3,10 +3,16 @@ import type { InScheme } from '../navigation.types'
 
 declare module '../navigation.types' {
 	interface ScreenParams {
-		Invite: InScheme
+		Invite: InScheme<{ premisesId?: string }>
+		Invitations: InScheme
+		Invitation: InScheme<{ inviteId: string }>
+		InviteProgress: InScheme
 	}
 }
 
 export const invitesRoutes = area(() => import('./invites.screens'), {
-	Invite: { path: 'schemes/:schemeId/invite', bar: false }
+	Invite: { path: 'schemes/:schemeId/invite', bar: false },
+	Invitations: { path: 'schemes/:schemeId/invitations' },
+	Invitation: { path: 'schemes/:schemeId/invitations/:inviteId' },
+	InviteProgress: { path: 'schemes/:schemeId/who-has-joined' }
 })

@@ -1,12 +1,12 @@
 import {
 	type InviteBulkResult,
+	type InviteChoice,
 	isUnsettled,
 	resendInvite,
 	resendInvites,
 	revokeInvite,
 	revokeInvites
 } from '@crime-watch/contract/invite-follow-up'
-import type { InviteChoice } from '@crime-watch/contract/invite-follow-up'
 import { whyNotInvite } from '@crime-watch/contract/invite-policy'
 import {
 	INVITE_LIMITS,
@@ -30,7 +30,11 @@ import { type Inviter, loadInviter } from './inviter.ts'
 import { type Draft, issueInvites } from './issue.ts'
 import { TAKEN_REASONS, takenAddresses } from './judge.ts'
 import { queueLetters } from './mail.ts'
-import { type DescribedInvite, chosenInvites } from './queries.ts'
+import {
+	type DescribedInvite,
+	chosenInvites,
+	isUnsettledRow
+} from './queries.ts'
 import { revokeThese } from './revoke.ts'
 
 interface Chosen {
@@ -54,11 +58,15 @@ async function choose(
 ): Promise<Chosen> {
 	const { trx, server, now } = change
 	const inviter = await loadInviter(trx, standing)
-	const invites = await chosenInvites(
+	const chosen = chosenInvites(
 		trx,
 		{ config: server.config, now },
 		inviter,
 		choice
+	)
+	// Those picked by id are each accounted for; a filter passes over the settled.
+	const invites = await (
+		'ids' in choice ? chosen : chosen.where(isUnsettledRow)
 	)
 		.orderBy('id', 'desc')
 		.limit(INVITE_LIMITS.rows + 1)

@@ -34,6 +34,9 @@ export const isUnanswered = sql<boolean>`(invites."usedAt" is null and invites."
 
 export const isStranded = sql<boolean>`invites."revokedFor" = 'inviter'`
 
+/** Whether it can still be resent or revoked. */
+export const isUnsettledRow = sql<boolean>`(${isUnanswered} or ${isStranded})`
+
 /** Whether its code works. */
 export function isOpen(now: string): RawBuilder<boolean> {
 	return sql`(${isUnanswered} and invites."expiresAt" > ${now})`

@@ -5,7 +5,7 @@ import { revokeInvite } from '@crime-watch/contract/invite-follow-up'
 import type { Change } from '#access/change'
 
 import { REVOKED } from './activities.ts'
-import { isStranded, isUnanswered } from './queries.ts'
+import { isUnsettledRow } from './queries.ts'
 import type { RevokedFor } from './tables.ts'
 
 /** Revokes those of a locked scheme's invitations that match and could still be resent. */
@@ -20,7 +20,7 @@ export async function revokeWhere(
 		.set({ revokedAt: change.now, revokedFor })
 		.where('schemeId', '=', schemeId)
 		.where(matches)
-		.where(sql<boolean>`(${isUnanswered} or ${isStranded})`)
+		.where(isUnsettledRow)
 		.returning([
 			'id',
 			sql<

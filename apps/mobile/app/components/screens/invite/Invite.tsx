@@ -1,81 +1,71 @@
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import { type ReactNode, useState } from 'react'
 
-import {
-	INVITE_DAYS,
-	type IssuedInvite,
-	createInvite
-} from '@crime-watch/contract/invites'
-import { whyNotGrant } from '@crime-watch/contract/policy'
-import { ROLE_LABELS, ROLE_MEANINGS } from '@crime-watch/contract/roles'
+import type { IssuedInvite } from '@crime-watch/contract/invites'
 
 import { Page } from '@/components/layout/Page'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { Spinner } from '@/components/ui/Spinner'
 import { Button } from '@/components/ui/button/Button'
-import { ChoiceField } from '@/components/ui/field/ChoiceField'
-import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { TextField } from '@/components/ui/field/TextField'
 
-import { useSchemaForm } from '@/hooks/useSchemaForm'
-import { useScheme } from '@/hooks/useScheme'
-import { useWrite } from '@/hooks/useWrite'
+import { useInviter } from '@/hooks/useInviter'
 import type { ScreenProps } from '@/navigation/navigation.types'
-import { optionsFrom } from '@/utils/options'
 
+import { InviteForm } from './InviteForm'
 import { InviteSent } from './InviteSent'
 
-export function Invite({ navigation }: ScreenProps<'Invite'>): ReactNode {
-	const { schemeId, holder, whyNot } = useScheme()
-	const [send] = useWrite(createInvite)
-	const [sent, setSent] = useState<IssuedInvite | null>(null)
-	const form = useSchemaForm({
-		schema: createInvite.body,
-		defaults: { email: '', role: 'member' },
-		clear: true,
-		onSubmit: async body =>
-			setSent(await send({ params: { schemeId }, body }))
-	})
-	const roles = optionsFrom(ROLE_LABELS, ROLE_MEANINGS)
-		.reverse()
-		.map(option => ({
-			...option,
-			whyNot: whyNotGrant(holder, { role: option.value, permissions: [] })
-		}))
+const TITLE = 'Invite someone'
 
-	if (sent)
+export function Invite({
+	navigation,
+	route
+}: ScreenProps<'Invite'>): ReactNode {
+	const { schemeId, premisesId } = route.params
+	const { inviter, whyNot, isLoading } = useInviter()
+	const [sent, setSent] = useState<IssuedInvite | null>(null)
+
+	if (whyNot)
 		return (
-			<Page
-				title='Invite someone'
-				footer={
-					<Button label='Done' onPress={() => navigation.goBack()} />
-				}
-			>
-				<InviteSent invite={sent} />
-				<Button
-					label='Invite another'
-					variant='outline'
-					onPress={() => setSent(null)}
-				/>
+			<Page title={TITLE}>
+				{isLoading ? (
+					<Spinner />
+				) : (
+					<EmptyState
+						icon={UserPlus}
+						title='You cannot invite people here'
+						hint={whyNot}
+					/>
+				)}
 			</Page>
 		)
-
+	if (!sent)
+		return (
+			<InviteForm
+				title={TITLE}
+				inviter={inviter}
+				premisesId={premisesId}
+				onSent={setSent}
+			/>
+		)
 	return (
 		<Page
-			title='Invite someone'
-			footer={
-				<SubmitButton
-					form={form}
-					label='Send invitation'
-					whyNot={whyNot('manageMembers')}
-				/>
-			}
+			title={TITLE}
+			footer={<Button label='Done' onPress={() => navigation.goBack()} />}
 		>
-			<TextField
-				form={form}
-				name='email'
-				label='Email address'
-				hint={`They get a code that works once, for ${INVITE_DAYS} days.`}
-				kind='otherEmail'
+			<InviteSent sent={sent} />
+			<Button
+				label='Invite another'
+				variant='outline'
+				icon={UserPlus}
+				onPress={() => setSent(null)}
 			/>
-			<ChoiceField form={form} name='role' label='Role' options={roles} />
+			<Button
+				label='See all invitations'
+				variant='quiet'
+				icon={ListChecks}
+				onPress={() => navigation.popTo('Invitations', { schemeId })}
+			/>
 		</Page>
 	)
 }
