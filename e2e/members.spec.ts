@@ -143,6 +143,10 @@ test('a Coordinator sees who has access, and reviews it', async ({
 	await tile(page, 'Members').click()
 	await page.getByRole('tab', { name: 'Manage' }).click()
 
+	await row(page, 'Invitations').click()
+	await expect(heading(page, 'Invitations')).toBeVisible()
+	await back(page)
+
 	await row(page, 'Who can do what').click()
 	await expect(
 		row(page, 'Ben Cole, Member: Add to the gallery, Upload files')

@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Section } from '@/components/ui/Section'
 import { Row } from '@/components/ui/list/Row'
 
+import { useInviter } from '@/hooks/useInviter'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 
@@ -28,10 +29,14 @@ interface Props {
 export function Hub({ counts, onShowAwaiting }: Props): ReactNode {
 	const { schemeId, membership, may } = useScheme()
 	const stack = useStack()
+	const inviting = !useInviter().whyNot
 	const groups = Object.entries(HUB_GROUPS)
 		.map(([title, rows]) => ({
 			title,
-			rows: rows.filter(({ needs }) => !needs || may(needs))
+			rows: rows.filter(
+				({ needs }) =>
+					!needs || (needs === 'invite' ? inviting : may(needs))
+			)
 		}))
 		.filter(group => group.rows.length > 0)
 

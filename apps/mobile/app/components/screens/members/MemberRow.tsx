@@ -6,6 +6,7 @@ import { PersonAvatar } from '@/components/ui/PersonAvatar'
 import { Row } from '@/components/ui/list/Row'
 import type { Actions } from '@/components/ui/overlay/ActionCard'
 
+import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 
 import { sayWho } from './describe-member'
@@ -24,7 +25,15 @@ export function MemberRow({
 	actions
 }: Props): ReactNode {
 	const stack = useStack()
-	const { schemeId, id: membershipId } = member
+	const { schemeId, id, userId } = member
+	const { may } = useScheme()
+
+	function open(): void {
+		if (userId)
+			stack.navigate('MemberDetail', { schemeId, membershipId: id })
+		else stack.navigate('Invitation', { schemeId, inviteId: id })
+	}
+
 	return (
 		<Row
 			avatar={<PersonAvatar person={member} />}
@@ -33,15 +42,7 @@ export function MemberRow({
 			preview={preview}
 			tags={memberTags(member)}
 			actions={actions}
-			onPress={
-				member.userId
-					? () =>
-							stack.navigate('MemberDetail', {
-								schemeId,
-								membershipId
-							})
-					: undefined
-			}
+			onPress={userId || may('manageMembers') ? open : undefined}
 		/>
 	)
 }

@@ -10,6 +10,7 @@ import { Tabs } from '@/components/ui/Tabs'
 import { Button } from '@/components/ui/button/Button'
 import { MoreButton } from '@/components/ui/button/MoreButton'
 
+import { useInviter } from '@/hooks/useInviter'
 import { useRead } from '@/hooks/useRead'
 import { useSaveFile } from '@/hooks/useSaveFile'
 import { useScheme } from '@/hooks/useScheme'
@@ -31,6 +32,7 @@ export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
 	const counts = useRead(countMembers, { params: { schemeId } }).data
 	const whyNotOffline = useNeedsConnection()
 	const manager = may('manageMembers')
+	const inviting = !useInviter().whyNot
 	const query = { ...filters.query, q }
 	const { save } = useSaveFile()
 	const spreadsheet = {
@@ -87,7 +89,7 @@ export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
 				)
 			}
 			footer={
-				manager && (
+				inviting && (
 					<Button
 						label='Invite someone'
 						icon={UserRoundPlus}

@@ -1,6 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Eye from 'lucide-react-native/icons/eye'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import MailPlus from 'lucide-react-native/icons/mail-plus'
 import Settings from 'lucide-react-native/icons/settings'
 import Store from 'lucide-react-native/icons/store'
 import Tags from 'lucide-react-native/icons/tags'
@@ -18,13 +19,22 @@ export interface HubRow {
 	icon: Glyph
 	title: string
 	preview: string
-	/** Left out, every member sees the row. */
-	needs?: Ability
+	/** Left out, every member sees the row. Premises managers can `invite` too. */
+	needs?: Ability | 'invite'
 	/** Draws what this row adds to the Members tile's count. */
 	Waiting?: ComponentType
 }
 
 export const HUB_GROUPS: Record<string, HubRow[]> = {
+	Joining: [
+		{
+			screen: 'Invitations',
+			icon: MailPlus,
+			title: 'Invitations',
+			preview: 'Who has been invited, and who has answered.',
+			needs: 'invite'
+		}
+	],
 	Access: [
 		{
 			screen: 'GalleryAccess',
