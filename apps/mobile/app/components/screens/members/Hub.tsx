@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -73,7 +74,11 @@ export function Hub({ counts, onShowAwaiting }: Props): ReactNode {
 										</View>
 									}
 									onPress={() =>
-										stack.navigate(screen, { schemeId })
+										stack.dispatch(
+											CommonActions.navigate(screen, {
+												schemeId
+											})
+										)
 									}
 								/>
 							)
