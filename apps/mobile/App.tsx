@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { Navigation } from '@/navigation/Navigation'
 import { LookProvider } from '@/providers/LookProvider'
+import { OutboxProvider } from '@/providers/OutboxProvider'
 import { SessionProvider } from '@/providers/SessionProvider'
 
 export function App(): ReactNode {
@@ -13,9 +14,11 @@ export function App(): ReactNode {
 			<SafeAreaProvider>
 				<KeyboardProvider>
 					<SessionProvider>
-						<LookProvider>
-							<Navigation />
-						</LookProvider>
+						<OutboxProvider>
+							<LookProvider>
+								<Navigation />
+							</LookProvider>
+						</OutboxProvider>
 					</SessionProvider>
 				</KeyboardProvider>
 			</SafeAreaProvider>

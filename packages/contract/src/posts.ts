@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { attachment, attachmentIds } from './attachments.ts'
 import { clientId, id, instant, line, prose } from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { person } from './people.ts'
@@ -22,6 +23,10 @@ export const post = z.object({
 	title: z.string(),
 	body: z.string(),
 	priority,
+	attachments: z.array(attachment),
+	attachmentIds: z.array(id),
+	/** Only on the author’s own copy. */
+	clientId: clientId.nullable(),
 	unread: z.boolean(),
 	createdAt: instant
 })
@@ -57,6 +62,7 @@ export const createPost = route({
 		title: line(POST_LIMITS.title).min(1),
 		body: prose(POST_LIMITS.body).min(1),
 		priority: priority.default('normal'),
+		attachmentIds: attachmentIds(POST_LIMITS.attachments),
 		clientId: clientId.optional()
 	}),
 	reply: post

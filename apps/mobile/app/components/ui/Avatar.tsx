@@ -7,6 +7,7 @@ import { initialsOf } from '@/utils/words'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { AvatarPhoto } from './attachments/AvatarPhoto'
 import { WASHES, type Wash } from './wash.data'
 
 const SIZES = {
@@ -30,6 +31,7 @@ export interface AvatarProps {
 	name?: string
 	/** Drawn in place of the name's initials. */
 	icon?: Glyph
+	photoId?: string | null
 	tone?: Wash
 	size?: keyof typeof SIZES
 }
@@ -37,6 +39,7 @@ export interface AvatarProps {
 export function Avatar({
 	name = '',
 	icon,
+	photoId,
 	tone = toneFor(name),
 	size = 'medium'
 }: AvatarProps): ReactNode {
@@ -62,6 +65,7 @@ export function Avatar({
 					{initialsOf(name)}
 				</Text>
 			)}
+			{!!photoId && <AvatarPhoto photoId={photoId} />}
 		</View>
 	)
 }

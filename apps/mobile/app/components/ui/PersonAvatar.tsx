@@ -9,5 +9,11 @@ interface Props extends Pick<AvatarProps, 'size'> {
 }
 
 export function PersonAvatar({ person, size }: Props): ReactNode {
-	return <Avatar name={person.displayName} size={size} />
+	return (
+		<Avatar
+			name={person.displayName}
+			photoId={person.photoId}
+			size={size}
+		/>
+	)
 }

@@ -1,4 +1,7 @@
-import { getDocumentAsync } from 'expo-document-picker'
+import {
+	type DocumentPickerOptions,
+	getDocumentAsync
+} from 'expo-document-picker'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import {
 	launchCameraAsync,
@@ -35,6 +38,11 @@ const NO_CAMERA =
 	'Crime Watch is not allowed to use the camera. Allow it in your phone’s settings, or choose a photo.'
 const UNREADABLE =
 	'That photo cannot be read on this device. Save it as a JPEG and try again.'
+
+async function documentCopies(options: DocumentPickerOptions): Promise<Copy[]> {
+	// A browser would otherwise read the whole file, whatever its size.
+	return (await getDocumentAsync({ ...options, base64: false })).assets ?? []
+}
 
 async function photoCopies(source: Source, most: number): Promise<Copy[]> {
 	const camera = source === 'camera'
@@ -103,7 +111,7 @@ export async function pickAttachments(
 ): Promise<LocalFile[]> {
 	const copies =
 		source === 'documents'
-			? ((await getDocumentAsync({ multiple: most > 1 })).assets ?? [])
+			? await documentCopies({ multiple: most > 1 })
 			: await photoCopies(source, most)
 	try {
 		if (copies.length > most)
@@ -120,7 +128,7 @@ export async function pickAttachments(
 export async function pickDocument(
 	type: string | string[] = '*/*'
 ): Promise<LocalFile | null> {
-	const copy = (await getDocumentAsync({ type })).assets?.[0]
+	const copy = (await documentCopies({ type }))[0]
 	if (!copy) return null
 	return read(copy, copy.mimeType ?? 'application/octet-stream').finally(() =>
 		deleteCopy(copy.uri)

@@ -2,8 +2,6 @@ import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 
 import type { Route } from '@crime-watch/contract/route'
 
-import { sessionEnded } from '@/store/session/session.slice'
-
 export interface QueuedFile {
 	id: string
 	name: string
@@ -65,8 +63,7 @@ export const outboxSlice = createSlice({
 			if (payload.percent === null) delete state.uploads[payload.fileId]
 			else state.uploads[payload.fileId] = payload.percent
 		}
-	},
-	extraReducers: builder => builder.addCase(sessionEnded, () => initialState)
+	}
 })
 
 export const { itemsRead, itemKept, itemDropped, uploadProgressed } =

@@ -14,13 +14,22 @@ import { markRead, notify } from '#access/notify'
 import { paginate } from '#access/paging'
 import { found, refuseIf } from '#access/refusal'
 import type { Scope } from '#access/standing'
+import {
+	type Viewing,
+	claimAttachments,
+	withThumbnail
+} from '#features/attachments'
 import type { Db } from '#platform/database/tables'
 
-import { visiblePosts } from './queries.ts'
+import { type PostRow, visiblePosts } from './queries.ts'
 
 const POSTED = activity('post.created', 'post', 'posted on the noticeboard')
 
-async function loadPost(db: Db, scope: Scope, postId: string): Promise<Post> {
+async function loadPost(
+	db: Db,
+	scope: Scope,
+	postId: string
+): Promise<PostRow> {
 	return found(
 		await visiblePosts(db, scope)
 			.where('posts.id', '=', postId)
@@ -29,19 +38,35 @@ async function loadPost(db: Db, scope: Scope, postId: string): Promise<Post> {
 	)
 }
 
+function present(call: Viewing & { scope: Scope }, post: PostRow): Post {
+	return {
+		...post,
+		attachments: post.attachments.map(file => withThumbnail(call, file)),
+		attachmentIds: post.attachments.map(file => file.id),
+		clientId: post.authorId === call.scope.userId ? post.clientId : null
+	}
+}
+
 export const endpoints: Endpoint[] = [
-	answers(listPosts, ({ db, scope, query }) =>
-		paginate(visiblePosts(db, scope), query, {
-			by: ['posts.createdAt', 'posts.id'],
-			descending: true
-		})
+	answers(listPosts, async call => {
+		const { items, next } = await paginate(
+			visiblePosts(call.db, call.scope),
+			call.query,
+			{
+				by: ['posts.createdAt', 'posts.id'],
+				descending: true
+			}
+		)
+		return { items: items.map(post => present(call, post)), next }
+	}),
+
+	answers(getPost, async call =>
+		present(call, await loadPost(call.db, call.scope, call.params.postId))
 	),
 
-	answers(getPost, ({ db, scope, params }) =>
-		loadPost(db, scope, params.postId)
-	),
-
-	writes(createPost, async (change, { scope, standing, body }) => {
+	writes(createPost, async (change, call) => {
+		const { scope, standing } = call
+		const { attachmentIds, ...body } = call.body
 		const { schemeId, userId } = standing
 		const urgent = body.priority === 'urgent'
 		if (urgent) refuseIf(whyNot(standing, 'postUrgent'))
@@ -64,6 +89,11 @@ export const endpoints: Endpoint[] = [
 			.returning('id')
 			.executeTakeFirstOrThrow()
 		if (id === newPostId) {
+			await claimAttachments(
+				change,
+				{ itemType: 'post', itemId: id, schemeId },
+				attachmentIds
+			)
 			change.log(POSTED, { schemeId, targetId: id })
 			await notify(change, {
 				type: 'post',
@@ -73,7 +103,7 @@ export const endpoints: Endpoint[] = [
 				to: { schemeIds: [schemeId] }
 			})
 		}
-		return await loadPost(change.trx, scope, id)
+		return present(call, await loadPost(change.trx, scope, id))
 	}),
 
 	writes(readPost, async (change, { scope, params }) => {

@@ -1,9 +1,16 @@
 import type { Feature } from '#access/feature'
 
 import { endpoints } from './endpoints.ts'
-import { unreadPosts } from './queries.ts'
+import { unreadPosts, visiblePosts } from './queries.ts'
 
 export const feature: Feature = {
 	endpoints,
+	attachments: [
+		{
+			itemType: 'post',
+			visible: (db, scope, postId) =>
+				visiblePosts(db, scope).where('posts.id', '=', postId)
+		}
+	],
 	counts: [{ tile: 'noticeboard', waiting: unreadPosts }]
 }

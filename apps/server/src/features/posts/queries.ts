@@ -5,15 +5,22 @@ import type { Post } from '@crime-watch/contract/posts'
 import type { Selection } from '#access/paging'
 import { personAt } from '#access/people'
 import type { Scope } from '#access/standing'
+import { attachmentsOf } from '#features/attachments'
 import type { Db } from '#platform/database/tables'
 
-export function visiblePosts(db: Db, scope: Scope): Selection<'posts', Post> {
+export type PostRow = Omit<Post, 'attachmentIds'>
+
+export function visiblePosts(
+	db: Db,
+	scope: Scope
+): Selection<'posts', PostRow> {
 	return db
 		.selectFrom('posts')
 		.innerJoin(scope.mine, 'mine.schemeId', 'posts.schemeId')
 		.selectAll('posts')
 		.select([
 			personAt('posts.authorId', scope.now).as('author'),
+			attachmentsOf('post', 'posts.id').as('attachments'),
 			sql<boolean>`posts."createdAt" >= mine."joinedAt" and exists (
 				select from notifications
 				where "targetId" = posts.id and "userId" = mine."userId" and type = 'post' and "readAt" is null

@@ -1,17 +1,75 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open'
-import type { ReactNode } from 'react'
+import Upload from 'lucide-react-native/icons/upload'
+import { type ReactNode, useState } from 'react'
+
+import { listFiles } from '@crime-watch/contract/files'
 
 import { Page } from '@/components/layout/Page'
-import { EmptyState } from '@/components/ui/EmptyState'
+import { Button } from '@/components/ui/button/Button'
+import { PagedList } from '@/components/ui/list/PagedList'
+import { ActionCard } from '@/components/ui/overlay/ActionCard'
+
+import { useList } from '@/hooks/useList'
+import { usePickFiles } from '@/hooks/usePickFiles'
+import { useScheme } from '@/hooks/useScheme'
+
+import { FileRow } from './FileRow'
+import { UploadCard } from './UploadCard'
+import { useLibraryUploads } from './useLibraryUploads'
+
+const MOST_AT_ONCE = 5
 
 export function Files(): ReactNode {
+	const { schemeId, whyNot } = useScheme()
+	const list = useList(listFiles, { params: { schemeId } })
+	const { uploads, start, dismiss } = useLibraryUploads(schemeId)
+	const [choosing, setChoosing] = useState(false)
+	const { actions, picking } = usePickFiles({
+		most: MOST_AT_ONCE,
+		onPicked: files => files.forEach(start)
+	})
 	return (
-		<Page title='Files'>
-			<EmptyState
-				icon={FolderOpen}
-				title='No files yet'
-				hint='The scheme’s shared documents appear here.'
+		<Page
+			title='Files'
+			scroll={false}
+			footer={
+				<Button
+					label='Upload a file'
+					icon={Upload}
+					busy={picking}
+					whyNot={whyNot('uploadFiles')}
+					onPress={() => setChoosing(true)}
+				/>
+			}
+		>
+			<PagedList
+				list={list}
+				keyOf={file => file.id}
+				renderItem={file => <FileRow file={file} />}
+				header={
+					uploads.length > 0 &&
+					uploads.map(upload => (
+						<UploadCard
+							key={upload.file.id}
+							upload={upload}
+							onRetry={() => start(upload.file)}
+							onDismiss={() => dismiss(upload.file)}
+						/>
+					))
+				}
+				empty={{
+					icon: FolderOpen,
+					title: 'No files yet',
+					hint: 'Upload minutes, forms or posters for every member to read.'
+				}}
 			/>
+			{choosing && (
+				<ActionCard
+					title='Upload a file'
+					actions={actions}
+					onClose={() => setChoosing(false)}
+				/>
+			)}
 		</Page>
 	)
 }

@@ -2,15 +2,17 @@ import Megaphone from 'lucide-react-native/icons/megaphone'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 
-import { listPosts } from '@crime-watch/contract/posts'
+import { createPost, listPosts } from '@crime-watch/contract/posts'
 
 import { Page } from '@/components/layout/Page'
 import { Button } from '@/components/ui/button/Button'
 import { PagedList } from '@/components/ui/list/PagedList'
 
 import { useList } from '@/hooks/useList'
+import { useOutbox } from '@/hooks/useOutbox'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
+import { PendingPost } from './PendingPost'
 import { PostCard } from './PostCard'
 
 export function Noticeboard({
@@ -19,6 +21,7 @@ export function Noticeboard({
 }: ScreenProps<'Noticeboard'>): ReactNode {
 	const { schemeId } = route.params
 	const list = useList(listPosts, { params: { schemeId } })
+	const pending = useOutbox(createPost, { schemeId }, list.items)
 	const write = {
 		label: 'New post',
 		icon: Plus,
@@ -27,25 +30,32 @@ export function Noticeboard({
 	return (
 		<Page title='Noticeboard' scroll={false} footer={<Button {...write} />}>
 			<PagedList
-				list={list}
+				list={{
+					...list,
+					items: [...[...pending].reverse(), ...list.items]
+				}}
 				layout='cards'
-				keyOf={post => post.id}
+				keyOf={post => ('id' in post ? post.id : post.clientId)}
 				empty={{
 					icon: Megaphone,
 					title: 'No posts yet',
 					hint: 'Write one, and every member will see it.'
 				}}
-				renderItem={post => (
-					<PostCard
-						post={post}
-						onPress={() =>
-							navigation.navigate('PostDetail', {
-								schemeId,
-								postId: post.id
-							})
-						}
-					/>
-				)}
+				renderItem={post =>
+					!('id' in post) ? (
+						<PendingPost item={post} />
+					) : (
+						<PostCard
+							post={post}
+							onPress={() =>
+								navigation.navigate('PostDetail', {
+									schemeId,
+									postId: post.id
+								})
+							}
+						/>
+					)
+				}
 			/>
 		</Page>
 	)

@@ -1,3 +1,4 @@
+import Paperclip from 'lucide-react-native/icons/paperclip'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
@@ -5,9 +6,10 @@ import type { Post } from '@crime-watch/contract/posts'
 
 import { PersonAvatar } from '@/components/ui/PersonAvatar'
 import { PersonName } from '@/components/ui/PersonName'
+import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 
-import { sayWhen } from '@/utils/words'
+import { counted, sayWhen } from '@/utils/words'
 
 import { PostTags } from './PostTags'
 
@@ -32,6 +34,12 @@ export function PostCard({ post, onPress }: Props): ReactNode {
 					{post.body}
 				</Text>
 			</View>
+			{post.attachments.length > 0 && (
+				<Tag
+					icon={Paperclip}
+					label={counted(post.attachments.length, 'attachment')}
+				/>
+			)}
 			<View className='flex-row items-center gap-2 pt-1'>
 				<PersonAvatar person={post.author} size='small' />
 				<View className='flex-1'>

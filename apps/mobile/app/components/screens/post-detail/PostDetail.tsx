@@ -11,6 +11,7 @@ import { Loaded } from '@/components/ui/Loaded'
 import { PersonAvatar } from '@/components/ui/PersonAvatar'
 import { PersonName } from '@/components/ui/PersonName'
 import { Text } from '@/components/ui/Text'
+import { AttachmentList } from '@/components/ui/attachments/AttachmentList'
 
 import { useOnline } from '@/hooks/useOnline'
 import { useRead } from '@/hooks/useRead'
@@ -51,6 +52,7 @@ export function PostDetail({ route }: ScreenProps<'PostDetail'>): ReactNode {
 							</View>
 						</View>
 						<Text selectable>{post.body}</Text>
+						<AttachmentList attachments={post.attachments} />
 					</Card>
 				)}
 			</Loaded>

@@ -1,27 +1,30 @@
-import { createId } from '@paralleldrive/cuid2'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 
-import { createPost } from '@crime-watch/contract/posts'
+import { POST_LIMITS, createPost } from '@crime-watch/contract/posts'
 
 import { Page } from '@/components/layout/Page'
+import { AttachmentsField } from '@/components/ui/field/AttachmentsField'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
-import { useWrite } from '@/hooks/useWrite'
 import type { ScreenProps } from '@/navigation/navigation.types'
+import { enqueue } from '@/services/outbox/outbox.service'
 
 export function PostForm({ navigation }: ScreenProps<'PostForm'>): ReactNode {
 	const { schemeId, whyNot } = useScheme()
-	const [publish] = useWrite(createPost)
-	const [clientId] = useState(createId)
 	const form = useSchemaForm({
 		schema: createPost.body,
-		defaults: { title: '', body: '', priority: 'normal' },
+		defaults: {
+			title: '',
+			body: '',
+			priority: 'normal',
+			attachmentIds: []
+		},
 		onSubmit: async post => {
-			await publish({ params: { schemeId }, body: { ...post, clientId } })
+			await enqueue(createPost, { params: { schemeId }, body: post })
 			navigation.goBack()
 		}
 	})
@@ -32,6 +35,12 @@ export function PostForm({ navigation }: ScreenProps<'PostForm'>): ReactNode {
 		>
 			<TextField form={form} name='title' label='Title' />
 			<TextField form={form} name='body' label='Message' kind='prose' />
+			<AttachmentsField
+				form={form}
+				name='attachmentIds'
+				label='Attachments'
+				most={POST_LIMITS.attachments}
+			/>
 			<ChoiceField
 				form={form}
 				name='priority'
