@@ -60,7 +60,9 @@ export const api = createApi({
 		list: build.infiniteQuery<Page<unknown>, ReadTarget, string | null>({
 			infiniteQueryOptions: {
 				initialPageParam: null,
-				getNextPageParam: page => page.next
+				// A list that has been wiped has no last page.
+				getNextPageParam: (page: Page<unknown> | undefined) =>
+					page?.next
 			},
 			query: ({ queryArg, pageParam }) => ({
 				...queryArg,

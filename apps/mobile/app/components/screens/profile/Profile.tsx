@@ -14,10 +14,10 @@ import { Button } from '@/components/ui/button/Button'
 import { ChoiceList } from '@/components/ui/list/ChoiceList'
 import { Row } from '@/components/ui/list/Row'
 
-import { useConfirm } from '@/hooks/useConfirm'
 import { useMe } from '@/hooks/useMe'
 import { usePreferences } from '@/hooks/usePreferences'
 import { useSession } from '@/hooks/useSession'
+import { useSignOut } from '@/hooks/useSignOut'
 import type { ScreenProps } from '@/navigation/navigation.types'
 import { optionsFrom } from '@/utils/options'
 
@@ -30,19 +30,8 @@ const THEMES = optionsFrom({
 export function Profile({ navigation }: ScreenProps<'Profile'>): ReactNode {
 	const me = useMe()
 	const { theme, setTheme } = usePreferences()
-	const { lock, signOut } = useSession()
-	const confirm = useConfirm()
-
-	async function leave(): Promise<void> {
-		const agreed = await confirm({
-			title: 'Sign out?',
-			message:
-				'Your PIN and everything saved on this device will be wiped.',
-			action: 'Sign out',
-			destructive: true
-		})
-		if (agreed) await signOut()
-	}
+	const { lock } = useSession()
+	const signOut = useSignOut()
 
 	return (
 		<Page title='Profile'>
@@ -83,7 +72,7 @@ export function Profile({ navigation }: ScreenProps<'Profile'>): ReactNode {
 				label='Sign out'
 				variant='outline'
 				icon={LogOut}
-				onPress={leave}
+				onPress={signOut}
 			/>
 		</Page>
 	)
