@@ -6,6 +6,11 @@ const { bar, action } = PALETTES.dark
 
 const APP_ID = process.env.APP_ID ?? 'org.example.crimewatch'
 
+// The server's links open the app, once the server names the app in turn.
+const LINK_HOST = new URL(
+	process.env.EXPO_PUBLIC_SERVER_URL ?? 'https://localhost'
+).hostname
+
 const REASONS = {
 	camera: 'Crime Watch uses the camera to scan invitations and to take the photos that you attach.',
 	photos: 'Crime Watch attaches the photos that you choose.',
@@ -31,10 +36,26 @@ const config: ExpoConfig = {
 	platforms: ['ios', 'android', 'web'],
 	userInterfaceStyle: 'automatic',
 	icon: './app/assets/icon.png',
-	ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+	ios: {
+		bundleIdentifier: APP_ID,
+		supportsTablet: true,
+		associatedDomains: [`applinks:${LINK_HOST}`]
+	},
 	android: {
 		package: APP_ID,
 		allowBackup: false,
+		intentFilters: [
+			{
+				action: 'VIEW',
+				autoVerify: true,
+				category: ['BROWSABLE', 'DEFAULT'],
+				data: ['/join/', '/app/'].map(pathPrefix => ({
+					scheme: 'https',
+					host: LINK_HOST,
+					pathPrefix
+				}))
+			}
+		],
 		adaptiveIcon: {
 			foregroundImage: './app/assets/mark.png',
 			monochromeImage: './app/assets/mark-plain.png',

@@ -17,7 +17,9 @@ export function linkingAt(stage: Stage): LinkingOptions<StackParams> {
 		prefixes: ['crimewatch://', 'https://*'],
 		config,
 		getStateFromPath(path, options) {
-			const asked = getStateFromPath(path, options)?.routes.at(-1)
+			// An invitation's link names its landing page, which is outside /app.
+			const inApp = path.replace(/^\/?join\//, '/app/join/')
+			const asked = getStateFromPath(inApp, options)?.routes.at(-1)
 			const route = asked && routeNamed(asked.name)
 			if (!route) return undefined
 

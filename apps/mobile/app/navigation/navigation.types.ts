@@ -12,8 +12,20 @@ export type StackParams = { [Name in ScreenName]: ScreenParams[Name] }
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
 	StackParams,
 	Name
->
-export type Stack = NativeStackNavigationProp<StackParams>
+> & { navigation: OpensByName }
+export type Stack = NativeStackNavigationProp<StackParams> & OpensByName
+
+/** For menus. TypeScript matches a union of names to their params only up to 25. */
+interface OpensByName {
+	navigate(
+		name: {
+			[Name in ScreenName]: InScheme extends ScreenParams[Name]
+				? Name
+				: never
+		}[ScreenName],
+		params: InScheme
+	): void
+}
 
 /** A scheme's screens carry its id, so that no reply or draft can cross schemes. */
 export type InScheme<More = unknown> = { schemeId: string } & More

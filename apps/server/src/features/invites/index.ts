@@ -1,6 +1,7 @@
 import type { Feature } from '#access/feature'
 
 import { setAllowance } from './allowance.ts'
+import { serveAppLinks } from './app-links.ts'
 import { followingUp } from './follow-up.ts'
 import { inviting } from './invite.ts'
 import { serveLandingPage } from './landing.ts'
@@ -29,6 +30,7 @@ export const feature: Feature = {
 	pages(http, server) {
 		serveLandingPage(http, server)
 		serveStopPage(http, server)
+		serveAppLinks(http, process.env)
 	},
 	reactions,
 	jobs: [sendInviteMail],

@@ -8,6 +8,7 @@ import { Loaded } from '@/components/ui/Loaded'
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useMySchemes } from '@/hooks/useMySchemes'
 
+import { WaitingInvitations } from '../join/WaitingInvitations'
 import { UnreadNotices } from '../notices/UnreadNotices'
 import { Barred } from './Barred'
 import { HomeHeader } from './HomeHeader'
@@ -45,6 +46,7 @@ export function Home(): ReactNode {
 				<View className='gap-3 p-gutter lg:px-0'>
 					<VerifyPrompt />
 					<UnreadNotices />
+					<WaitingInvitations />
 					<Loaded read={read}>{content}</Loaded>
 				</View>
 			</ScrollView>
