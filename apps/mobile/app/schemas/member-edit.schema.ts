@@ -4,7 +4,7 @@ import { day } from '@crime-watch/contract/fields'
 import { londonDay, londonInstant } from '@crime-watch/contract/london'
 import { statusReason } from '@crime-watch/contract/members'
 
-const futureDay = day
+export const futureDay = day
 	.refine(
 		chosen => chosen > londonDay(new Date()),
 		'Choose a day after today.'

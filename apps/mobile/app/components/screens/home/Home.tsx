@@ -8,7 +8,7 @@ import { Loaded } from '@/components/ui/Loaded'
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useMySchemes } from '@/hooks/useMySchemes'
 
-import { WaitingInvitations } from '../join/WaitingInvitations'
+import { WaitingInvitations } from '../enter-code/WaitingInvitations'
 import { UnreadNotices } from '../notices/UnreadNotices'
 import { Barred } from './Barred'
 import { HomeHeader } from './HomeHeader'

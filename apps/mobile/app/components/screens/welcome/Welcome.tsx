@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react'
 
 import { EntryPage } from '@/components/layout/EntryPage'
-import { NewcomerForm } from '@/components/screens/enter-code/NewcomerForm'
+import { JoinByCode } from '@/components/screens/enter-code/JoinByCode'
 import { Notice } from '@/components/ui/Notice'
 import { Tabs } from '@/components/ui/Tabs'
 
@@ -43,12 +43,7 @@ export function Welcome(): ReactNode {
 			)}
 			{mode === 'signIn' && <SignInForm {...drafting} />}
 			{mode === 'signUp' && <SignUpForm {...drafting} />}
-			{mode === 'code' && (
-				<NewcomerForm
-					{...drafting}
-					onSignIn={() => setMode('signIn')}
-				/>
-			)}
+			{mode === 'code' && <JoinByCode {...drafting} />}
 		</EntryPage>
 	)
 }
