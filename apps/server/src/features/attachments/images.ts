@@ -1,5 +1,5 @@
 import pLimit from 'p-limit'
-import sharp from 'sharp'
+import sharp, { type Sharp } from 'sharp'
 
 import { ATTACHMENT_LIMITS } from '@crime-watch/contract/attachments'
 
@@ -32,7 +32,8 @@ const WITHIN = { fit: 'inside', withoutEnlargement: true } as const
 
 // No image is read twice, so the cache would only hold memory and open files.
 sharp.cache(false)
-const inTurn = pLimit(2)
+// An image that the app has not compressed costs far more memory to redraw.
+const inTurn = { small: pLimit(2), large: pLimit(1) }
 
 function unreadable(): never {
 	throw new Refusal(
@@ -42,15 +43,7 @@ function unreadable(): never {
 	)
 }
 
-async function redraw(path: string, format: ImageFormat): Promise<CleanImage> {
-	const source = sharp(path, { limitInputPixels: false, failOn: 'error' })
-	const declared = await source.metadata().catch(unreadable)
-	if (declared.width * declared.height > megapixels * 1e6)
-		throw new Refusal(
-			413,
-			'too_large',
-			`An image can be up to ${megapixels} megapixels, and that one is larger.`
-		)
+async function redraw(source: Sharp, format: ImageFormat): Promise<CleanImage> {
 	const { data: full, info } = await source
 		.autoOrient()
 		.resize(longEdge, longEdge, WITHIN)
@@ -65,9 +58,18 @@ async function redraw(path: string, format: ImageFormat): Promise<CleanImage> {
 }
 
 /** Keeps the pixels, upright, and nothing else: no location and no hidden payload. */
-export function cleanImage(
+export async function cleanImage(
 	path: string,
 	format: ImageFormat
 ): Promise<CleanImage> {
-	return inTurn(redraw, path, format)
+	const source = sharp(path, { limitInputPixels: false, failOn: 'error' })
+	const { width, height } = await source.metadata().catch(unreadable)
+	if (width * height > megapixels * 1e6)
+		throw new Refusal(
+			413,
+			'too_large',
+			`An image can be up to ${megapixels} megapixels, and that one is larger.`
+		)
+	const size = Math.max(width, height) > longEdge ? 'large' : 'small'
+	return await inTurn[size](redraw, source, format)
 }

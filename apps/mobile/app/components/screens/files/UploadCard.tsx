@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function UploadCard({
-	upload: { file, failure },
+	upload: { file, failure, refused },
 	onRetry,
 	onDismiss
 }: Props): ReactNode {
@@ -25,7 +25,11 @@ export function UploadCard({
 				<View className='p-3'>
 					<Notice
 						tone='danger'
-						action={{ label: 'Try again', onPress: onRetry }}
+						action={
+							refused
+								? undefined
+								: { label: 'Try again', onPress: onRetry }
+						}
 					>
 						{failure}
 					</Notice>

@@ -7,6 +7,7 @@ import { toast } from '@/components/ui/toast'
 import { useWrite } from '@/hooks/useWrite'
 import type { PickedFile } from '@/services/files/file.types'
 import { uploadFile } from '@/services/files/upload.service'
+import { isFinal } from '@/services/outbox/deliver.service'
 import { sayError } from '@/utils/words'
 
 export interface LibraryUpload {
@@ -14,6 +15,8 @@ export interface LibraryUpload {
 	/** Kept once known, so that trying again cannot add the file twice. */
 	attachmentId?: string
 	failure?: string
+	/** Another try would get the same answer. */
+	refused?: boolean
 }
 
 export function useLibraryUploads(schemeId: string): {
@@ -36,7 +39,12 @@ export function useLibraryUploads(schemeId: string): {
 			put(file)
 			toast.success(`Added “${file.name}”.`)
 		} catch (error) {
-			put(file, { file, attachmentId, failure: sayError(error) })
+			put(file, {
+				file,
+				attachmentId,
+				failure: sayError(error),
+				refused: isFinal(error)
+			})
 			// The person may have left the screen while it went up.
 			toast.error(`“${file.name}” was not added.`)
 		}
