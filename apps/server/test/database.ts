@@ -40,6 +40,8 @@ async function migrateOnce(env: Record<string, string>): Promise<void> {
 	const platform = await openPlatform(
 		readConfig({ ...env, SECRET: 'a template holds nothing to protect' })
 	)
+	// Each copy takes a secret of its own.
+	await platform.db.deleteFrom('installation').execute()
 	await platform.close()
 }
 

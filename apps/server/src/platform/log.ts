@@ -33,6 +33,24 @@ export function createLog(level: string, destination?: DestinationStream): Log {
 		{
 			level,
 			timestamp: pino.stdTimeFunctions.isoTime,
+			hooks: {
+				// pino and Fastify both use an error's own message as the line's.
+				logMethod([fields, message, ...rest], write) {
+					const error =
+						fields instanceof Error
+							? fields
+							: (fields as { err?: unknown } | null)?.err
+					const borrowed =
+						error instanceof Error &&
+						(message ?? error.message) === error.message
+					write.call(
+						this,
+						fields,
+						borrowed ? safeMessage(error) : message,
+						...rest
+					)
+				}
+			},
 			serializers: {
 				err: describeError,
 				// A URL can hold an invite code, a signed link or a searched name.

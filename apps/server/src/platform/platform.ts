@@ -1,16 +1,19 @@
+import { hasUnfinishedRestore } from '#platform/backup/unfinished'
 import { type Clock, systemClock } from '#platform/clock'
-import type { Config } from '#platform/config'
+import { type Config, ConfigError } from '#platform/config'
 import { openDatabase } from '#platform/database/database'
 import { migrate } from '#platform/database/migrate'
 import type { Db } from '#platform/database/tables'
 import { makeFolder } from '#platform/disk'
 import { type Bus, createLocalBus } from '#platform/events/bus'
 import { openSharedBus } from '#platform/events/shared-bus'
+import { checkSecret } from '#platform/installation'
 import type { Jobs } from '#platform/jobs/jobs'
 import { openJobs } from '#platform/jobs/open-jobs'
 import { type Keys, createKeys, loadSecret } from '#platform/keys'
 import { type Log, createLog } from '#platform/log'
 import { type Mailer, createMailer } from '#platform/mail/mailer'
+import { Parts } from '#platform/parts'
 import { openStorage } from '#platform/storage/open-storage'
 import type { Storage } from '#platform/storage/storage'
 
@@ -34,36 +37,33 @@ export type Overrides = Partial<Pick<Platform, 'clock' | 'print' | 'log'>>
 /** Locks, opens and migrates the database, and starts what stands on it. */
 export async function openPlatform(
 	config: Config,
-	overrides: Overrides = {}
+	overrides: Overrides & { restoring?: boolean } = {}
 ): Promise<Platform> {
 	const {
 		clock = systemClock,
 		print = (line: string) => void process.stdout.write(`${line}\n`),
 		log = createLog(config.logLevel)
 	} = overrides
-	const opened: { close(): unknown }[] = []
-
-	function keep<Part extends { close(): unknown }>(part: Part): Part {
-		opened.push(part)
-		return part
-	}
-
-	async function close(): Promise<void> {
-		for (const part of opened.splice(0).reverse()) await part.close()
-	}
+	const parts = new Parts()
+	const close = () => parts.close()
 
 	try {
 		await makeFolder(config.dataDir)
-		const database = keep(await openDatabase(config, log))
+		const database = parts.keep(await openDatabase(config, log))
 		const { db } = database
+		if (!overrides.restoring && (await hasUnfinishedRestore(db)))
+			throw new ConfigError('A restore did not finish. Run it again.')
 		await migrate(db)
 		const keys = createKeys(await loadSecret(config))
+		await checkSecret(db, keys)
 		const bus = config.databaseUrl
-			? keep(await openSharedBus(config.databaseUrl, log))
+			? parts.keep(await openSharedBus(config.databaseUrl, log))
 			: createLocalBus(log)
-		const mailer = keep(createMailer({ config, clock, keys, print }))
+		const mailer = parts.keep(createMailer({ config, clock, keys, print }))
 		const storage = openStorage(config)
-		const jobs = keep(await openJobs({ config, database, clock, log }))
+		const jobs = parts.keep(
+			await openJobs({ config, database, clock, log })
+		)
 		return {
 			config,
 			clock,

@@ -44,6 +44,31 @@ async function startEngine(config: Config): Promise<Engine> {
 	return embeddedEngine(config.dataDir)
 }
 
+function wrap(
+	client: pg.PoolClient,
+	nameOf: ReturnType<typeof createStatementNames>
+): PostgresPoolClient {
+	// The error arrives before the connection closes, and before the pool knows.
+	let doomed = false
+	async function query(text: string, values: unknown[]): Promise<unknown> {
+		try {
+			return await client.query({
+				text,
+				values,
+				name: nameOf(text, values.length)
+			})
+		} catch (error) {
+			doomed ||=
+				error instanceof pg.DatabaseError && error.severity !== 'ERROR'
+			throw error
+		}
+	}
+	return {
+		query: query as PostgresPoolClient['query'],
+		release: (discard?: boolean) => client.release(doomed || discard)
+	}
+}
+
 /** Kysely over the pool, with repeated SQL sent as prepared statements. */
 function createQueryBuilder(pool: pg.Pool): Db {
 	const nameOf = createStatementNames()
@@ -51,20 +76,8 @@ function createQueryBuilder(pool: pg.Pool): Db {
 
 	async function connect(): Promise<PostgresPoolClient> {
 		const client = await pool.connect()
-		let wrapper = wrappers.get(client)
-		if (!wrapper) {
-			const query = (text: string, values: unknown[]) =>
-				client.query({
-					text,
-					values,
-					name: nameOf(text, values.length)
-				})
-			wrapper = {
-				query: query as unknown as PostgresPoolClient['query'],
-				release: (discard?: boolean) => client.release(discard)
-			}
-			wrappers.set(client, wrapper)
-		}
+		const wrapper = wrappers.get(client) ?? wrap(client, nameOf)
+		wrappers.set(client, wrapper)
 		return wrapper
 	}
 

@@ -5,6 +5,9 @@ import pg from 'pg'
 import { type Bus, createLocalBus } from '#platform/events/bus'
 import type { Log } from '#platform/log'
 
+/** How a running instance shows in pg_stat_activity. */
+export const LISTENER_NAME = 'crime-watch events'
+
 const CHANNEL = 'crime_watch'
 /** NOTIFY takes under 8,000 bytes. */
 const PART_LENGTH = 7800
@@ -60,7 +63,7 @@ export async function openSharedBus(
 	async function connect(): Promise<pg.Client> {
 		const next = new pg.Client({
 			connectionString: databaseUrl,
-			application_name: 'crime-watch events',
+			application_name: LISTENER_NAME,
 			connectionTimeoutMillis: HEARTBEAT_MS,
 			query_timeout: HEARTBEAT_MS
 		})

@@ -50,7 +50,8 @@ export async function openJobs(
 ): Promise<Jobs & { close(): Promise<void> }> {
 	const { config, clock, log } = parts
 	const { db } = parts.database
-	const boss = await createBoss(parts).start()
+	// Of two instances that make its schema at once, one fails at first.
+	const boss = await createBoss(parts).start({ attempts: 3 })
 	const stopSteering = await clock.steer?.(db)
 	const runners = new Map<string, Runner>()
 	const timers: NodeJS.Timeout[] = []

@@ -5,6 +5,9 @@ import type { Clock } from '#platform/clock'
 import type { Queue, Worker } from '#platform/jobs/jobs'
 import type { Log } from '#platform/log'
 
+/** Marks the jobs that are booked by the clock rather than queued. */
+export const CRON_KEY = 'cron'
+
 const BATCH_SIZE = 8
 const DEFAULT_RETRIES = 8
 /** A job whose process has been silent for this long is given to another. */
@@ -74,6 +77,7 @@ export class Runner {
 					uuidFromName.URL
 				),
 				startAfter: time,
+				singletonKey: CRON_KEY,
 				data: {}
 			}))
 		)
