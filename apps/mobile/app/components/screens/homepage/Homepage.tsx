@@ -115,7 +115,10 @@ export function Homepage({ navigation }: ScreenProps<'Homepage'>): ReactNode {
 									published.
 								</Notice>
 							)}
-							<HomepagePreview page={page} />
+							<HomepagePreview
+								page={page}
+								logoId={page.logo?.id}
+							/>
 						</>
 					)
 				}

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 
+import { attachmentIds } from '@crime-watch/contract/attachments'
 import {
 	type Homepage,
 	MOST_NOTICES,
@@ -14,6 +15,7 @@ import { Page } from '@/components/layout/Page'
 import { Notice } from '@/components/ui/Notice'
 import { Button } from '@/components/ui/button/Button'
 import { IconButton } from '@/components/ui/button/IconButton'
+import { AttachmentsField } from '@/components/ui/field/AttachmentsField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
 import { Sheet } from '@/components/ui/overlay/Sheet'
@@ -23,8 +25,11 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
+import { uploadPicked } from '@/services/files/upload.service'
 
 import { HomepagePreview } from './HomepagePreview'
+
+const DRAFT = saveHomepage.body.extend({ logoId: attachmentIds(1) })
 
 export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 	const { schemeId, whyNot } = useScheme()
@@ -33,13 +38,25 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 	const version = useEditVersion(page.version)
 	const [previewing, setPreviewing] = useState(false)
 	const { headline, about, contactLine } = page
+	const existing = page.logo ? [page.logo] : []
 	const form = useSchemaForm({
-		schema: saveHomepage.body,
-		defaults: { headline, about, contactLine, notices: page.notices },
-		onSubmit: async body => {
+		schema: DRAFT,
+		defaults: {
+			headline,
+			about,
+			contactLine,
+			notices: page.notices,
+			logoId: existing.map(logo => logo.id)
+		},
+		onSubmit: async draft => {
+			const body = await uploadPicked(draft, schemeId)
 			await save({
 				params: { schemeId },
-				body: { ...body, version: version() }
+				body: {
+					...body,
+					logoId: body.logoId[0] ?? null,
+					version: version()
+				}
 			})
 			stack.goBack()
 		}
@@ -71,6 +88,14 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 				Anyone can read a published page. Never name or picture a banned
 				person or a suspect.
 			</Notice>
+			<AttachmentsField
+				form={form}
+				name='logoId'
+				label='Logo (optional)'
+				most={1}
+				imagesOnly
+				existing={existing}
+			/>
 			<TextField form={form} name='headline' label='Headline' />
 			<TextField
 				form={form}
@@ -116,7 +141,10 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 			)}
 			{previewing && (
 				<Sheet title='Preview' onClose={() => setPreviewing(false)}>
-					<HomepagePreview page={form.getValues()} />
+					<HomepagePreview
+						page={form.getValues()}
+						logoId={form.getValues('logoId')?.[0]}
+					/>
 				</Sheet>
 			)}
 		</Page>

@@ -9,15 +9,18 @@ import { Text } from '@/components/ui/Text'
 
 import { useScheme } from '@/hooks/useScheme'
 
+import { HomepageLogo } from './HomepageLogo'
+
 interface Props {
 	page: Partial<
 		Pick<Homepage, 'headline' | 'about' | 'contactLine' | 'notices'>
 	>
-	logo?: ReactNode
+	/** An attachment's id, or that of a picture just picked. */
+	logoId?: string
 }
 
 /** What a visitor to the public page sees. */
-export function HomepagePreview({ page, logo }: Props): ReactNode {
+export function HomepagePreview({ page, logoId }: Props): ReactNode {
 	const { scheme } = useScheme()
 	const notices = page.notices?.filter(notice => notice.trim()) ?? []
 	return (
@@ -28,7 +31,7 @@ export function HomepagePreview({ page, logo }: Props): ReactNode {
 				</Text>
 			</View>
 			<View className='gap-3 p-gutter'>
-				{logo}
+				{!!logoId && <HomepageLogo id={logoId} />}
 				<View>
 					<Text variant='title'>{scheme.name}</Text>
 					<Text tone='quiet'>{sayPlace(scheme)}</Text>

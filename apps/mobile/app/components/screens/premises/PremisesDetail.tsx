@@ -45,7 +45,10 @@ export function PremisesDetail({
 						label='Invite staff'
 						icon={UserRoundPlus}
 						onPress={() =>
-							navigation.navigate('Invite', { schemeId })
+							navigation.navigate('Invite', {
+								schemeId,
+								premisesId
+							})
 						}
 					/>
 				)

@@ -6,14 +6,14 @@ import {
 	editPremises
 } from '@crime-watch/contract/premises'
 
-import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
-import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useEditVersion } from '@/hooks/useEditVersion'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useWrite } from '@/hooks/useWrite'
+
+import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props {
 	/** Left out, a new one is added. */
@@ -47,11 +47,11 @@ export function PremisesForm({ premises, onClose, onSaved }: Props): ReactNode {
 		}
 	})
 	return (
-		<Sheet
+		<FormSheet
 			title={premises ? 'Edit premises' : 'Add premises'}
 			onClose={onClose}
-			mayClose={form.mayLeave}
-			footer={<SubmitButton form={form} label='Save premises' />}
+			form={form}
+			action='Save premises'
 		>
 			<TextField form={form} name='name' label='Name' kind='words' />
 			<TextField
@@ -75,6 +75,6 @@ export function PremisesForm({ premises, onClose, onSaved }: Props): ReactNode {
 				autoComplete='off'
 				submits
 			/>
-		</Sheet>
+		</FormSheet>
 	)
 }

@@ -7,13 +7,13 @@ import {
 
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
-import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
-import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useWrite } from '@/hooks/useWrite'
+
+import { FormSheet } from '../member-edit/FormSheet'
 
 export function CloseSchemeSheet({
 	onClose
@@ -28,17 +28,12 @@ export function CloseSchemeSheet({
 		onSubmit: body => close({ params: { schemeId }, body })
 	})
 	return (
-		<Sheet
+		<FormSheet
 			title={`Close ${scheme.name}?`}
 			onClose={onClose}
-			mayClose={form.mayLeave}
-			footer={
-				<SubmitButton
-					form={form}
-					label='Close scheme'
-					variant='destructive'
-				/>
-			}
+			form={form}
+			action='Close scheme'
+			destructive
 		>
 			<Notice tone='warning' title='Everyone loses access at once'>
 				After {KEPT_AFTER_CLOSING_DAYS} days its posts, chats, gallery,
@@ -56,6 +51,6 @@ export function CloseSchemeSheet({
 				kind='prose'
 				className='min-h-24'
 			/>
-		</Sheet>
+		</FormSheet>
 	)
 }

@@ -4,8 +4,6 @@ import { handOverScheme } from '@crime-watch/contract/schemes'
 
 import { Text } from '@/components/ui/Text'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
-import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { Sheet } from '@/components/ui/overlay/Sheet'
 import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -13,6 +11,8 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 import { optionsFrom } from '@/utils/options'
+
+import { FormSheet } from '../member-edit/FormSheet'
 
 const AFTERWARDS = optionsFrom(
 	{
@@ -44,7 +44,6 @@ export function HandOverSheet({ successor, onClose }: Props): ReactNode {
 	const form = useSchemaForm({
 		schema: handOverScheme.body,
 		defaults: { membershipId: successor.id, afterwards: 'member' },
-		guard: false,
 		onSubmit: async body => {
 			await handOver({ params: { schemeId }, body })
 			onClose()
@@ -53,10 +52,11 @@ export function HandOverSheet({ successor, onClose }: Props): ReactNode {
 		}
 	})
 	return (
-		<Sheet
+		<FormSheet
 			title={`Hand over to ${successor.displayName}`}
 			onClose={onClose}
-			footer={<SubmitButton form={form} label='Hand over now' />}
+			form={form}
+			action='Hand over now'
 		>
 			<Text>
 				{successor.displayName} becomes a Coordinator, with every
@@ -69,6 +69,6 @@ export function HandOverSheet({ successor, onClose }: Props): ReactNode {
 				label='What will you do?'
 				options={AFTERWARDS}
 			/>
-		</Sheet>
+		</FormSheet>
 	)
 }
