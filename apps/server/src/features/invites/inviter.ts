@@ -1,9 +1,6 @@
 import { sql } from 'kysely'
 
-import {
-	type InvitingHolder,
-	whyNotInviteAnyone
-} from '@crime-watch/contract/invite-policy'
+import { whyNotInviteAnyone } from '@crime-watch/contract/invite-policy'
 import type { Workplace } from '@crime-watch/contract/premises'
 import type { RoleDefaults } from '@crime-watch/contract/roles'
 

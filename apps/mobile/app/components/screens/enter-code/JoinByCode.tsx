@@ -70,20 +70,23 @@ export function JoinByCode({ proof, ...drafting }: Props): ReactNode {
 
 	return (
 		<>
-			<FieldFrame
-				label='Invite code'
-				hint={code ? undefined : LENGTH_HINT}
-				error={codeError}
-			>
-				<Input
-					aria-label='Invite code'
-					accessibilityHint={codeError ?? LENGTH_HINT}
-					invalid={!!codeError}
-					value={draft.code}
-					onChangeText={enter}
-					{...TEXT_KINDS.code}
-				/>
-			</FieldFrame>
+			{/* An emailed link leaves nothing to correct, and the form needs the room. */}
+			{!preview?.invitee && (
+				<FieldFrame
+					label='Invite code'
+					hint={code ? undefined : LENGTH_HINT}
+					error={codeError}
+				>
+					<Input
+						aria-label='Invite code'
+						accessibilityHint={codeError ?? LENGTH_HINT}
+						invalid={!!codeError}
+						value={draft.code}
+						onChangeText={enter}
+						{...TEXT_KINDS.code}
+					/>
+				</FieldFrame>
+			)}
 			{held && !preview && !error && <Spinner />}
 			{error?.code === ADDRESS_NEEDED ? (
 				<>
