@@ -33,6 +33,8 @@ export interface Config {
 	tls?: { certFile: string; keyFile: string }
 	trustProxy: string[] | false
 	pushRelayUrl?: string
+	/** The operator's own build of the phone app, which may open this server's links. */
+	appLinks: { appId?: string; appleTeamId?: string; androidCerts?: string[] }
 	webAppDir: string
 	logLevel: string
 }
@@ -113,6 +115,25 @@ const settingsSchema = z.object({
 		)
 		.optional(),
 	PUSH_RELAY_URL: address('https:', 'http:').optional(),
+	APP_ID: z
+		.string()
+		.regex(/^[\w-]+(\.[\w-]+)+$/, 'must be an id such as org.example.watch')
+		.optional(),
+	APPLE_TEAM_ID: z
+		.string()
+		.regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits')
+		.optional(),
+	ANDROID_CERT_SHA256: z
+		.string()
+		.transform(list => list.toUpperCase().split(/\s*,\s*/))
+		.refine(
+			list =>
+				list.every(entry =>
+					/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(entry)
+				),
+			'must be SHA-256 fingerprints, separated by commas'
+		)
+		.optional(),
 	WEB_APP_DIR: z.string().default(fileURLToPath(WEB_APP_DIR)),
 	LOG_LEVEL: z
 		.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
@@ -183,6 +204,11 @@ export function readConfig(env: Env): Config {
 		tls: certFile && keyFile ? { certFile, keyFile } : undefined,
 		trustProxy: settings.TRUST_PROXY ?? false,
 		pushRelayUrl: settings.PUSH_RELAY_URL,
+		appLinks: {
+			appId: settings.APP_ID,
+			appleTeamId: settings.APPLE_TEAM_ID,
+			androidCerts: settings.ANDROID_CERT_SHA256
+		},
 		webAppDir: resolve(settings.WEB_APP_DIR),
 		// Request lines would bury the codes that a private server prints.
 		logLevel: settings.LOG_LEVEL ?? (isPrivate ? 'warn' : 'info')

@@ -1,11 +1,15 @@
 import fastify from 'fastify'
 import { expect, test } from 'vitest'
 
+import { readConfig } from '#platform/config'
+
 import { serveAppLinks } from './app-links.ts'
+
+const print = (byte: string) => Array(32).fill(byte).join(':')
 
 async function served(env: Record<string, string>) {
 	const http = fastify()
-	serveAppLinks(http, env)
+	serveAppLinks(http, readConfig(env).appLinks)
 	const read = async (name: string) =>
 		(await http.inject(`/.well-known/${name}`)).json()
 	return {
@@ -20,7 +24,7 @@ test('links open only the app that the operator names', async () => {
 		await served({
 			APP_ID: 'com.example.watch',
 			APPLE_TEAM_ID: 'ABCDE12345',
-			ANDROID_CERT_SHA256: 'aa:01, bb:02'
+			ANDROID_CERT_SHA256: `${print('aa')}, ${print('bb')}`
 		})
 	).toMatchObject({
 		apple: [
@@ -33,7 +37,7 @@ test('links open only the app that the operator names', async () => {
 			{
 				target: {
 					package_name: 'com.example.watch',
-					sha256_cert_fingerprints: ['AA:01', 'BB:02']
+					sha256_cert_fingerprints: [print('AA'), print('BB')]
 				}
 			}
 		]

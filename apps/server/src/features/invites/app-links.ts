@@ -1,27 +1,26 @@
 import type { FastifyInstance } from 'fastify'
 
-import type { Env } from '#platform/config'
+import type { Config } from '#platform/config'
 
 const PATHS = ['/join/*', '/app/*']
 
 /** Lets the operator's own build of the app open this server's links. Until it is named, no app may. */
 export function serveAppLinks(
 	http: FastifyInstance,
-	{ APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Env
+	{ appId, appleTeamId, androidCerts }: Config['appLinks']
 ): void {
-	const apple = APP_ID &&
-		APPLE_TEAM_ID && {
-			appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`],
+	const apple = appId &&
+		appleTeamId && {
+			appIDs: [`${appleTeamId}.${appId}`],
 			components: PATHS.map(path => ({ '/': path }))
 		}
-	const android = APP_ID &&
-		ANDROID_CERT_SHA256 && {
+	const android = appId &&
+		androidCerts && {
 			relation: ['delegate_permission/common.handle_all_urls'],
 			target: {
 				namespace: 'android_app',
-				package_name: APP_ID,
-				sha256_cert_fingerprints:
-					ANDROID_CERT_SHA256.toUpperCase().split(/[\s,]+/)
+				package_name: appId,
+				sha256_cert_fingerprints: androidCerts
 			}
 		}
 	http.get('/.well-known/apple-app-site-association', () => ({

@@ -30,7 +30,7 @@ export const feature: Feature = {
 	pages(http, server) {
 		serveLandingPage(http, server)
 		serveStopPage(http, server)
-		serveAppLinks(http, process.env)
+		serveAppLinks(http, server.config.appLinks)
 	},
 	reactions,
 	jobs: [sendInviteMail],
