@@ -1,4 +1,8 @@
+import { enableCompileCache } from 'node:module'
+import { join } from 'node:path'
+
 import { readConfig } from '#platform/config'
+import { makeFolder } from '#platform/disk'
 
 import { runProgram } from './run-program.ts'
 
@@ -12,12 +16,18 @@ async function answer(args: string[]): Promise<string> {
 	return (await import('./operate.ts')).operate(config, args)
 }
 
+async function serve(): Promise<void> {
+	const { dataDir } = readConfig(process.env)
+	await makeFolder(dataDir)
+	// Stripping types and compiling is much of a start, so the result is kept.
+	enableCompileCache(join(dataDir, 'compiled'))
+	const { serveUntilStopped, startServer } = await import('./serve.ts')
+	await serveUntilStopped(await startServer(process.env))
+}
+
 await runProgram(async () => {
 	const args = process.argv.slice(2)
-	if (args[0] === 'serve' && args.length === 1) {
-		const { serveUntilStopped, startServer } = await import('./serve.ts')
-		return serveUntilStopped(await startServer(process.env))
-	}
+	if (args[0] === 'serve' && args.length === 1) return serve()
 	try {
 		console.log(await answer(args))
 	} catch (refusal) {
