@@ -32,7 +32,7 @@ export interface Queued<Body = object> {
 interface OutboxState {
 	items: Queued[]
 	/** The percentage sent of each file that is going up now. */
-	uploads: Record<string, number>
+	uploads: Record<string, number | undefined>
 }
 
 const initialState: OutboxState = { items: [], uploads: {} }
@@ -60,8 +60,7 @@ export const outboxSlice = createSlice({
 				payload
 			}: PayloadAction<{ fileId: string; percent: number | null }>
 		) {
-			if (payload.percent === null) delete state.uploads[payload.fileId]
-			else state.uploads[payload.fileId] = payload.percent
+			state.uploads[payload.fileId] = payload.percent ?? undefined
 		}
 	}
 })
