@@ -81,7 +81,12 @@ export function ImageViewer({
 				</View>
 				<View className='flex-1 justify-center'>
 					{uri ? (
-						<Picture uri={uri} label={title} fit='contain' />
+						<Picture
+							key={full.uri ? 'full' : 'small'}
+							uri={uri}
+							label={title}
+							fit='contain'
+						/>
 					) : (
 						!full.error && <Spinner />
 					)}
