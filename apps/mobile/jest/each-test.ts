@@ -1,0 +1,9 @@
+import { closeApp } from './app'
+import { resetHardware } from './hardware'
+
+afterEach(async () => {
+	jest.useRealTimers()
+	await closeApp()
+	jest.restoreAllMocks()
+	resetHardware()
+})

@@ -1,0 +1,14 @@
+// The stand-ins that these libraries ship for their own native views.
+import '@shopify/flash-list/jestSetup'
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () =>
+	require('react-native-worklets/src/mock')
+)
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest')
+)
+jest.mock(
+	'react-native-safe-area-context',
+	() => require('react-native-safe-area-context/jest/mock').default
+)

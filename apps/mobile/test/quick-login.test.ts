@@ -1,0 +1,115 @@
+import { openApp } from '../jest/app'
+import { disk } from '../jest/fakes/async-storage'
+import { sensor } from '../jest/fakes/local-authentication'
+import { network, setConnected } from '../jest/fakes/network'
+import { keychain } from '../jest/fakes/secure-store'
+import { fillSignIn, smallScheme, typePin } from '../jest/journeys'
+
+const home = app => app.findByRole('heading', { name: 'Riverside Shops' })
+const everythingStored = () =>
+	JSON.stringify([...keychain.items, ...disk.items])
+
+async function signInAndSetPin(person) {
+	const app = await openApp()
+	await fillSignIn(app, person)
+	await typePin(app, '24680')
+	await app.findByText('Enter it again')
+	await typePin(app, '24680')
+	return app
+}
+
+test('a PIN opens Home after a restart, with no password and no signal', async () => {
+	const { member } = await smallScheme()
+	await home(await signInAndSetPin(member))
+
+	expect(everythingStored()).not.toContain('"24680')
+	expect(JSON.parse(keychain.items.get('local-auth').value)).toEqual({
+		pinHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+		salt: expect.stringMatching(/^(?!0+$)[0-9a-f]{32}$/),
+		failedAttempts: 0,
+		biometricEnabled: false
+	})
+
+	setConnected(false)
+	const app = await openApp()
+	await app.findByText('Welcome back')
+	expect(app.queryByText('Riverside Shops')).toBeNull()
+	await typePin(app, '24680')
+	await home(app)
+})
+
+test('five wrong PINs wipe it and end the sign-in, and a restart does not reset the count', async () => {
+	const { member } = await smallScheme()
+	await home(await signInAndSetPin(member))
+
+	let app = await openApp()
+	for (const left of [4, 3]) {
+		await typePin(app, '13579')
+		await app.findByText(`Wrong PIN. ${left} tries left.`)
+	}
+	app = await openApp()
+	for (const left of ['2 tries', '1 try']) {
+		await typePin(app, '13579')
+		await app.findByText(new RegExp(`${left} left`))
+	}
+	await typePin(app, '13579')
+
+	await app.findByText(/Too many wrong PINs/)
+	expect(app.getByLabelText('Email address')).toBeTruthy()
+	expect(keychain.items.has('local-auth')).toBe(false)
+	expect(keychain.items.has('tokens')).toBe(false)
+	await app.waitFor(() =>
+		expect(network.requests).toContain('POST /auth/sign-out')
+	)
+})
+
+test('a fingerprint unlocks, and gives way to the PIN when cancelled or no longer enrolled', async () => {
+	const { member } = await smallScheme()
+	sensor.enrolled = true
+	let app = await signInAndSetPin(member)
+	await app.press('Use fingerprint')
+	await home(app)
+
+	await home(await openApp())
+	expect(sensor.prompts).toHaveLength(2)
+	expect(sensor.prompts[1]).toMatchObject({ disableDeviceFallback: true })
+
+	sensor.accepts = false
+	app = await openApp()
+	await app.waitFor(() => expect(sensor.prompts).toHaveLength(3))
+	expect(app.getByRole('button', { name: 'Use fingerprint' })).toBeTruthy()
+	expect(app.queryByText('Riverside Shops')).toBeNull()
+
+	Object.assign(sensor, { enrolled: false, accepts: true })
+	app = await openApp()
+	await app.findByText('Welcome back')
+	expect(app.queryByRole('button', { name: 'Use fingerprint' })).toBeNull()
+	await typePin(app, '24680')
+	await home(app)
+	expect(sensor.prompts).toHaveLength(3)
+})
+
+test('with no PIN, Unlock asks for the password, and a wrong one is sent only once', async () => {
+	const { member } = await smallScheme()
+	let app = await openApp()
+	await fillSignIn(app, member)
+	await typePin(app, '12345')
+	await app.findByText(/not a straight run/)
+	await typePin(app, '24680')
+	await app.findByText('Enter it again')
+	await typePin(app, '24681')
+	await app.findByText(/did not match/)
+	await app.press('Skip for now')
+	await home(app)
+
+	app = await openApp()
+	await app.fill('Password', 'not the password')
+	await app.press('Unlock')
+	await app.findByText('That is not your password.')
+	expect(
+		network.requests.filter(one => one.includes('confirm-password'))
+	).toHaveLength(1)
+	await app.fill('Password', member.password)
+	await app.press('Unlock')
+	await home(app)
+})
