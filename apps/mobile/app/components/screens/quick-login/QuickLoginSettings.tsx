@@ -6,6 +6,7 @@ import { Page } from '@/components/layout/Page'
 import { IdentityCheck } from '@/components/screens/unlock/IdentityCheck'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { Button } from '@/components/ui/button/Button'
 import { Row } from '@/components/ui/list/Row'
 import { SwitchRow } from '@/components/ui/list/SwitchRow'
 import { toast } from '@/components/ui/toast'
@@ -65,9 +66,6 @@ export function QuickLoginSettings(): ReactNode {
 					title={hasPin ? 'Change PIN' : 'Set a PIN'}
 					onPress={() => setView('pin')}
 				/>
-				{hasPin && (
-					<Row icon={Trash} title='Remove PIN' onPress={remove} />
-				)}
 				{sensor && (
 					<SwitchRow
 						label={`Unlock with ${sensor}`}
@@ -77,6 +75,14 @@ export function QuickLoginSettings(): ReactNode {
 					/>
 				)}
 			</Card>
+			{hasPin && (
+				<Button
+					variant='outline'
+					icon={Trash}
+					label='Remove PIN'
+					onPress={remove}
+				/>
+			)}
 		</Page>
 	)
 }
