@@ -6,10 +6,18 @@ import { endLapsedSessions } from './sessions.ts'
 
 export {
 	EMAIL_TAKEN,
+	assertPasswordUnchanged,
 	createAccount,
 	markVerified,
 	takenEmailAllowance
 } from './accounts.ts'
+export {
+	consumeCode,
+	issueCode,
+	proveCode,
+	rationCodes
+} from './email-codes.ts'
+export { checkOwnPassword } from './password-checks.ts'
 export { hashNewPassword } from './passwords.ts'
 export { sameSecret } from './secrets.ts'
 export { endSessions, startSession } from './sessions.ts'
