@@ -4,20 +4,16 @@ import { join } from 'node:path'
 import type { Feature } from '#access/feature'
 import { housekeeping } from '#access/sweeps'
 
+async function load(path: string): Promise<Feature> {
+	const file = join(import.meta.dirname, path)
+	const { feature } = (await import(file)) as { feature: Feature }
+	return feature
+}
+
 /** Every folder under features/ and views/, in name order. */
 export async function loadFeatures(): Promise<Feature[]> {
 	const paths = globSync('{features,views}/*/index.ts', {
 		cwd: import.meta.dirname
 	})
-	const modules = await Promise.all(
-		paths
-			.sort()
-			.map(
-				path =>
-					import(join(import.meta.dirname, path)) as Promise<{
-						feature: Feature
-					}>
-			)
-	)
-	return [housekeeping, ...modules.map(({ feature }) => feature)]
+	return [housekeeping, ...(await Promise.all(paths.sort().map(load)))]
 }

@@ -1,4 +1,4 @@
-import type { Command, Feature, Job, Server } from './feature.ts'
+import type { Command, Feature, Job, Server, Sweep } from './feature.ts'
 import { badField } from './refusal.ts'
 import { sweepThrottles } from './throttle.ts'
 
@@ -43,8 +43,10 @@ const runJobs: Command = {
 	}
 }
 
+const sweepMail: Sweep = server => server.mailer.sweep()
+
 export const housekeeping: Feature = {
 	jobs,
 	commands: [runJobs],
-	daily: [sweepThrottles, server => server.mailer.sweep()]
+	daily: [sweepThrottles, sweepMail]
 }
