@@ -93,6 +93,13 @@ test('Acceptance 4: red tile', async ({ cast, phoneOf }) => {
 	await expectRedTile(page, 'Noticeboard', 1)
 	await checkScreen(page, 'home-red-tile')
 
+	await page.getByRole('link', { name: /Alerts/ }).click()
+	await expect(
+		page.getByRole('button', { name: /Mill Shops.*Fake notes about/ })
+	).toBeVisible()
+	await checkScreen(page, 'alerts')
+	await page.getByRole('link', { name: /Home/ }).click()
+
 	await tile(page, 'Noticeboard').click()
 	const post = page.getByRole('button', { name: /Fake notes about/ })
 	await expect(post).toBeVisible()

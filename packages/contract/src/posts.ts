@@ -42,6 +42,16 @@ export const listPosts = route({
 	reply: pageOf(post)
 })
 
+export const listAlerts = route({
+	method: 'GET',
+	path: '/me/alerts',
+	summary: 'Posts from all the caller’s schemes, newest first',
+	access: 'user',
+	topics: ['posts'],
+	query: pageQuery,
+	reply: pageOf(post)
+})
+
 export const getPost = route({
 	method: 'GET',
 	path: '/schemes/:schemeId/posts/:postId',

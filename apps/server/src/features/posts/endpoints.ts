@@ -1,8 +1,10 @@
+import type { Page, PageQuery } from '@crime-watch/contract/paging'
 import { whyNot } from '@crime-watch/contract/policy'
 import {
 	type Post,
 	createPost,
 	getPost,
+	listAlerts,
 	listPosts,
 	readPost
 } from '@crime-watch/contract/posts'
@@ -47,18 +49,24 @@ function present(call: Viewing & { scope: Scope }, post: PostRow): Post {
 	}
 }
 
+async function pageOfPosts(
+	call: Viewing & { db: Db; scope: Scope; query: PageQuery }
+): Promise<Page<Post>> {
+	const { items, next } = await paginate(
+		visiblePosts(call.db, call.scope),
+		call.query,
+		{
+			by: ['posts.createdAt', 'posts.id'],
+			descending: true
+		}
+	)
+	return { items: items.map(post => present(call, post)), next }
+}
+
 export const endpoints: Endpoint[] = [
-	answers(listPosts, async call => {
-		const { items, next } = await paginate(
-			visiblePosts(call.db, call.scope),
-			call.query,
-			{
-				by: ['posts.createdAt', 'posts.id'],
-				descending: true
-			}
-		)
-		return { items: items.map(post => present(call, post)), next }
-	}),
+	answers(listPosts, pageOfPosts),
+
+	answers(listAlerts, pageOfPosts),
 
 	answers(getPost, async call =>
 		present(call, await loadPost(call.db, call.scope, call.params.postId))

@@ -1,6 +1,7 @@
 import {
 	createPost,
 	getPost,
+	listAlerts,
 	listPosts,
 	readPost
 } from '@crime-watch/contract/posts'
@@ -18,6 +19,7 @@ async function aPost(t: TestServer, { params, member }: Cast) {
 
 export const examples = [
 	example(listPosts),
+	example(listAlerts),
 	example(createPost, (_, { params }) => ({ params, body })),
 	example(getPost, aPost),
 	example(readPost, aPost)

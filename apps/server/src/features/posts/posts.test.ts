@@ -1,9 +1,20 @@
 import { expect, test } from 'vitest'
 
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
-import { createPost, listPosts, readPost } from '@crime-watch/contract/posts'
+import {
+	createPost,
+	listAlerts,
+	listPosts,
+	readPost
+} from '@crime-watch/contract/posts'
 
-import { type TestPerson, castOf, enrol, newPerson } from '#test/cast'
+import {
+	type TestPerson,
+	castOf,
+	editMembership,
+	enrol,
+	newPerson
+} from '#test/cast'
 import { startTestServer } from '#test/server'
 import { openSocket } from '#test/socket'
 
@@ -65,4 +76,20 @@ test('pages run newest first, with each post once', async () => {
 		'One'
 	])
 	expect(rest.next).toBeNull()
+})
+
+test('alerts gather the posts of every scheme that the caller has access to', async () => {
+	const [shops, pubs, other] = [
+		await castOf(t),
+		await castOf(t),
+		await castOf(t)
+	]
+	const officer = await enrol(t, pubs.schemeId, shops.authority, 'authority')
+	for (const { params, member } of [shops, pubs, other])
+		await t.call(member, createPost, { params, body })
+	const sources = async () =>
+		(await t.call(officer, listAlerts)).items.map(post => post.schemeId)
+	expect(await sources()).toEqual([pubs.schemeId, shops.schemeId])
+	await editMembership(t, pubs.schemeId, officer, { status: 'suspended' })
+	expect(await sources()).toEqual([shops.schemeId])
 })

@@ -15,10 +15,12 @@ import { PostTags } from './PostTags'
 
 interface Props {
 	post: Post
+	/** The scheme's name, in a list that spans schemes. */
+	source?: string
 	onPress: () => void
 }
 
-export function PostCard({ post, onPress }: Props): ReactNode {
+export function PostCard({ post, source, onPress }: Props): ReactNode {
 	return (
 		<Pressable
 			role='button'
@@ -27,6 +29,11 @@ export function PostCard({ post, onPress }: Props): ReactNode {
 		>
 			<PostTags priority={post.priority} unread={post.unread} />
 			<View className='gap-0.5'>
+				{source && (
+					<Text variant='small' tone='link'>
+						{source}
+					</Text>
+				)}
 				<Text variant='heading' className='leading-snug'>
 					{post.title}
 				</Text>
