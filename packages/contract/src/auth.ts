@@ -19,6 +19,16 @@ export const emailCode = z
 	.overwrite(text => text.replace(/[\s-]/g, ''))
 	.regex(/^\d{6}$/, 'Enter the six digits from the email.')
 
+/** Six digits from an authenticator app, or a recovery code. */
+export const twoStepCode = z
+	.string()
+	.overwrite(text => text.replace(/[\s-]/g, '').toUpperCase())
+	.min(1, 'Enter the code.')
+	.max(40)
+
+export const TWO_STEP_NEEDED = 'two_step_needed'
+export const WRONG_TWO_STEP_CODE = 'wrong_code'
+
 /** Shown in the list of signed-in devices, such as "Pixel 9". */
 export const deviceName = line(80).optional()
 
@@ -62,7 +72,8 @@ export const signIn = route({
 		email,
 		password,
 		deviceName,
-		deviceProof: z.string().max(300).optional()
+		deviceProof: z.string().max(300).optional(),
+		twoStepCode: twoStepCode.optional()
 	}),
 	reply: signedIn
 })

@@ -18,6 +18,7 @@ import { organisationsRoutes } from './routes/organisations.routes'
 import { postsRoutes } from './routes/posts.routes'
 import { reportsRoutes } from './routes/reports.routes'
 import { schemeRoutes } from './routes/scheme.routes'
+import { twoStepRoutes } from './routes/two-step.routes'
 import { votesRoutes } from './routes/votes.routes'
 
 /** Each stage opens on the first screen here that it allows, so Home leads. */
@@ -25,6 +26,7 @@ export const ROUTES: readonly ScreenRoute[] = [
 	...homeRoutes,
 	...entryRoutes,
 	...accountRoutes,
+	...twoStepRoutes,
 	...membersRoutes,
 	...schemeRoutes,
 	...invitesRoutes,

@@ -1,4 +1,5 @@
 import {
+	type SignedIn,
 	confirmPassword,
 	getMe,
 	refresh,
@@ -35,6 +36,7 @@ import {
 } from './email-codes.ts'
 import { checkOwnPassword, checkSignIn } from './password-checks.ts'
 import { hashNewPassword } from './passwords.ts'
+import { throttleTwoStepCodes } from './second-step.ts'
 import { endSessionOf, rotate, startSession } from './sessions.ts'
 
 const CODE_ASKED = activity(
@@ -76,10 +78,20 @@ export const endpoints: Endpoint[] = [
 
 	answers(signIn, async ({ server, body, request, write }) => {
 		const user = await checkSignIn(server, { ...body, ip: request.ip })
-		return await write(async change => {
-			await assertPasswordUnchanged(change, user.id, user.passwordHash)
-			return await startSession(change, user.id, body.deviceName)
-		})
+		const { twoStepCode, deviceName } = body
+		const enter = (): Promise<SignedIn> =>
+			write(async change => {
+				await assertPasswordUnchanged(
+					change,
+					user.id,
+					user.passwordHash
+				)
+				await change.emit('signingIn', { userId: user.id, twoStepCode })
+				return await startSession(change, user.id, deviceName)
+			})
+		return await (twoStepCode
+			? throttleTwoStepCodes(server, user.id, enter)
+			: enter())
 	}),
 
 	answers(refresh, async ({ body, request, write }) => {

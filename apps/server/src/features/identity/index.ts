@@ -19,6 +19,7 @@ export {
 } from './email-codes.ts'
 export { checkOwnPassword } from './password-checks.ts'
 export { hashNewPassword } from './passwords.ts'
+export { throttleTwoStepCodes } from './second-step.ts'
 export { sameSecret } from './secrets.ts'
 export { endSessions, startSession } from './sessions.ts'
 

@@ -62,7 +62,7 @@ export function Barred({ barrier }: { barrier: Barrier }): ReactNode {
 					hint: 'This scheme requires it of Coordinators and Authorities. You will need an authenticator app.',
 					action: {
 						label: 'Set up two-step sign-in',
-						onPress: () => stack.navigate('Profile')
+						onPress: () => stack.navigate('TwoStep')
 					}
 				}
 			case 'suspended':

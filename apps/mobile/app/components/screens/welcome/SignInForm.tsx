@@ -1,23 +1,41 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
-import { signIn } from '@crime-watch/contract/auth'
+import { TWO_STEP_NEEDED, signIn } from '@crime-watch/contract/auth'
 
 import { PasswordField } from '@/components/ui/field/PasswordField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { ApiError } from '@/services/api/api-error'
 import { enterWithPassword } from '@/services/session/entry.service'
 
+import { SecondStepForm } from './SecondStepForm'
 import type { Drafting } from './draft.types'
 
 export function SignInForm({ draft, onDraft }: Drafting): ReactNode {
+	const [firstStep, setFirstStep] = useState<{
+		email: string
+		password: string
+	}>()
 	const form = useSchemaForm({
 		schema: signIn.body,
 		defaults: { email: draft.email, password: '' },
 		guard: false,
-		onSubmit: enterWithPassword
+		onSubmit: given =>
+			enterWithPassword(given).catch((error: unknown) => {
+				if (error instanceof ApiError && error.code === TWO_STEP_NEEDED)
+					setFirstStep(given)
+				else throw error
+			})
 	})
+	if (firstStep)
+		return (
+			<SecondStepForm
+				credentials={firstStep}
+				onBack={() => setFirstStep(undefined)}
+			/>
+		)
 	return (
 		<>
 			<TextField
