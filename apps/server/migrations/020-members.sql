@@ -58,7 +58,8 @@ create index on "reviewDecisions" ("membershipId");
 create table "reviewSettings" (
 	"schemeId" text primary key references schemes on delete cascade,
 	"suspendAfterDays" integer,
-	"promptedAt" timestamptz
+	"promptedAt" timestamptz,
+	"calledAt" timestamptz
 );
 
 create table "dormancyWarnings" (

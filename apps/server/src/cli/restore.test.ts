@@ -74,7 +74,7 @@ test(
 			...(hasS3 && (await freshBucket()))
 		}
 		expect(await restore(readConfig(env), [file])).toMatch(
-			/rows and 1 files/
+			/rows and 1 files.*Everyone is signed out/s
 		)
 		const moved = await serving(env)
 		expect(await schemesOfPat(moved)).toEqual(['riverside'])

@@ -9,6 +9,8 @@ import { endpoints } from './endpoints.ts'
 import { promptReviews } from './prompt.ts'
 import { dueReviews } from './queries.ts'
 
+export { callReviews } from './call.ts'
+
 export const feature: Feature = {
 	endpoints: [...endpoints, setDormancyEndpoint],
 	reactions: [forgetWarningOnReturn],

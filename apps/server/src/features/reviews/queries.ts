@@ -12,9 +12,14 @@ import { type Roll, type Viewing, roll, statusAt } from '#features/members'
 import type { Db } from '#platform/database/tables'
 
 /** Of a row of `schemes`. */
-export const DUE_AT = sql<string>`(coalesce(
+export const DUE_AT = sql<string>`least(coalesce(
 	(select max("finishedAt") from reviews where "schemeId" = schemes.id), schemes."createdAt"
-) + make_interval(months => ${sql.lit(REVIEW_LIMITS.everyMonths)}))`
+) + make_interval(months => ${sql.lit(REVIEW_LIMITS.everyMonths)}), (
+	select "calledAt" from "reviewSettings" as called
+	where called."schemeId" = schemes.id and not exists (
+		select from reviews where "schemeId" = schemes.id and "finishedAt" >= called."calledAt"
+	)
+))`
 
 /** A scheme of one has nobody to review. */
 export function isDue(now: string): RawBuilder<boolean> {

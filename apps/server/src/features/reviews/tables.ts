@@ -18,6 +18,8 @@ declare module '#platform/database/tables' {
 			schemeId: string
 			suspendAfterDays: number | null
 			promptedAt: string | null
+			/** When a review was last made due ahead of its time. */
+			calledAt: string | null
 		}
 		dormancyWarnings: { membershipId: string; warnedAt: string }
 	}
