@@ -3,6 +3,7 @@ import { accountRoutes } from './routes/account.routes'
 import { chatRoutes } from './routes/chat.routes'
 import { deskRoutes } from './routes/desk.routes'
 import { entryRoutes } from './routes/entry.routes'
+import { erasureRoutes } from './routes/erasure.routes'
 import { filesRoutes } from './routes/files.routes'
 import { galleryRoutes } from './routes/gallery.routes'
 import { homeRoutes } from './routes/home.routes'
@@ -27,6 +28,7 @@ export const ROUTES: readonly ScreenRoute[] = [
 	...entryRoutes,
 	...accountRoutes,
 	...twoStepRoutes,
+	...erasureRoutes,
 	...membersRoutes,
 	...schemeRoutes,
 	...invitesRoutes,

@@ -12,5 +12,20 @@ export const feature: Feature = {
 				visiblePosts(db, scope).where('posts.id', '=', postId)
 		}
 	],
-	counts: [{ tile: 'noticeboard', waiting: unreadPosts }]
+	counts: [{ tile: 'noticeboard', waiting: unreadPosts }],
+	exportUser: async (db, userId) => ({
+		posts: await db
+			.selectFrom('posts')
+			.select([
+				'id',
+				'schemeId',
+				'title',
+				'body',
+				'priority',
+				'createdAt'
+			])
+			.where('authorId', '=', userId)
+			.orderBy('createdAt')
+			.execute()
+	})
 }

@@ -5,12 +5,14 @@ import MailPlus from 'lucide-react-native/icons/mail-plus'
 import Settings from 'lucide-react-native/icons/settings'
 import Store from 'lucide-react-native/icons/store'
 import Tags from 'lucide-react-native/icons/tags'
+import UserRoundX from 'lucide-react-native/icons/user-round-x'
 import type { ComponentType } from 'react'
 
 import type { Ability } from '@crime-watch/contract/policy'
 
 import type { Glyph } from '@/types/icon.types'
 
+import { DeletionsWaiting } from '../deletions/DeletionsWaiting'
 import type { SchemeScreen } from '../scheme-settings/settings-rows.data'
 import { ReviewDue } from './ReviewDue'
 
@@ -50,6 +52,14 @@ export const HUB_GROUPS: Record<string, HubRow[]> = {
 			preview: 'Check that everyone still needs to be here.',
 			needs: 'runScheme',
 			Waiting: ReviewDue
+		},
+		{
+			screen: 'Deletions',
+			icon: UserRoundX,
+			title: 'Deletion requests',
+			preview: 'Members who have asked for their accounts to be deleted.',
+			needs: 'runScheme',
+			Waiting: DeletionsWaiting
 		},
 		{
 			screen: 'PermissionGrid',

@@ -1,0 +1,15 @@
+import type { Feature } from '#access/feature'
+
+import { confirming } from './confirm.ts'
+import { download } from './download.ts'
+import { eraseDueAccounts } from './erase.ts'
+import { awaitingViewer } from './queries.ts'
+import { trackReclaimed } from './reclaimed.ts'
+import { ownRequest, refuseLeavingFounder } from './request.ts'
+
+export const feature: Feature = {
+	endpoints: [download, ...ownRequest, ...confirming],
+	reactions: [refuseLeavingFounder, ...trackReclaimed],
+	everyMinute: [eraseDueAccounts],
+	counts: [{ tile: 'members', waiting: awaitingViewer }]
+}
