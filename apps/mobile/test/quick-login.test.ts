@@ -63,6 +63,21 @@ test('five wrong PINs wipe it and end the sign-in, and a restart does not reset 
 	)
 })
 
+test('a lockout that closing the app cut short is finished at the next start', async () => {
+	const { member } = await smallScheme()
+	await home(await signInAndSetPin(member))
+	const kept = keychain.items.get('local-auth')
+	kept.value = JSON.stringify({
+		...JSON.parse(kept.value),
+		failedAttempts: 5
+	})
+
+	const app = await openApp()
+	await app.findByLabelText('Email address')
+	expect(keychain.items.has('local-auth')).toBe(false)
+	expect(keychain.items.has('tokens')).toBe(false)
+})
+
 test('a fingerprint unlocks, and gives way to the PIN when cancelled or no longer enrolled', async () => {
 	const { member } = await smallScheme()
 	sensor.enrolled = true

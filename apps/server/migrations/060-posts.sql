@@ -6,6 +6,9 @@ create table posts (
 	title text not null,
 	body text not null,
 	priority text not null check (priority in ('normal', 'urgent')),
+	audience text not null check (audience in ('scheme', 'linked', 'all')),
+	pinned boolean not null default false,
+	"editedAt" timestamptz,
 	"createdAt" timestamptz not null,
 	unique ("authorId", "schemeId", "clientId")
 );

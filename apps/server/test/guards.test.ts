@@ -1,3 +1,4 @@
+import fastify from 'fastify'
 import { describe, expect, test } from 'vitest'
 
 import type { Route } from '@crime-watch/contract/route'
@@ -18,6 +19,8 @@ const examples = Object.values(
 ).flat()
 const elsewhere = await castOf(t, 'Harbour Pubs')
 const leaver = await newPerson(t)
+
+const HOLDS_ID = /Ids?":\[?"[0-9a-f]{8}-/i
 
 const nameOf = (route: Route) => `${route.method} ${route.path}`
 
@@ -86,6 +89,25 @@ describe.each(routes.map(route => [nameOf(route), route] as const))(
 						}),
 						'for this id under another scheme'
 					).toBe(404)
+				if (
+					!namesItem &&
+					HOLDS_ID.test(JSON.stringify(input.body ?? {}))
+				) {
+					// A bulk route answers 200 with a refusal for each id, so look at what changed.
+					const before = await activityRows()
+					const { body } = await t.send(
+						elsewhere.coordinator,
+						route,
+						{ ...input, params: { ...params, ...elsewhere.params } }
+					)
+					expect(
+						await activityRows(),
+						'changes made by these ids under another scheme'
+					).toBe(before)
+					expect(JSON.stringify(body ?? '')).not.toContain(
+						params.schemeId
+					)
+				}
 			} else if (namesItem && route.access !== 'public')
 				expect([403, 404], 'for a stranger to this id').toContain(
 					await statusFor(elsewhere.coordinator)
@@ -121,4 +143,25 @@ test('a route under a scheme checks standing in it', () => {
 			['public', 'user'].includes(route.access)
 	)
 	expect(unchecked.map(nameOf)).toEqual([])
+})
+
+test('only these pages stand outside the guards', async () => {
+	const http = fastify({ exposeHeadRoutes: false })
+	const pages: string[] = []
+	http.addHook(
+		'onRoute',
+		({ method, url }) => void pages.push(`${method} ${url}`)
+	)
+	for (const feature of t.server.features)
+		await http.register(async scope => feature.pages?.(scope, t.server))
+	expect(pages.sort()).toMatchInlineSnapshot(`
+		[
+		  "GET /.well-known/apple-app-site-association",
+		  "GET /.well-known/assetlinks.json",
+		  "GET /join/:code",
+		  "GET /s/:slug",
+		  "GET /s/:slug/logo",
+		  "GET,POST /stop-invitations/:token",
+		]
+	`)
 })

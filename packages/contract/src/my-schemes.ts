@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { barrier, membership } from './membership.ts'
+import { pageOf, pageQuery } from './paging.ts'
 import { route } from './route.ts'
 import { scheme } from './schemes.ts'
 
@@ -30,5 +31,9 @@ export const listMySchemes = route({
 	summary: 'All the caller’s schemes, with what waits on each tile',
 	access: 'user',
 	topics: ['schemes'],
-	reply: z.object({ items: z.array(myScheme), next: z.null() })
+	// The app needs them all at once, so this list pages only when asked to.
+	query: pageQuery.extend({
+		limit: pageQuery.shape.limit.unwrap().optional()
+	}),
+	reply: pageOf(myScheme)
 })

@@ -23,6 +23,9 @@ export const post = z.object({
 	title: z.string(),
 	body: z.string(),
 	priority,
+	audience: z.enum(['scheme', 'linked', 'all']),
+	pinned: z.boolean(),
+	editedAt: instant.nullable(),
 	attachments: z.array(attachment),
 	attachmentIds: z.array(id),
 	/** Only on the author’s own copy. */
@@ -72,6 +75,9 @@ export const createPost = route({
 		title: line(POST_LIMITS.title).min(1),
 		body: prose(POST_LIMITS.body).min(1),
 		priority: priority.default('normal'),
+		audience: z
+			.literal('scheme', 'A post can go only to its own scheme.')
+			.default('scheme'),
 		attachmentIds: attachmentIds(POST_LIMITS.attachments),
 		clientId: clientId.optional()
 	}),

@@ -8,6 +8,7 @@ import { isDestination } from '@/components/layout/bar/destinations.data'
 
 import { useLook } from '@/hooks/useLook'
 import { useSession } from '@/hooks/useSession'
+import { store } from '@/store/store'
 
 import { RouteScreen } from './RouteScreen'
 import { linkingAt } from './linking'
@@ -40,17 +41,19 @@ function Screens({ stage }: { stage: Stage }): ReactNode {
 	const { navigation: theme } = useLook()
 	const linking = useMemo(() => linkingAt(stage), [stage])
 	const lastOpen = useRef<Target | null>(null)
+	const lastUserId = useRef<string>(undefined)
 
 	// Someone whose sign-in lapses comes back to the screen that they were on.
 	useEffect(() => {
 		if (stage === 'open' || !lastOpen.current) return
-		openLater(lastOpen.current)
+		openLater(lastOpen.current, lastUserId.current)
 		lastOpen.current = null
 	}, [stage])
 
 	function settle(): void {
 		if (stage !== 'open') return
-		openWaitingScreen()
+		lastUserId.current = store.getState().session.user?.id
+		openWaitingScreen(lastUserId.current)
 		const route = container.getCurrentRoute()
 		lastOpen.current =
 			route && schemeIdOf(route)

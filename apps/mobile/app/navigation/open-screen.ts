@@ -5,10 +5,12 @@ import type { StackParams, Target } from './navigation.types'
 export const container = createNavigationContainerRef<StackParams>()
 
 let waiting: Target | null = null
+let waitingFor: string | undefined
 
-/** Keeps a screen to be opened after sign-in or Unlock. */
-export function openLater(target: Target | null): void {
+/** Keeps a screen to be opened after sign-in or Unlock, for one person or for anyone. */
+export function openLater(target: Target | null, userId?: string): void {
 	waiting = target
+	waitingFor = userId
 }
 
 /**
@@ -25,10 +27,10 @@ export function openScreen(target: Target): void {
 	container.dispatch({ type: showing ? 'NAVIGATE' : 'PUSH', payload: target })
 }
 
-export function openWaitingScreen(): void {
+export function openWaitingScreen(userId: string | undefined): void {
 	const target = waiting
 	waiting = null
-	if (target) openScreen(target)
+	if (target && (waitingFor ?? userId) === userId) openScreen(target)
 }
 
 export function schemeIdOf(

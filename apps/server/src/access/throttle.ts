@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js'
 import { sql } from 'kysely'
 
 import { shift } from '@crime-watch/contract/london'
@@ -13,6 +14,15 @@ export interface Allowance {
 	key: string
 	most: number
 	minutes: number
+}
+
+/** What to count by. One IPv6 subscriber holds a whole /64, so it counts as one. */
+export function networkOf(ip: string): string {
+	if (!ipaddr.isValid(ip)) return ip
+	const address = ipaddr.process(ip)
+	return address instanceof ipaddr.IPv6
+		? address.parts.slice(0, 4).join(':')
+		: address.toString()
 }
 
 function stored({ keys }: Server, { key }: Allowance): string {
@@ -76,7 +86,7 @@ function isFailure(error: unknown, code: string): boolean {
 }
 
 /**
- * For guesses at one secret. A try is taken first, so that a burst cannot
+ * Counts only failures. A try is taken first, so that a burst cannot
  * outrun the count, and given back unless it is refused with `failureCode`.
  */
 export async function throttleFailures<Result>(
@@ -102,22 +112,6 @@ export async function throttleFailures<Result>(
 				.set({ count: sql`greatest(count - 1, 0)` })
 				.where('key', '=', key)
 				.execute()
-	}
-}
-
-/** For an allowance that a crowd shares. Only failures count, so any number can succeed at once. */
-export async function countFailures<Result>(
-	server: Server,
-	allowance: Allowance,
-	failureCode: string,
-	attempt: () => Promise<Result>
-): Promise<Result> {
-	if (await isSpent(server, allowance)) throw tooOften(allowance)
-	try {
-		return await attempt()
-	} catch (error) {
-		if (isFailure(error, failureCode)) await spend(server, allowance)
-		throw error
 	}
 }
 

@@ -64,12 +64,13 @@ async function storedUser(): Promise<User | null> {
 		loadTokens(),
 		readSecret<User>(ACCOUNT)
 	])
-	if (user?.id === userId) {
+	const { triesLeft } = await readQuickLogin()
+	if (user?.id === userId && triesLeft > 0) {
 		await openVault(user.id)
 		await rereadQuickLogin()
 		return user
 	}
-	// Finishes a sign-out that closing the app cut short.
+	// Finishes a sign-out or PIN lockout that closing the app cut short.
 	if (userId || user) {
 		await dropTokens(oweSignOut)
 		await eraseAccount()

@@ -143,6 +143,16 @@ describe('signing in', () => {
 		expect((await attempt(email, PASSWORD, '127.0.0.3')).status).toBe(200)
 	})
 
+	test('counts an IPv6 /64 as one network', async () => {
+		const { email } = await newPerson(t)
+		for (let n = 1; n <= 10; n++)
+			await attempt(email, 'guess', `2001:db8::${n}`)
+		expect((await attempt(email, 'guess', '2001:db8::ff')).status).toBe(429)
+		expect((await attempt(email, 'guess', '2001:db8:1::1')).status).toBe(
+			401
+		)
+	})
+
 	test('never throttles success', async () => {
 		const { email } = await newPerson(t)
 		for (let n = 0; n < 12; n++)

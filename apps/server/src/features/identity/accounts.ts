@@ -4,7 +4,7 @@ import { activity } from '#access/activity'
 import type { Change } from '#access/change'
 import { newId } from '#access/ids'
 import { Refusal, conflict, signedOut } from '#access/refusal'
-import type { Allowance } from '#access/throttle'
+import { type Allowance, networkOf } from '#access/throttle'
 
 import { issueCode } from './email-codes.ts'
 
@@ -27,7 +27,8 @@ export interface NewAccount {
 
 /** "Already registered" tells a stranger something, so it is rationed by network address. */
 export function takenEmailAllowance(ip: string): Allowance {
-	return { key: `taken ${ip}`, most: 20, minutes: 15 }
+	// Requests under way count too, so this leaves room for a crowd joining at once.
+	return { key: `taken ${networkOf(ip)}`, most: 100, minutes: 15 }
 }
 
 export async function createAccount(

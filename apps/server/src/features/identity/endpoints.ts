@@ -18,7 +18,7 @@ import {
 } from '#access/http/endpoint'
 import { loadUser } from '#access/people'
 import { signedOut } from '#access/refusal'
-import { countFailures } from '#access/throttle'
+import { throttleFailures } from '#access/throttle'
 
 import {
 	EMAIL_TAKEN,
@@ -52,9 +52,9 @@ export const endpoints: Endpoint[] = [
 			request,
 			write
 		}) =>
-			countFailures(
+			throttleFailures(
 				server,
-				takenEmailAllowance(request.ip),
+				[takenEmailAllowance(request.ip)],
 				EMAIL_TAKEN,
 				async () => {
 					const passwordHash = await hashNewPassword(password, [

@@ -2,7 +2,7 @@ import type { Caller } from '#access/caller'
 import type { Server } from '#access/feature'
 import { Refusal } from '#access/refusal'
 import type { UserRow } from '#access/tables'
-import { type Allowance, throttleFailures } from '#access/throttle'
+import { type Allowance, networkOf, throttleFailures } from '#access/throttle'
 
 import { passwordMatches } from './passwords.ts'
 import { sameSecret } from './secrets.ts'
@@ -27,8 +27,8 @@ function allowancesFor(
 	if (proof && sameSecret(proof, deviceProof(server, email, nonce)))
 		return [{ key: `sign-in device ${nonce}`, ...TRIES }]
 	return [
-		{ key: `sign-in ${email} from ${ip}`, ...TRIES },
-		{ key: `sign-in from ${ip}`, most: 200, minutes: 15 }
+		{ key: `sign-in ${email} from ${networkOf(ip)}`, ...TRIES },
+		{ key: `sign-in from ${networkOf(ip)}`, most: 200, minutes: 15 }
 	]
 }
 

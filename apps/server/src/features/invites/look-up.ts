@@ -7,7 +7,7 @@ import { sayDay } from '@crime-watch/contract/london'
 
 import type { Server } from '#access/feature'
 import { Refusal, conflict } from '#access/refusal'
-import { type Allowance, isSpent, spend } from '#access/throttle'
+import { type Allowance, isSpent, networkOf, spend } from '#access/throttle'
 import { sameSecret } from '#features/identity'
 
 import { codeDigest, proofOf } from './codes.ts'
@@ -102,12 +102,12 @@ export async function lookUpCode(
 	if (!proven) {
 		const { minutes } = GUESSES
 		const network: Allowance = {
-			key: `invite codes ${ip}`,
+			key: `invite codes ${networkOf(ip)}`,
 			most: GUESSES.network,
 			minutes
 		}
 		const address: Allowance = {
-			key: `invite codes ${ip} ${email}`,
+			key: `invite codes ${networkOf(ip)} ${email}`,
 			most: GUESSES.address,
 			minutes
 		}

@@ -9,7 +9,7 @@ import type { Server } from '#access/feature'
 import { type Endpoint, answers, bearerOf } from '#access/http/endpoint'
 import { checked } from '#access/http/validation'
 import { conflict } from '#access/refusal'
-import { countFailures } from '#access/throttle'
+import { throttleFailures } from '#access/throttle'
 import {
 	EMAIL_TAKEN,
 	createAccount,
@@ -112,9 +112,9 @@ export const redeeming: Endpoint[] = [
 			email,
 			displayName
 		])
-		return await countFailures(
+		return await throttleFailures(
 			server,
-			takenEmailAllowance(request.ip),
+			[takenEmailAllowance(request.ip)],
 			EMAIL_TAKEN,
 			() =>
 				write(async change => {

@@ -77,7 +77,6 @@ export const endpoints: Endpoint[] = [
 		const { attachmentIds, ...body } = call.body
 		const { schemeId, userId } = standing
 		const urgent = body.priority === 'urgent'
-		if (urgent) refuseIf(whyNot(standing, 'postUrgent'))
 		const newPostId = newId()
 		// A resend clashes on its clientId, and the no-op update returns the first post's id.
 		const { id } = await change.trx
@@ -97,6 +96,7 @@ export const endpoints: Endpoint[] = [
 			.returning('id')
 			.executeTakeFirstOrThrow()
 		if (id === newPostId) {
+			if (urgent) refuseIf(whyNot(standing, 'postUrgent'))
 			await claimAttachments(
 				change,
 				{ itemType: 'post', itemId: id, schemeId },

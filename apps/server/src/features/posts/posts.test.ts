@@ -93,3 +93,23 @@ test('alerts gather the posts of every scheme that the caller has access to', as
 	await editMembership(t, pubs.schemeId, officer, { status: 'suspended' })
 	expect(await sources()).toEqual([shops.schemeId])
 })
+
+test('a published urgent post can be resent after the permission has gone', async () => {
+	const { params, schemeId, authority } = await castOf(t)
+	const input = {
+		params,
+		body: { ...body, priority: 'urgent' as const, clientId: 'queued' }
+	}
+	const { id } = await t.call(authority, createPost, input)
+	await editMembership(t, schemeId, authority, { permissions: [] })
+	expect((await t.call(authority, createPost, input)).id).toBe(id)
+})
+
+test('a wider audience is refused rather than ignored', async () => {
+	const { params, coordinator } = await castOf(t)
+	const { error } = await t.send(coordinator, createPost, {
+		params,
+		body: { ...body, audience: 'all' as never }
+	})
+	expect(Object.keys(error.fields)).toEqual(['audience'])
+})

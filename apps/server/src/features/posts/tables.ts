@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely'
+
 import type { Post } from '@crime-watch/contract/posts'
 
 declare module '#platform/database/tables' {
@@ -10,6 +12,9 @@ declare module '#platform/database/tables' {
 			title: string
 			body: string
 			priority: Post['priority']
+			audience: Post['audience']
+			pinned: Generated<boolean>
+			editedAt: string | null
 			createdAt: string
 		}
 	}
