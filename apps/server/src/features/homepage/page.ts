@@ -6,6 +6,7 @@ import type { Server } from '#access/feature'
 import { found } from '#access/refusal'
 import type { SchemeRow } from '#access/tables'
 import { sendPublicImage } from '#features/attachments'
+import { loadJoinLink } from '#features/joining'
 import { type Page, sendPage } from '#platform/pages/page'
 
 import { type Stored, homepages, logoPath, pagePath } from './queries.ts'
@@ -19,6 +20,7 @@ const TEMPLATE = `<% if (it.logoPath) { %><img class="logo" src="<%= it.logoPath
 <% for (const notice of it.notices) { %><div class="card"><p class="typed"><%= notice %></p></div><% } } %>
 <% if (it.contactLine) { %><h2>Contact</h2><p><%= it.contactLine %></p><% } %>
 <p class="quiet">This is not a way to report a crime. In an emergency call 999, or otherwise 101.</p>
+<% if (it.joinUrl) { %><a class="button" href="<%= it.joinUrl %>">Ask to join</a><% } %>
 <a class="button outline" href="/app">Members’ sign-in</a>`
 
 const NO_PAGE: Page = {
@@ -45,13 +47,15 @@ async function findPublished(
 		.executeTakeFirst()
 }
 
-function publicPage(page: Published): Page {
+async function publicPage(server: Server, page: Published): Promise<Page> {
+	const link = await loadJoinLink(server, server.db, page.schemeId)
 	return {
 		title: page.name,
 		template: TEMPLATE,
 		data: {
 			...page,
 			place: sayPlace(page),
+			joinUrl: link.onHomepage && link.url,
 			logoPath: logoPath(page.slug, page)
 		}
 	}
@@ -69,7 +73,7 @@ export function servePages(http: FastifyInstance, server: Server): void {
 	http.get<BySlug>(pagePath(':slug'), async ({ params }, reply) => {
 		const page = await findPublished(server, params.slug)
 		return page
-			? sendPage(reply, publicPage(page))
+			? sendPage(reply, await publicPage(server, page))
 			: sendPage(reply.status(404), NO_PAGE)
 	})
 	http.get<BySlug>(`${pagePath(':slug')}/logo`, async ({ params }, reply) => {

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { printSlips } from '@crime-watch/contract/joining'
+
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 
+import { useSaveFile } from '@/hooks/useSaveFile'
+import { useScheme } from '@/hooks/useScheme'
+import { callApi } from '@/services/api/call-api.service'
 import { counted } from '@/utils/words'
 
 import type { BulkActions } from './useBulkActions'
@@ -16,10 +21,19 @@ interface Props {
 export function ChosenBar({ ids, bulk }: Props): ReactNode {
 	const what = counted(ids.length, 'invitation')
 	const none = ids.length === 0
+	const { schemeId } = useScheme()
+	const { save } = useSaveFile()
+	const saveSlips = (): Promise<void> =>
+		save({
+			name: 'invitation-slips.pdf',
+			mime: 'application/pdf',
+			content: () =>
+				callApi(printSlips, { params: { schemeId }, body: { ids } })
+		})
 	return (
 		<>
 			<Text variant='label' aria-live='polite' className='text-center'>
-				{none ? 'Tick the invitations to change' : `${what} chosen`}
+				{none ? 'Tick some invitations' : `${what} chosen`}
 			</Text>
 			<View className='flex-row flex-wrap gap-2'>
 				<Button
@@ -29,6 +43,13 @@ export function ChosenBar({ ids, bulk }: Props): ReactNode {
 					className='grow'
 					disabled={none}
 					onPress={() => bulk.run('revoke', { ids }, what)}
+				/>
+				<Button
+					label='Print slips'
+					variant='outline'
+					className='grow'
+					disabled={none}
+					onPress={saveSlips}
 				/>
 				<Button
 					label='Resend'
