@@ -49,7 +49,7 @@ export function AddToApp({
 				/>
 			}
 		>
-			<Section title='1. Add Crime Watch to your authenticator app'>
+			<Section title='1. Open your authenticator app'>
 				<Card className='items-center'>
 					<QrCode
 						value={uri}
@@ -57,7 +57,7 @@ export function AddToApp({
 						size={160}
 					/>
 					<Text variant='small' tone='quiet' className='text-center'>
-						Scan this, or enter the key if the app is on this phone.
+						Scan this with it, or enter the key.
 					</Text>
 					<Text
 						testID='two-step-key'
