@@ -1,6 +1,7 @@
 import type { ScreenRoute } from './area'
 import { accountRoutes } from './routes/account.routes'
 import { chatRoutes } from './routes/chat.routes'
+import { contactListsRoutes } from './routes/contact-lists.routes'
 import { deskRoutes } from './routes/desk.routes'
 import { entryRoutes } from './routes/entry.routes'
 import { erasureRoutes } from './routes/erasure.routes'
@@ -32,6 +33,7 @@ export const ROUTES: readonly ScreenRoute[] = [
 	...membersRoutes,
 	...schemeRoutes,
 	...invitesRoutes,
+	...contactListsRoutes,
 	...joiningRoutes,
 	...postsRoutes,
 	...networkRoutes,

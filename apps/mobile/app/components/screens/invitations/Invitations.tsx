@@ -4,6 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import MailPlus from 'lucide-react-native/icons/mail-plus'
 import Send from 'lucide-react-native/icons/send'
 import UserPlus from 'lucide-react-native/icons/user-plus'
+import Users from 'lucide-react-native/icons/users'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 
@@ -57,7 +58,13 @@ export function Invitations({
 	const { save } = useSaveFile()
 
 	const these = narrowed ? 'all that match' : 'all that are unanswered'
+	const inviteList = {
+		label: 'Invite a list',
+		icon: Users,
+		onPress: () => navigation.navigate('InviteMany', params)
+	}
 	const menu = [
+		inviteList,
 		{
 			label: 'Choose several',
 			icon: ListChecks,
@@ -177,7 +184,8 @@ export function Invitations({
 						: {
 								icon: MailPlus,
 								title: 'No invitations yet',
-								hint: 'Invite someone, then follow their invitation here.'
+								hint: 'Invite someone, then follow their invitation here.',
+								action: { ...inviteList, variant: 'outline' }
 							}
 				}
 			/>

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
+import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 
 import type { InvitingHolder } from '@crime-watch/contract/invite-policy'
@@ -19,6 +20,7 @@ import { TextField } from '@/components/ui/field/TextField'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
+import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 import { inviteForm } from '@/schemas/invite.schema'
 import { optionsFrom } from '@/utils/options'
@@ -41,6 +43,7 @@ export function InviteForm({
 	onSent
 }: Props): ReactNode {
 	const { schemeId, may } = useScheme()
+	const stack = useStack()
 	const ownStaffOnly = !may('manageMembers')
 	const [send] = useWrite(createInvite)
 	const [extras, setExtras] = useState(false)
@@ -77,6 +80,12 @@ export function InviteForm({
 			title={title}
 			footer={<SubmitButton form={form} label='Send invitation' />}
 		>
+			<Button
+				label='Invite a list'
+				variant='outline'
+				icon={Users}
+				onPress={() => stack.navigate('InviteMany', { schemeId })}
+			/>
 			<AddressField
 				form={form}
 				name='email'

@@ -9,6 +9,7 @@ import type { PickedFile } from '@/services/files/file.types'
 import { dataUri } from '@/utils/data-uri'
 
 import { Avatar } from '../Avatar'
+import { ProgressBar } from '../ProgressBar'
 import { Text } from '../Text'
 import { IconButton } from '../button/IconButton'
 import { Picture } from './Picture'
@@ -51,17 +52,10 @@ export function DraftFile({ file, onRemove }: Props): ReactNode {
 						: `Uploading, ${percent}%`}
 				</Text>
 				{percent !== undefined && (
-					<View
-						role='progressbar'
-						aria-label={`Uploading ${file.name}`}
-						aria-valuenow={percent}
-						className='h-1 overflow-hidden rounded-full bg-tile'
-					>
-						<View
-							className='h-1 bg-action'
-							style={{ width: `${percent}%` }}
-						/>
-					</View>
+					<ProgressBar
+						label={`Uploading ${file.name}`}
+						percent={percent}
+					/>
 				)}
 			</View>
 			{onRemove && percent === undefined && (

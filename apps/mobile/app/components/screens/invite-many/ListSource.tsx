@@ -1,0 +1,96 @@
+import FileUp from 'lucide-react-native/icons/file-up'
+import { type ReactNode, useState } from 'react'
+
+import {
+	LIST_TOO_LARGE,
+	type ListPreview,
+	previewList
+} from '@crime-watch/contract/contact-lists'
+import { INVITE_LIMITS } from '@crime-watch/contract/invites'
+
+import { Page } from '@/components/layout/Page'
+import { Notice } from '@/components/ui/Notice'
+import { Section } from '@/components/ui/Section'
+import { Button } from '@/components/ui/button/Button'
+import { Input } from '@/components/ui/field/Input'
+
+import { useScheme } from '@/hooks/useScheme'
+import { useWrite } from '@/hooks/useWrite'
+import { pickDocument } from '@/services/files/pick.service'
+import { counted, sayError } from '@/utils/words'
+
+import { useDiscardGuard } from './useDiscardGuard'
+
+interface Props {
+	title: string
+	text: string
+	onText: (text: string) => void
+	onRead: (preview: ListPreview) => void
+}
+
+export function ListSource({ title, text, onText, onRead }: Props): ReactNode {
+	const { schemeId } = useScheme()
+	const [preview] = useWrite(previewList)
+	const [failure, setFailure] = useState<string | null>(null)
+	useDiscardGuard(text.trim() !== '')
+
+	async function read(
+		source: () => Promise<string | Uint8Array | undefined>
+	): Promise<void> {
+		setFailure(null)
+		try {
+			const body = await source()
+			if (body === undefined) return
+			if (body.length > INVITE_LIMITS.bytes)
+				throw new Error(LIST_TOO_LARGE)
+			onRead(await preview({ params: { schemeId }, body }))
+		} catch (error) {
+			setFailure(sayError(error))
+		}
+	}
+
+	return (
+		<Page
+			title={title}
+			footer={
+				<Button
+					label='Check the list'
+					onPress={() => read(async () => text)}
+				/>
+			}
+		>
+			{!!failure && (
+				<Notice tone='danger' title='The list was not read'>
+					{failure}
+				</Notice>
+			)}
+			<Section
+				title='Paste your contacts'
+				hint='An email’s “To” line, cells from a spreadsheet, or just addresses. Nothing is sent until you have checked it.'
+			>
+				<Input
+					aria-label='Paste your contacts'
+					multiline
+					autoCapitalize='none'
+					autoCorrect={false}
+					className='max-h-64 min-h-44'
+					value={text}
+					onChangeText={onText}
+				/>
+			</Section>
+			<Section
+				title='Or use a file'
+				hint={`CSV, text or Excel (.xlsx), with up to ${counted(INVITE_LIMITS.rows, 'row')}. Columns headed Email, Name, Role and Premises are read, in any order.`}
+			>
+				<Button
+					label='Choose a file'
+					variant='outline'
+					icon={FileUp}
+					onPress={() =>
+						read(async () => (await pickDocument())?.bytes)
+					}
+				/>
+			</Section>
+		</Page>
+	)
+}

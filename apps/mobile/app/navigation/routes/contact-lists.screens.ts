@@ -1,0 +1,1 @@
+export { InviteMany } from '@/components/screens/invite-many/InviteMany'

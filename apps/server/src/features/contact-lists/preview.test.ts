@@ -1,0 +1,304 @@
+import * as fc from 'fast-check'
+import { strToU8, zipSync } from 'fflate'
+import Papa from 'papaparse'
+import sharp from 'sharp'
+import { expect, test } from 'vitest'
+
+import { checkRows, previewList } from '@crime-watch/contract/contact-lists'
+import { listInvites } from '@crime-watch/contract/invite-follow-up'
+import { inviteInBulk } from '@crime-watch/contract/invites'
+import { ROLES } from '@crime-watch/contract/roles'
+
+import { Refusal } from '#access/refusal'
+import { castOf } from '#test/cast'
+import { startTestServer } from '#test/server'
+
+import { readList } from './read.ts'
+
+const t = await startTestServer()
+const { params, coordinator, member } = await castOf(t)
+const preview = (body: string | Buffer) =>
+	t.call(coordinator, previewList, { params, body })
+const SEEDED = { seed: 41, numRuns: 200 }
+
+function workbook(...sheets: string[]) {
+	const each = (say: (n: number) => string) =>
+		sheets.map((_, n) => say(n)).join('')
+	const parts = {
+		'xl/workbook.xml': `<workbook><sheets>${each(n => `<sheet name="Tab ${n}" sheetId="${n + 1}" r:id="r${n}"/>`)}</sheets></workbook>`,
+		'xl/_rels/workbook.xml.rels': `<Relationships>${each(n => `<Relationship Id="r${n}" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="worksheets/s${n}.xml"/>`)}</Relationships>`,
+		...Object.fromEntries(
+			sheets.map((rows, n) => [
+				`xl/worksheets/s${n}.xml`,
+				`<worksheet><sheetData>${rows}</sheetData></worksheet>`
+			])
+		)
+	}
+	return Buffer.from(
+		zipSync(
+			Object.fromEntries(
+				Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])
+			)
+		)
+	)
+}
+const sheetRow = (row: number, cells: Record<string, string>) =>
+	`<row r="${row}">${Object.entries(cells)
+		.map(
+			([column, text]) =>
+				`<c r="${column}${row}" t="inlineStr"><is><t>${text}</t></is></c>`
+		)
+		.join('')}</row>`
+const addresses = (count: number) =>
+	Array.from({ length: count }, (_, n) => `shop${n}@example.com`)
+
+test('a preview changes nothing, and agrees with a check and with sending', async () => {
+	const { params, coordinator, member } = await castOf(t)
+	await t.call(coordinator, inviteInBulk, {
+		params,
+		body: { items: [{ email: 'old@example.com' }] }
+	})
+	const { items, columns, notes } = await t.call(coordinator, previewList, {
+		params,
+		headers: { 'content-type': 'application/json' },
+		body: `Quay traders\n\nPub,E-mail,Role,Notes\nThe Keel,una@example.com,PCSO,"two\nlines"\n,UNA@example.com\n,${member.email}\n,old@example.com\nThe Oar,,\n,vic@example.com,Chef`
+	})
+	expect(items.map(row => [row.line, row.outcome, row.role])).toEqual([
+		[4, 'new', 'authority'],
+		[6, 'duplicate', 'member'],
+		[7, 'member', 'member'],
+		[8, 'invited', 'member'],
+		[9, 'invalid', 'member'],
+		[10, 'new', 'member']
+	])
+	expect(items[5]?.remark).toMatch(/“Chef” is not a role/)
+	expect(columns.map(column => column.use)).toEqual([
+		'premises',
+		'email',
+		'role',
+		null
+	])
+	expect(notes).toEqual([expect.stringContaining('Quay traders')])
+	expect(
+		(await t.call(coordinator, listInvites, { params })).items
+	).toHaveLength(1)
+	for (const route of [checkRows, inviteInBulk])
+		expect(
+			(await t.call(coordinator, route, { params, body: { items } }))
+				.items
+		).toMatchObject(items.map(({ outcome }) => ({ outcome })))
+})
+
+test('someone who may not invite cannot ask who is a member', async () => {
+	expect(
+		(await t.send(member, previewList, { params, body: 'a@example.com' }))
+			.status
+	).toBe(403)
+	expect(
+		(await t.send(member, checkRows, { params, body: { items: [] } }))
+			.status
+	).toBe(403)
+})
+
+test.each([
+	[
+		'To: "Orr, Una" <u@example.com>; Vic Ash <v@example.com>;',
+		['Orr, Una|u', 'Vic Ash|v']
+	],
+	['u@example.com V@example.com,\nmailto:w@example.com', ['|u', '|v', '|w']],
+	[
+		'1. Una Orr - u@example.com\nVic: v@example.com.\nWyn (w@example.com)',
+		['Una Orr|u', 'Vic|v', 'Wyn|w']
+	],
+	["'u@example.com' <u@example.com>", ['|u']],
+	[
+		'BMW Garage\tu@example.com\nGIFT Box\tv@example.com',
+		['BMW Garage|u', 'GIFT Box|v']
+	],
+	[
+		'Name,Email\n"Una,u@example.com\nVic,v@example.com\n"Ash, W",w@example.com',
+		['Una|u', 'Vic|v', 'Ash, W|w']
+	],
+	['Surname;Forename;Contact\nOrr;Una;u@example.com', ['Una Orr|u']],
+	[
+		'Name,Email\nUna,u@example.com / v@example.com\nName,Email\nw@example.com',
+		['Una|u', 'Una|v', '|w']
+	],
+	['Quay traders\nSpring\nUna,u@example.com', ['Una|u']],
+	['```csv\nName,Email\nUna\0👩‍🍳,u@example.com\u200b\n```', ['Una 👩‍🍳|u']],
+	['Name,Email\nUna,una orr@example.com', ['Una|una orr']],
+	[
+		Buffer.from('Name,Email\nZo\xeb O\x92Dea,u@example.com', 'latin1'),
+		['Zoë O’Dea|u']
+	]
+])('%j is read', async (body, people) => {
+	const { items } = await preview(body)
+	expect(
+		items.map(
+			row => `${row.name ?? ''}|${row.email.replace('@example.com', '')}`
+		)
+	).toEqual(people)
+})
+
+test('a workbook gives its first sheet of addresses, and names the others', async () => {
+	const { items, notes } = await preview(
+		workbook(
+			sheetRow(1, { A: 'Cover' }),
+			sheetRow(2, { B: 'Email', C: 'Shop' }) +
+				sheetRow(4, { B: 'u@example.com', C: 'Keel &amp; Oar' }),
+			sheetRow(1, { A: 'v@example.com' })
+		)
+	)
+	expect(items).toMatchObject([
+		{ line: 4, email: 'u@example.com', premises: 'Keel & Oar' }
+	])
+	expect(notes).toEqual([expect.stringContaining('Tab 2')])
+})
+
+test('5,000 rows are read beneath their headings', async () => {
+	expect(
+		(await preview(['Email', ...addresses(5000)].join('\n'))).items
+	).toHaveLength(5000)
+})
+
+const photo = await sharp({
+	create: { width: 8, height: 8, channels: 3, background: 'red' }
+})
+	.jpeg()
+	.toBuffer()
+
+test.each([
+	['5,001 rows', ['Email', ...addresses(5001)].join('\n'), 413, /5,000 rows/],
+	['5,001 on a line', addresses(5001).join('; '), 413, /5,000 rows/],
+	['over 5 MB', 'x'.repeat(5 * 1024 * 1024 + 1), 413, /large/],
+	[
+		'a swollen workbook',
+		workbook(' '.repeat(21 * 1024 * 1024)),
+		413,
+		/20 MB/
+	],
+	[
+		'a far-flung cell',
+		workbook(sheetRow(1048576, { XFD: 'x' })),
+		413,
+		/cells/
+	],
+	[
+		'a broken workbook',
+		workbook('<row r="1"><c r="A1" t="x"><v>1</v></c></row>'),
+		400,
+		/damaged/
+	],
+	['an endless line', 'a '.repeat(300_000), 400, /too long/],
+	['a PDF', '%PDF-1.4\nu@example.com', 400, /a PDF/],
+	['a photo', photo, 400, /a photo/],
+	['nothing', ' \n', 400, /nobody/]
+])('%s is refused, with the cause', async (_, body, status, message) => {
+	const reply = await t.send(coordinator, previewList, { params, body })
+	expect([reply.status, reply.error.message]).toEqual([
+		status,
+		expect.stringMatching(message)
+	])
+})
+
+const words = fc.constantFrom(
+	'',
+	'Zoë O’Dea',
+	'Orr, Una',
+	'Keel; Oar',
+	'The "Tap"',
+	'A | B',
+	'=1+1',
+	'Bar @ 9',
+	'Ŵyn'
+)
+const person = fc.record({
+	email: fc.stringMatching(/^[a-z]{1,6}['+.][a-z]{1,6}@example\.com$/),
+	name: words,
+	role: fc.constantFrom(...ROLES),
+	premises: words
+})
+const people = fc.array(person, { minLength: 1 })
+
+test('a table reads the same however it is saved', () =>
+	fc.assert(
+		fc.asyncProperty(
+			people,
+			fc.shuffledSubarray(
+				['email', 'name', 'role', 'premises'] as const,
+				{ minLength: 4 }
+			),
+			fc.record({
+				delimiter: fc.constantFrom(',', ';', '\t', '|'),
+				newline: fc.constantFrom('\n', '\r\n', '\r', '\n\n'),
+				quotes: fc.boolean()
+			}),
+			fc.constantFrom('', 'Traders, spring; draft\n\n'),
+			fc.constantFrom('utf8', 'utf16le'),
+			async (people, order, format, title, encoding) => {
+				const rows = [
+					order.map(name => name.toUpperCase()),
+					...people.map(one => order.map(name => one[name]))
+				]
+				const list = await readList(
+					Buffer.from(
+						`\uFEFF${title}${Papa.unparse(rows, format)}`,
+						encoding
+					)
+				)
+				expect(list.contacts).toMatchObject(people)
+			}
+		),
+		SEEDED
+	))
+
+test('a loose list loses no address', () =>
+	fc.assert(
+		fc.asyncProperty(
+			fc.array(
+				fc.tuple(
+					person,
+					fc.constantFrom('%', '<%>', 'Una Orr <%>', 'mailto:%'),
+					fc.constantFrom('; ', ', ', '\n', ' ', '\t')
+				),
+				{ minLength: 1 }
+			),
+			async entries => {
+				const text = entries
+					.map(
+						([{ email }, form, gap]) =>
+							form.replace('%', email) + gap
+					)
+					.join('')
+				const { contacts } = await readList(Buffer.from(text))
+				expect(contacts.map(one => one.email)).toEqual(
+					expect.arrayContaining(entries.map(([one]) => one.email))
+				)
+			}
+		),
+		SEEDED
+	))
+
+test('any bytes give rows or a refusal', () =>
+	fc.assert(
+		fc.asyncProperty(
+			fc.oneof(
+				fc.uint8Array(),
+				fc
+					.string({
+						unit: fc.constantFrom(
+							...'"<>@,;\n\t(a.',
+							'Email',
+							'PK\x03\x04'
+						)
+					})
+					.map(text => Buffer.from(text))
+			),
+			bytes =>
+				readList(bytes).then(
+					list => list.contacts.length > 0,
+					error => error instanceof Refusal
+				)
+		),
+		SEEDED
+	))

@@ -1,0 +1,68 @@
+import { hasAddress } from './addresses.ts'
+import { findHeadings, headingCount } from './columns.ts'
+import { type GridRow, SEPARATORS, eachLine, splitRows } from './grid.ts'
+import { TITLE_ROWS, assertRows, unreadable } from './limits.ts'
+import {
+	type Contact,
+	type ContactList,
+	looseContacts,
+	readTable
+} from './table.ts'
+import { asText, wrongKind } from './text.ts'
+import { readWorkbook } from './workbook.ts'
+
+const SAMPLE_LENGTH = 64 * 1024
+
+/** One bare address, with something else beside it. */
+function isRecord({ cells }: GridRow): boolean {
+	const [address, another] = cells.filter(hasAddress)
+	return (
+		!!address &&
+		!another &&
+		!/[\s<,;|]/.test(address) &&
+		cells.filter(Boolean).length > 1
+	)
+}
+
+/** How well a separator explains the first rows: zero if they are no table. */
+function fit(rows: GridRow[]): number {
+	const addressed = rows.filter(row => row.cells.some(hasAddress))
+	const share = addressed.filter(isRecord).length / (addressed.length || 1)
+	return headingCount(findHeadings(rows)) + (share >= 0.5 ? share : 0)
+}
+
+function readText(text: string): ContactList {
+	const sample = text.trimStart().slice(0, SAMPLE_LENGTH)
+	const fits = SEPARATORS.map(separator =>
+		fit(splitRows(sample, separator, TITLE_ROWS))
+	)
+	const best = Math.max(...fits)
+	const separator = SEPARATORS[fits.indexOf(best)]
+	if (separator && best > 0) return readTable(splitRows(text, separator))
+
+	const contacts: Contact[] = []
+	eachLine(text, (content, line) => {
+		for (const contact of looseContacts(content, line))
+			contacts.push(contact)
+		assertRows(contacts.length)
+	})
+	return { contacts, columns: [], notes: [] }
+}
+
+async function readAny(bytes: Uint8Array): Promise<ContactList> {
+	const text = asText(bytes)
+	if (text !== null) return readText(text)
+	if (String.fromCharCode(...bytes.subarray(0, 2)) !== 'PK')
+		throw await wrongKind(bytes)
+	const { rows, notes } = await readWorkbook(bytes)
+	const list = readTable(rows)
+	return { ...list, notes: [...notes, ...list.notes] }
+}
+
+/** The people in pasted text, a CSV or a workbook, in order. */
+export async function readList(bytes: Uint8Array): Promise<ContactList> {
+	const list = await readAny(bytes)
+	if (list.contacts.length === 0)
+		throw unreadable('There is nobody in that list.')
+	return list
+}
