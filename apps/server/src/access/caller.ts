@@ -1,8 +1,9 @@
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 
 import { SIGN_IN_LIMITS } from '@crime-watch/contract/auth'
 import { shift } from '@crime-watch/contract/london'
 
+import { preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
 import type { Bearer } from './access-tokens.ts'
@@ -23,6 +24,39 @@ export function lapseCutoff(now: string): string {
 	return shift(now, { days: -SIGN_IN_LIMITS.idleDays })
 }
 
+type CallerRow = Omit<Caller, keyof Bearer> &
+	(Standing | { membershipId?: null })
+
+interface Asking {
+	sessionId: string
+	cutoff: string
+	now: string
+	schemeId?: string
+}
+
+function callerQuery(
+	{ sessionId, cutoff, now, schemeId }: Asking,
+	inScheme: boolean
+): RawBuilder<CallerRow> {
+	return sql`
+		select u.email, u."emailVerifiedAt" is not null as "emailVerified", u."displayName", d."lastSeenAt"
+			${inScheme ? sql`, standing.*` : sql``}
+		from sessions d join users u on u.id = d."userId"
+		${
+			inScheme
+				? sql`left join ${standings(now)} as standing
+					on standing."userId" = d."userId" and standing."schemeId" = ${schemeId}`
+				: sql``
+		}
+		where d.id = ${sessionId} and d."lastSeenAt" > ${cutoff}
+	`
+}
+
+const findCaller = preparedRows((asking: Asking) => callerQuery(asking, false))
+const findCallerInScheme = preparedRows((asking: Asking) =>
+	callerQuery(asking, true)
+)
+
 /** Checks that the sign-in still stands and, in the same query, its standing in a scheme. */
 export async function identify(
 	db: Db,
@@ -30,19 +64,13 @@ export async function identify(
 	now: string,
 	schemeId?: string
 ): Promise<{ caller: Caller; standing?: Standing }> {
-	type Row = Omit<Caller, keyof Bearer> & (Standing | { membershipId?: null })
-	const { rows } = await sql<Row>`
-		select u.email, u."emailVerifiedAt" is not null as "emailVerified", u."displayName", d."lastSeenAt"
-			${schemeId === undefined ? sql`` : sql`, standing.*`}
-		from sessions d join users u on u.id = d."userId"
-		${
-			schemeId === undefined
-				? sql``
-				: sql`left join ${standings(now)} as standing
-					on standing."userId" = d."userId" and standing."schemeId" = ${schemeId}`
-		}
-		where d.id = ${bearer.sessionId} and d."lastSeenAt" > ${lapseCutoff(now)}
-	`.execute(db)
+	const find = schemeId === undefined ? findCaller : findCallerInScheme
+	const rows = await find(db, {
+		sessionId: bearer.sessionId,
+		cutoff: lapseCutoff(now),
+		now,
+		schemeId
+	})
 	if (!rows[0]) throw signedOut()
 	const { email, emailVerified, displayName, lastSeenAt, ...standing } =
 		rows[0]

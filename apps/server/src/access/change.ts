@@ -3,6 +3,7 @@ import { type Insertable, sql } from 'kysely'
 import type { Topic } from '@crime-watch/contract/route'
 import type { ServerFrame } from '@crime-watch/contract/socket'
 
+import { prepared, sendAhead } from '#platform/database/prepared'
 import type { Tables, Trx } from '#platform/database/tables'
 import type { Queue } from '#platform/jobs/jobs'
 
@@ -22,7 +23,17 @@ export type Actor =
 	| { kind: 'user'; userId: string }
 	| { kind: 'visitor' | 'job' | 'operator'; userId?: undefined }
 
-const ROWS_A_STATEMENT = 1000
+const lockSchemes = prepared(
+	({ ids }: { ids: string[] }) =>
+		sql`select from schemes where id = any(${ids}) order by id for no key update`
+)
+
+const insertActivity = prepared(
+	({ rows }: { rows: string }) => sql`
+		insert into activity (id, "schemeId", "actorKind", "actorId", action, "targetType", "targetId", "subjectId", detail, private, at)
+		select id, "schemeId", "actorKind", "actorId", action, "targetType", "targetId", "subjectId", detail, private, at
+		from json_populate_recordset(null::activity, ${rows})`
+)
 
 /** One transaction on the write path, with all that follows from it. */
 export class Change {
@@ -33,7 +44,8 @@ export class Change {
 	actor: Actor
 
 	readonly #locked = new Set<string>()
-	readonly #entries: Insertable<Tables['activity']>[] = []
+	readonly #entries: (ActivityEntry &
+		Omit<Insertable<Tables['activity']>, 'detail'>)[] = []
 	readonly #deliveries: Delivery[] = []
 	readonly #announced = new Map<string, Set<Topic>>()
 	readonly #queues = new Set<string>()
@@ -45,13 +57,11 @@ export class Change {
 		this.now = server.clock.now().toISOString()
 	}
 
-	/** Takes turns with other changes to these schemes' membership. Lock before reading. */
+	/** Takes turns with other changes to these schemes' membership. Lock before reading: it is the next statement that waits. */
 	async lock(schemeIds: readonly string[]): Promise<void> {
 		const wanted = schemeIds.filter(id => !this.#locked.has(id))
 		if (wanted.length === 0) return
-		await sql`select from schemes where id = any(${wanted}) order by id for no key update`.execute(
-			this.trx
-		)
+		await sendAhead(this.trx, lockSchemes(this.trx, { ids: wanted }))
 		for (const id of wanted) this.#locked.add(id)
 	}
 
@@ -73,7 +83,7 @@ export class Change {
 		return assertAccess(standing, access)
 	}
 
-	log(kind: Activity, { detail, ...entry }: ActivityEntry): void {
+	log(kind: Activity, entry: ActivityEntry): void {
 		this.#entries.push({
 			...entry,
 			id: newId(),
@@ -81,7 +91,6 @@ export class Change {
 			actorId: this.actor.userId ?? null,
 			action: kind.action,
 			targetType: kind.targetType,
-			detail: detail ? JSON.stringify(detail) : null,
 			private: kind.private ?? false,
 			at: this.now
 		})
@@ -134,15 +143,9 @@ export class Change {
 	}
 
 	async beforeCommit(): Promise<void> {
-		for (
-			let start = 0;
-			start < this.#entries.length;
-			start += ROWS_A_STATEMENT
-		)
-			await this.trx
-				.insertInto('activity')
-				.values(this.#entries.slice(start, start + ROWS_A_STATEMENT))
-				.execute()
+		if (!this.hasLogged) return
+		const rows = JSON.stringify(this.#entries)
+		await sendAhead(this.trx, insertActivity(this.trx, { rows }))
 	}
 
 	afterCommit(): void {

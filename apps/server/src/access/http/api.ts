@@ -36,6 +36,15 @@ function describe(route: Route): FastifySchema {
 	}
 }
 
+const compiledReplies = new WeakMap<z.ZodType, z.ZodType>()
+
+/** Compiled on first use, so that starting stays quick. */
+function compiled(schema: z.ZodType): z.ZodType {
+	const quick = compiledReplies.get(schema) ?? z.compile(schema)
+	compiledReplies.set(schema, quick)
+	return quick
+}
+
 function send(
 	route: Route,
 	result: unknown,
@@ -46,7 +55,7 @@ function send(
 	if (typeof route.reply === 'object')
 		return reply
 			.type('application/json; charset=utf-8')
-			.send(JSON.stringify(route.reply.parse(result)))
+			.send(JSON.stringify(compiled(route.reply).parse(result)))
 	const { content, filename, type = route.reply } = result as FileReply
 	if (filename)
 		reply.header('content-disposition', contentDisposition(filename))

@@ -7,6 +7,7 @@ import type { Change } from '#access/change'
 import type { Command } from '#access/feature'
 import { badField, found } from '#access/refusal'
 import { OPERATOR, write } from '#access/write'
+import { prepared, preparedRows, sendAhead } from '#platform/database/prepared'
 
 import { ALLOWANCE_SET } from './activities.ts'
 
@@ -14,6 +15,29 @@ export interface Sender {
 	schemeId: string
 	userId: string
 }
+
+const addToUsed = preparedRows(
+	({
+		holders,
+		day,
+		wanted
+	}: {
+		holders: string[]
+		day: string
+		wanted: number
+	}) => sql<{ used: number; most: number | null }>`
+		insert into "inviteMailAllowances" as held ("holderId", day, used)
+		select unnest(${holders}::text[]), ${day}, ${wanted}
+		on conflict ("holderId") do update
+			set day = excluded.day, used = excluded.used + case when held.day = excluded.day then held.used else 0 end
+		returning used, most
+	`
+)
+
+const giveBack = prepared(
+	({ holders, over }: { holders: string[]; over: number }) =>
+		sql`update "inviteMailAllowances" set used = used - ${over} where "holderId" = any(${holders})`
+)
 
 /**
  * Takes up to `wanted` emails from today's allowance, and says how many it got.
@@ -26,13 +50,11 @@ export async function takeAllowance(
 	wanted: number
 ): Promise<number> {
 	const holders = [schemeId, userId]
-	const { rows } = await sql<{ used: number; most: number | null }>`
-		insert into "inviteMailAllowances" as held ("holderId", day, used)
-		select unnest(${holders}::text[]), ${londonDay(change.now)}, ${wanted}
-		on conflict ("holderId") do update
-			set day = excluded.day, used = excluded.used + case when held.day = excluded.day then held.used else 0 end
-		returning used, most
-	`.execute(change.trx)
+	const rows = await addToUsed(change.trx, {
+		holders,
+		wanted,
+		day: londonDay(change.now)
+	})
 	const limits = rows.flatMap(row => row.most ?? [])
 	const most =
 		limits.length > 0 ? Math.max(...limits) : INVITE_LIMITS.mailADay
@@ -41,11 +63,7 @@ export async function takeAllowance(
 		Math.max(0, ...rows.map(row => row.used - most))
 	)
 	if (over > 0)
-		await change.trx
-			.updateTable('inviteMailAllowances')
-			.set(eb => ({ used: eb('used', '-', over) }))
-			.where('holderId', 'in', holders)
-			.execute()
+		await sendAhead(change.trx, giveBack(change.trx, { holders, over }))
 	return wanted - over
 }
 

@@ -5,9 +5,10 @@ import type { Workplace } from '@crime-watch/contract/premises'
 import type { RoleDefaults } from '@crime-watch/contract/roles'
 
 import type { Change } from '#access/change'
-import { refuseIf } from '#access/refusal'
+import { found, refuseIf } from '#access/refusal'
 import { type Standing, standings } from '#access/standing'
 import { workplacesAt } from '#features/premises'
+import { preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
 export interface Inviter extends Standing {
@@ -16,8 +17,8 @@ export interface Inviter extends Standing {
 	emailVerified: boolean
 }
 
-async function describeInviter(db: Db, standing: Standing): Promise<Inviter> {
-	const { workplaces, ...facts } = await db
+const inviterFacts = preparedRows(({ membershipId }: Standing, db) =>
+	db
 		.selectFrom('memberships')
 		.innerJoin('schemes', 'schemes.id', 'memberships.schemeId')
 		.innerJoin('users', 'users.id', 'memberships.userId')
@@ -26,8 +27,12 @@ async function describeInviter(db: Db, standing: Standing): Promise<Inviter> {
 			sql<boolean>`"emailVerifiedAt" is not null`.as('emailVerified'),
 			workplacesAt('memberships.id').as('workplaces')
 		])
-		.where('memberships.id', '=', standing.membershipId)
-		.executeTakeFirstOrThrow()
+		.where('memberships.id', '=', membershipId)
+)
+
+async function describeInviter(db: Db, standing: Standing): Promise<Inviter> {
+	const [row] = await inviterFacts(db, standing)
+	const { workplaces, ...facts } = found(row, 'member')
 	return {
 		...standing,
 		...facts,

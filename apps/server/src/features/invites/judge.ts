@@ -13,6 +13,7 @@ import { premisesKey, premisesName } from '@crime-watch/contract/premises'
 import type { Preset } from '@crime-watch/contract/presets'
 import { type Permission, ROLES, type Role } from '@crime-watch/contract/roles'
 
+import { preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
 import type { Inviter } from './inviter.ts'
@@ -45,14 +46,16 @@ export const TAKEN_REASONS = {
 		'This person has been invited already. Resend that invitation if they need a new code.'
 } as const
 
-/** Which of these addresses belong to members, suspended ones too, or hold an open invitation. */
-export async function takenAddresses(
-	db: Db,
-	schemeId: string,
-	emails: string[],
-	now: string
-): Promise<Map<string, { outcome: 'member' | 'invited'; id: string }>> {
-	const { rows } = await sql<{
+const findTaken = preparedRows(
+	({
+		schemeId,
+		emails,
+		now
+	}: {
+		schemeId: string
+		emails: string[]
+		now: string
+	}) => sql<{
 		email: string
 		outcome: 'member' | 'invited'
 		id: string
@@ -64,7 +67,17 @@ export async function takenAddresses(
 		where email = any(${emails}) and m."schemeId" = ${schemeId}
 			and (m.status = 'suspended' or m.status = 'active' and coalesce(m."endsAt" > ${now}, true))
 		order by outcome
-	`.execute(db)
+	`
+)
+
+/** Which of these addresses belong to members, suspended ones too, or hold an open invitation. */
+export async function takenAddresses(
+	db: Db,
+	schemeId: string,
+	emails: string[],
+	now: string
+): Promise<Map<string, { outcome: 'member' | 'invited'; id: string }>> {
+	const rows = await findTaken(db, { schemeId, emails, now })
 	return new Map(rows.map(row => [row.email, row]))
 }
 

@@ -4,25 +4,41 @@ import { whyNotInvite } from '@crime-watch/contract/invite-policy'
 
 import type { Change } from '#access/change'
 import { type Reaction, on } from '#access/events'
+import { preparedRows } from '#platform/database/prepared'
 
 import { forgetAllowance } from './allowance.ts'
 import { presentInviter } from './inviter.ts'
 import { isUnanswered } from './queries.ts'
 import { revokeThese, revokeWhere } from './revoke.ts'
 
+const openInvitesFrom = preparedRows(
+	(
+		{
+			schemeId,
+			userId,
+			now
+		}: Record<'schemeId' | 'userId' | 'now', string>,
+		db
+	) =>
+		db
+			.selectFrom('invites')
+			.select(['id', 'role', 'permissions', 'premisesId'])
+			.where('invitedBy', '=', userId)
+			.where('schemeId', '=', schemeId)
+			.where(isUnanswered)
+			.where('expiresAt', '>', now)
+)
+
 /** Revokes whatever this person has sent and could no longer send. */
 async function holdToCeiling(
 	change: Change,
 	{ schemeId, userId }: { schemeId: string; userId: string }
 ): Promise<void> {
-	const sent = await change.trx
-		.selectFrom('invites')
-		.select(['id', 'role', 'permissions', 'premisesId'])
-		.where('invitedBy', '=', userId)
-		.where('schemeId', '=', schemeId)
-		.where(isUnanswered)
-		.where('expiresAt', '>', change.now)
-		.execute()
+	const sent = await openInvitesFrom(change.trx, {
+		schemeId,
+		userId,
+		now: change.now
+	})
 	if (sent.length === 0) return
 	const inviter = await presentInviter(change, schemeId, userId)
 	await revokeThese(

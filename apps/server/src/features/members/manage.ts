@@ -10,6 +10,7 @@ import type { Standing } from '#access/standing'
 import type { MembershipRow } from '#access/tables'
 import { isPremisesManager } from '#features/premises'
 import { loadPreset } from '#features/presets'
+import { preparedRows } from '#platform/database/prepared'
 
 import {
 	CHANGED,
@@ -40,15 +41,12 @@ export async function readRequest(
 	return { ...edit, actor, preset }
 }
 
-/** A member of a locked scheme, refused if they have changed since `version`. */
-export async function loadSubject(
-	change: Change,
-	schemeId: string,
-	membershipId: string,
-	version?: number
-): Promise<Subject> {
-	const { premisesManager, roleDefaults, ...row } = found(
-		await change.trx
+const findSubject = preparedRows(
+	(
+		{ schemeId, membershipId }: { schemeId: string; membershipId: string },
+		db
+	) =>
+		db
 			.selectFrom('memberships')
 			.innerJoin('schemes', 'schemes.id', 'memberships.schemeId')
 			.innerJoin('users', 'users.id', 'memberships.userId')
@@ -60,9 +58,17 @@ export async function loadSubject(
 			.where('memberships.id', '=', membershipId)
 			.where('schemeId', '=', schemeId)
 			.where('erasedAt', 'is', null)
-			.executeTakeFirst(),
-		'member'
-	)
+)
+
+/** A member of a locked scheme, refused if they have changed since `version`. */
+export async function loadSubject(
+	change: Change,
+	schemeId: string,
+	membershipId: string,
+	version?: number
+): Promise<Subject> {
+	const [subject] = await findSubject(change.trx, { schemeId, membershipId })
+	const { premisesManager, roleDefaults, ...row } = found(subject, 'member')
 	assertVersion(row.version, version)
 	return { row: await catchUp(change, row), premisesManager, roleDefaults }
 }

@@ -4,6 +4,7 @@ import type { Change } from '#access/change'
 import { newId } from '#access/ids'
 import { notify } from '#access/notify'
 import { standings } from '#access/standing'
+import { sendAhead } from '#platform/database/prepared'
 
 import { NOTICE_MAIL } from './mail.ts'
 import type { NoticeRow } from './tables.ts'
@@ -62,12 +63,13 @@ export async function tellMembers(change: Change, news: News): Promise<void> {
 	const userIds = news.userIds.filter(id => id !== change.actor.userId)
 	if (userIds.length === 0) return
 	const noticeId = newId()
-	await sql`
+	const insert = sql`
 		insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
 		select ${noticeId}, users.id, scheme.id, ${text}, ${reason}, ${askId ?? LONGEST_SERVING_COORDINATOR}, ${change.now}
 		from users, (values (${schemeId})) as scheme (id)
 		where users.id = any(${userIds}) and "erasedAt" is null
-	`.execute(change.trx)
+	`
+	await sendAhead(change.trx, insert.compile(change.trx))
 	await notify(change, {
 		type: 'notice',
 		targetId: noticeId,

@@ -15,6 +15,13 @@ const parseTexts = columnTypes.getTypeParser(ARRAY_OF.text) as unknown as (
 	text: string
 ) => (string | null)[]
 
+/** Such as permissions: words that need no quoting, none of them NULL. */
+const PLAIN_WORDS = /^\{[a-z_,]+\}$/
+
+columnTypes.setTypeParser(ARRAY_OF.text, text =>
+	PLAIN_WORDS.test(text) ? text.slice(1, -1).split(',') : parseTexts(text)
+)
+
 for (const [type, arrayType, parse] of [
 	[TIMESTAMPTZ, ARRAY_OF.timestamptz, toIsoInstant],
 	[DATE, ARRAY_OF.date, String],

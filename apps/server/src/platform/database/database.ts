@@ -3,6 +3,7 @@ import pg from 'pg'
 
 import { type Config, ConfigError } from '#platform/config'
 import { columnTypes } from '#platform/database/column-types'
+import { isSentAhead } from '#platform/database/prepared'
 import { createStatementNames } from '#platform/database/statement-names'
 import type { Db, Tables } from '#platform/database/tables'
 import type { Log } from '#platform/log'
@@ -30,6 +31,7 @@ function serverEngine(config: Config): Engine {
 			connectionString: config.databaseUrl,
 			max: config.databasePoolSize,
 			keepAlive: true,
+			pipeline: true,
 			application_name: 'crime-watch'
 		},
 		// An instance that hangs must not hold a scheme's lock for ever.
@@ -46,11 +48,14 @@ async function startEngine(config: Config): Promise<Engine> {
 
 function wrap(
 	client: pg.PoolClient,
-	nameOf: ReturnType<typeof createStatementNames>
+	nameOf: ReturnType<typeof createStatementNames>,
+	pipelined: boolean
 ): PostgresPoolClient {
 	// The error arrives before the connection closes, and before the pool knows.
 	let doomed = false
-	async function query(text: string, values: unknown[]): Promise<unknown> {
+	let ahead: Promise<unknown>[] = []
+
+	async function send(text: string, values: unknown[]): Promise<unknown> {
 		try {
 			return await client.query({
 				text,
@@ -63,6 +68,23 @@ function wrap(
 			throw error
 		}
 	}
+
+	async function query(text: string, values: unknown[]): Promise<unknown> {
+		const reply = send(text, values)
+		if (pipelined && isSentAhead(values)) {
+			reply.catch(() => {})
+			ahead.push(reply)
+			return { rows: [] }
+		}
+		if (ahead.length === 0) return await reply
+		const earlier = ahead
+		ahead = []
+		await Promise.allSettled([...earlier, reply])
+		// The first failure is the cause of any that follow it.
+		if (text !== 'rollback') for (const sent of earlier) await sent
+		return await reply
+	}
+
 	return {
 		query: query as PostgresPoolClient['query'],
 		release: (discard?: boolean) => client.release(doomed || discard)
@@ -76,7 +98,9 @@ function createQueryBuilder(pool: pg.Pool): Db {
 
 	async function connect(): Promise<PostgresPoolClient> {
 		const client = await pool.connect()
-		const wrapper = wrappers.get(client) ?? wrap(client, nameOf)
+		const wrapper =
+			wrappers.get(client) ??
+			wrap(client, nameOf, pool.options.pipeline ?? false)
 		wrappers.set(client, wrapper)
 		return wrapper
 	}
