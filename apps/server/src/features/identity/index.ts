@@ -22,6 +22,7 @@ export { hashNewPassword } from './passwords.ts'
 export { throttleTwoStepCodes } from './second-step.ts'
 export { sameSecret } from './secrets.ts'
 export { endSessions, startSession } from './sessions.ts'
+export { signOutDevices } from './sign-out.ts'
 
 export const feature: Feature = {
 	endpoints,

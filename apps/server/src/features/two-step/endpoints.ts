@@ -15,13 +15,13 @@ import { conflict } from '#access/refusal'
 import {
 	assertPasswordUnchanged,
 	checkOwnPassword,
+	signOutDevices,
 	throttleTwoStepCodes
 } from '#features/identity'
 
 import { issueKey, spendAppCode } from './authenticator.ts'
 import { spendCode, wrongCode } from './prove.ts'
 import { issueRecoveryCodes } from './recovery-codes.ts'
-import { signOutEverywhere } from './sign-out.ts'
 import { isOn, loadTwoStep, removeTwoStep, setEnabled } from './state.ts'
 
 const STARTED = activity(
@@ -87,7 +87,7 @@ export const endpoints: Endpoint[] = [
 						throw wrongCode('code')
 					await setEnabled(change, userId, true)
 					// The others began with a password alone.
-					await signOutEverywhere(change, userId, sessionId)
+					await signOutDevices(change, userId, sessionId)
 					return {
 						recoveryCodes: await issueRecoveryCodes(change, userId)
 					}

@@ -3,8 +3,8 @@ import { email } from '@crime-watch/contract/fields'
 import type { Command } from '#access/feature'
 import { badField } from '#access/refusal'
 import { OPERATOR, write } from '#access/write'
+import { signOutDevices } from '#features/identity'
 
-import { signOutEverywhere } from './sign-out.ts'
 import { removeTwoStep } from './state.ts'
 
 export const resetTwoStep: Command = {
@@ -25,7 +25,7 @@ export const resetTwoStep: Command = {
 					'Give the address of an account that has two-step sign-in on.'
 				)
 			await removeTwoStep(change, user.id)
-			await signOutEverywhere(change, user.id)
+			await signOutDevices(change, user.id)
 			return 'Two-step sign-in is off, and they are signed out everywhere.'
 		})
 }

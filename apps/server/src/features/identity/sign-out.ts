@@ -1,7 +1,8 @@
 import type { Change } from '#access/change'
-import { endSessions } from '#features/identity'
 
-export async function signOutEverywhere(
+import { endSessions } from './sessions.ts'
+
+export async function signOutDevices(
 	change: Change,
 	userId: string,
 	keptSessionId?: string
