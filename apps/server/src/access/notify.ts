@@ -3,6 +3,8 @@ import { type RawBuilder, sql } from 'kysely'
 import type { NotificationType } from '@crime-watch/contract/notifications'
 import type { Ability } from '@crime-watch/contract/policy'
 
+import { prepared } from '#platform/database/prepared'
+
 import type { Change } from './change.ts'
 import { holds, standings } from './standing.ts'
 
@@ -40,13 +42,11 @@ interface Stored {
 	silent: boolean
 }
 
-function recipients(
-	to: Members | People,
+function amongMembers(
+	to: Members,
 	now: string,
 	urgent: boolean
 ): RawBuilder<unknown> {
-	if ('people' in to)
-		return sql`select unnest(${to.people}::text[]) as "userId", ${to.schemeId}::text as "schemeId", false as silent`
 	// Someone with rules to accept still gets a row, so that the item is unread once they are in.
 	return sql`
 		select distinct on ("userId") "userId", "schemeId",
@@ -59,22 +59,45 @@ function recipients(
 		order by "userId", silent, array_position(${to.schemeIds}::text[], "schemeId")`
 }
 
+type Fields = Required<Omit<Notice, 'to'>> & { now: string }
+
+function store(
+	{ type, targetId, text, urgent, occasion, except, now }: Fields,
+	recipients: RawBuilder<unknown>
+): RawBuilder<Stored> {
+	return sql<Stored>`
+		insert into notifications ("userId", "schemeId", type, "targetId", occasion, text, urgent, silent, "createdAt")
+		select u.id, r."schemeId", ${type}, ${targetId}, ${occasion}, ${text}, ${urgent},
+			r.silent or ${type} = any(u."mutedTypes"), ${now}
+		from (${recipients}) as r join users u on u.id = r."userId"
+		where u.id <> ${except} and u."erasedAt" is null
+		on conflict do nothing
+		returning id, "userId", "schemeId", silent,
+			(select name from schemes where schemes.id = notifications."schemeId") as title
+	`
+}
+
+const storeForPeople = prepared((values: Fields & People) =>
+	store(
+		values,
+		sql`select unnest(${values.people}::text[]) as "userId", ${values.schemeId}::text as "schemeId", false as silent`
+	)
+)
+
 /**
  * The one way to notify. It stores a row for each recipient, once; the socket,
  * the relay and the background check all deliver from those rows.
  */
 export async function notify(change: Change, notice: Notice): Promise<void> {
 	const { type, targetId, text, to, urgent = false, occasion = '' } = notice
-	const { rows } = await sql<Stored>`
-		insert into notifications ("userId", "schemeId", type, "targetId", occasion, text, urgent, silent, "createdAt")
-		select u.id, r."schemeId", ${type}, ${targetId}, ${occasion}, ${text}, ${urgent},
-			r.silent or ${type} = any(u."mutedTypes"), ${change.now}
-		from (${recipients(to, change.now, urgent)}) as r join users u on u.id = r."userId"
-		where u.id <> ${notice.except ?? change.actor.userId ?? ''} and u."erasedAt" is null
-		on conflict do nothing
-		returning id, "userId", "schemeId", silent,
-			(select name from schemes where schemes.id = notifications."schemeId") as title
-	`.execute(change.trx)
+	const { trx, now } = change
+	const except = notice.except ?? change.actor.userId ?? ''
+	const fields = { type, targetId, text, urgent, occasion, except, now }
+	const { rows } = await trx.executeQuery(
+		'people' in to
+			? storeForPeople(trx, { ...fields, ...to })
+			: store(fields, amongMembers(to, now, urgent)).compile(trx)
+	)
 
 	for (const [schemeId, group] of Map.groupBy(rows, row => row.schemeId))
 		change.send(

@@ -5,6 +5,7 @@ import { aRole } from '@crime-watch/contract/roles'
 
 import type { Change } from '#access/change'
 import { notify } from '#access/notify'
+import { preparedRows } from '#platform/database/prepared'
 
 import { takeAllowance } from './allowance.ts'
 import { newIssue } from './codes.ts'
@@ -54,6 +55,23 @@ const REPLACING = sql.raw(
 	REPLACED.map(column => `"${column}" = excluded."${column}"`).join()
 )
 
+const storeInvites = preparedRows(
+	({
+		stored,
+		now,
+		mails
+	}: {
+		stored: string
+		now: string
+		mails: boolean
+	}) => sql<DescribedInvite & { inviteeId: string | null }>`
+		insert into invites select * from json_populate_recordset(null::invites, ${stored})
+		on conflict (id) do update set ${REPLACING}
+		returning ${describedColumns(now, mails)},
+			(select id from users where users.email = invites.email and "emailVerifiedAt" is not null) as "inviteeId"
+	`
+)
+
 /** An invitation that reaches an account's verified address also waits in its app. */
 async function tellInvitees(
 	change: Change,
@@ -98,12 +116,11 @@ export async function issueInvites(
 			delivery: index < mailed ? 'queued' : unmailed
 		}
 	})
-	const { rows } = await sql<DescribedInvite & { inviteeId: string | null }>`
-		insert into invites select * from json_populate_recordset(null::invites, ${JSON.stringify(stored)})
-		on conflict (id) do update set ${REPLACING}
-		returning ${describedColumns({ config: server.config, now })},
-			(select id from users where users.email = invites.email and "emailVerifiedAt" is not null) as "inviteeId"
-	`.execute(change.trx)
+	const rows = await storeInvites(change.trx, {
+		stored: JSON.stringify(stored),
+		now,
+		mails: Boolean(server.config.smtpUrl)
+	})
 	await tellInvitees(change, rows)
 	return rows.map(row => ({
 		row,

@@ -43,6 +43,10 @@ export function isOpen(now: string): RawBuilder<boolean> {
 }
 
 export function stateOf({ config, now }: Setting): RawBuilder<InviteState> {
+	return stateAt(now, Boolean(config.smtpUrl))
+}
+
+function stateAt(now: string, mails: boolean): RawBuilder<InviteState> {
 	return sql`case
 		when invites."usedAt" is not null then 'joined'
 		when invites."declinedAt" is not null then 'declined'
@@ -50,7 +54,7 @@ export function stateOf({ config, now }: Setting): RawBuilder<InviteState> {
 		when invites."expiresAt" <= ${now} then 'expired'
 		when invites.delivery = 'sent' then 'sent'
 		when invites.delivery = 'failed' then 'undelivered'
-		when invites.delivery in ('queued', 'held') and ${sql.lit(Boolean(config.smtpUrl))} then 'waiting'
+		when invites.delivery in ('queued', 'held') and ${mails} then 'waiting'
 		else 'not_emailed'
 	end`
 }
@@ -62,8 +66,11 @@ export const premisesName = sql<
 >`(select name from premises where premises.id = invites."premisesId")`
 
 /** The columns of a `DescribedInvite`, for a `returning` clause. */
-export function describedColumns(setting: Setting): RawBuilder<unknown> {
-	return sql`invites.*, ${stateOf(setting)} as state, ${inviterName} as "inviterName", ${premisesName} as premises`
+export function describedColumns(
+	now: string,
+	mails: boolean
+): RawBuilder<unknown> {
+	return sql`invites.*, ${stateAt(now, mails)} as state, ${inviterName} as "inviterName", ${premisesName} as premises`
 }
 
 /** A manager of members looks after them all; a premises manager, those to that premises' staff. */

@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 
 import { whyNotInvite } from '@crime-watch/contract/invite-policy'
 
@@ -8,7 +8,7 @@ import { preparedRows } from '#platform/database/prepared'
 
 import { forgetAllowance } from './allowance.ts'
 import { presentInviter } from './inviter.ts'
-import { isUnanswered } from './queries.ts'
+import { isUnanswered, isUnsettledRow } from './queries.ts'
 import { revokeThese, revokeWhere } from './revoke.ts'
 
 const openInvitesFrom = preparedRows(
@@ -27,6 +27,19 @@ const openInvitesFrom = preparedRows(
 			.where('schemeId', '=', schemeId)
 			.where(isUnanswered)
 			.where('expiresAt', '>', now)
+)
+
+const addressedTo = (userId: string): RawBuilder<boolean> =>
+	sql`email = (select email from users where id = ${userId})`
+
+/** Most members have no invitation either way, and one look settles both. */
+const findInvolvement = preparedRows(
+	({ schemeId, userId }: { schemeId: string; userId: string }) => {
+		const unsettled = sql`select from invites where "schemeId" = ${schemeId} and ${isUnsettledRow}`
+		return sql<{ sent: boolean; received: boolean }>`select
+			exists (${unsettled} and "invitedBy" = ${userId}) as sent,
+			exists (${unsettled} and ${addressedTo(userId)}) as received`
+	}
 )
 
 /** Revokes whatever this person has sent and could no longer send. */
@@ -51,13 +64,17 @@ async function holdToCeiling(
 
 export const reactions: Reaction[] = [
 	on('membershipChanged', async (change, { before, after }) => {
-		if (before) await holdToCeiling(change, after)
+		const [involved] = await findInvolvement(change.trx, after)
+		if (before && involved?.sent) await holdToCeiling(change, after)
 		// A spare code must not bring back a role, or a place, that is later taken away.
-		if (before?.status !== after.status || before.role !== after.role)
+		if (
+			involved?.received &&
+			(before?.status !== after.status || before.role !== after.role)
+		)
 			await revokeWhere(
 				change,
 				after.schemeId,
-				sql`email = (select email from users where id = ${after.userId})`,
+				addressedTo(after.userId),
 				'membership'
 			)
 	}),
