@@ -172,6 +172,18 @@ test('a Coordinator sees who has access, and reviews it', async ({
 	await expect(text(page, '2 people can see offenders’ photos')).toBeVisible()
 	await expect(row(page, 'PC Omar Voss')).toContainText('invited by Ann Reed')
 	await checkScreen(page, 'gallery-access')
+	await back(page)
+
+	await test.step('a suspended Coordinator is no cover', async () => {
+		const hint = text(page, /You are the only Coordinator/)
+		await page.getByRole('tab', { name: 'People' }).click()
+		await expect(hint).toBeVisible()
+		await cast.member(scheme, 'Dee Marsh', 'coordinator')
+		await expect(hint).toBeHidden()
+		await button(page, 'More for Dee Marsh').click()
+		await button(page, 'Suspend now').click()
+		await expect(hint).toBeVisible()
+	})
 })
 
 test('a scheme of 5,000 scrolls with few rows mounted, and can be searched offline', async ({

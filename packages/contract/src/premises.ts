@@ -81,9 +81,14 @@ type Actor = Party & Holder
 /** Why the actor may not attach this person to a premises. */
 export function whyNotAttach(
 	actor: Actor,
-	{ userId, role }: Pick<Party, 'userId' | 'role'>
+	member: Pick<Party, 'userId' | 'role'> & { premises: readonly Workplace[] }
 ): string | null {
-	return whyNotManage(actor, { userId, role, permissions: [] })
+	return whyNotManage(actor, {
+		userId: member.userId,
+		role: member.role,
+		permissions: [],
+		premisesManager: member.premises.some(place => place.manager)
+	})
 }
 
 function whyNotManageStaff(actor: Actor, staff: StaffMember): string | null {

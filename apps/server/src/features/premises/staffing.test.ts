@@ -200,6 +200,7 @@ test('member_manage attaches Members, but makes and touches no premises manager'
 	expect((await attach(friend)).status).toBe(204)
 	expect((await attach(secretary)).status).toBe(403)
 	expect((await attach(authority)).status).toBe(403)
+	expect((await attach(landlord)).status).toBe(403)
 	expect(
 		(await t.send(secretary, detachStaff, at(anchor, landlord))).status
 	).toBe(403)

@@ -29,7 +29,7 @@ import {
 	STOOD_DOWN
 } from './activities.ts'
 import { attachToPremises, detachFromPremises } from './attach.ts'
-import { loadPremises, staffOf, visibleStaff } from './queries.ts'
+import { loadPremises, staffOf, visibleStaff, workplacesAt } from './queries.ts'
 
 async function setManager(
 	change: Change,
@@ -109,6 +109,7 @@ export const staffing: Endpoint[] = [
 				await change.trx
 					.selectFrom('memberships')
 					.selectAll()
+					.select(workplacesAt('memberships.id').as('premises'))
 					.where('id', '=', params.membershipId)
 					.where('schemeId', '=', standing.schemeId)
 					.where('status', '<>', 'removed')

@@ -2,10 +2,12 @@ import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactNode } from 'react'
 
 import type { MemberCounts } from '@crime-watch/contract/members'
+import { listCoordinators } from '@crime-watch/contract/schemes'
 
 import { Text } from '@/components/ui/Text'
 import { PagedList } from '@/components/ui/list/PagedList'
 
+import { skip, useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 
 import { useMemberActions } from '../member-edit/useMemberActions'
@@ -30,15 +32,17 @@ export function Directory({
 	q,
 	onSearch
 }: Props): ReactNode {
-	const { may } = useScheme()
+	const { schemeId, may } = useScheme()
 	const list = useDirectory({ ...filters.query, q })
 	const { actionsFor, sheet } = useMemberActions()
 	const manager = may('manageMembers')
+	// The directory's own count takes in suspended Coordinators, who are no cover.
+	const coordinators = useRead(
+		listCoordinators,
+		may('runScheme') ? { params: { schemeId } } : skip
+	).data
 	const soleCoordinator =
-		may('runScheme') &&
-		counts?.role.coordinator === 1 &&
-		!filters.narrowed &&
-		!q
+		coordinators?.items.length === 1 && !filters.narrowed && !q
 
 	return (
 		<>
