@@ -159,6 +159,7 @@ test('only these pages stand outside the guards', async () => {
 		  "GET /.well-known/apple-app-site-association",
 		  "GET /.well-known/assetlinks.json",
 		  "GET /join/:code",
+		  "GET /join/ask/:token",
 		  "GET /s/:slug",
 		  "GET /s/:slug/logo",
 		  "GET,POST /stop-invitations/:token",

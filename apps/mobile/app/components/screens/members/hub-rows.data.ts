@@ -1,7 +1,9 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import DoorOpen from 'lucide-react-native/icons/door-open'
 import Eye from 'lucide-react-native/icons/eye'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import MailPlus from 'lucide-react-native/icons/mail-plus'
+import QrCode from 'lucide-react-native/icons/qr-code'
 import Settings from 'lucide-react-native/icons/settings'
 import Store from 'lucide-react-native/icons/store'
 import Tags from 'lucide-react-native/icons/tags'
@@ -13,6 +15,7 @@ import type { Ability } from '@crime-watch/contract/policy'
 import type { Glyph } from '@/types/icon.types'
 
 import { DeletionsWaiting } from '../deletions/DeletionsWaiting'
+import { RequestCount } from '../join-requests/RequestCount'
 import type { SchemeScreen } from '../scheme-settings/settings-rows.data'
 import { ReviewDue } from './ReviewDue'
 
@@ -35,6 +38,21 @@ export const HUB_GROUPS: Record<string, HubRow[]> = {
 			title: 'Invitations',
 			preview: 'Who has been invited, and who has answered.',
 			needs: 'invite'
+		},
+		{
+			screen: 'JoinRequests',
+			icon: DoorOpen,
+			title: 'Requests to join',
+			preview: 'Approve or decline people who have asked.',
+			needs: 'manageMembers',
+			Waiting: RequestCount
+		},
+		{
+			screen: 'JoinLink',
+			icon: QrCode,
+			title: 'Join link and poster',
+			preview: 'For a WhatsApp group or a noticeboard.',
+			needs: 'manageMembers'
 		}
 	],
 	Access: [
