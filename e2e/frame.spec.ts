@@ -97,6 +97,7 @@ test('someone in two schemes switches, follows addresses and keeps a draft', asy
 	await test.step('the chosen theme outlasts a restart', async () => {
 		await link('Profile').click()
 		await checkScreen(page, 'profile')
+		await page.getByRole('tab', { name: 'Theme' }).click()
 		await page.getByRole('radio', { name: 'Dark' }).press('Space')
 		await expect(page.locator('html')).toHaveClass(/dark/)
 		await reopen(page, ada)

@@ -25,6 +25,7 @@ test('at a desk: a typed PIN, changing it, and two tabs on one sign-in', async (
 		await page.keyboard.type('249')
 		await page.keyboard.press('Backspace')
 		await page.keyboard.type('680')
+		await page.getByRole('tab', { name: 'Account' }).click()
 		await page.getByRole('button', { name: /^Quick login/ }).click()
 		await expect(heading(page, 'Confirm that it is you')).toBeVisible()
 		await enterPin(page, '13579')

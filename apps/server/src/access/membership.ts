@@ -55,7 +55,8 @@ export async function changeMembership(
 	if (next.role === 'coordinator') next.permissions = [...PERMISSIONS]
 	if (next.status !== 'suspended') Object.assign(next, NOT_SUSPENDED)
 	if (next.status === 'active') next.statusReason = null
-	if (anchorsScheme(before) && !anchorsScheme(next))
+	// An account that may have changed hands is held even if that leaves no Coordinator.
+	if (anchorsScheme(before) && !anchorsScheme(next) && !next.awaitingApproval)
 		await assertCoordinatorRemains(change, before.schemeId, before.userId)
 
 	const differing = Object.entries(next).filter(

@@ -77,9 +77,10 @@ async function addVersion(
 export const endpoints: Endpoint[] = [
 	listAcceptancesEndpoint,
 
-	answers(getAgreement, async ({ db, now, standing }) => ({
-		agreement: await currentAgreement(db, standing, now)
-	})),
+	answers(getAgreement, async ({ db, now, standing }) => {
+		if (standing.barrier === 'suspended') assertAccess(standing, 'member')
+		return { agreement: await currentAgreement(db, standing, now) }
+	}),
 
 	writes(
 		publishAgreement,

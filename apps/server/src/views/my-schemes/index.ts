@@ -36,6 +36,7 @@ const listMySchemesEndpoint = answers(
 						'endsAt',
 						'suspendedUntil',
 						'statusReason',
+						'awaitingApproval',
 						'memberships.version as membershipVersion'
 					])
 					.where('standing.userId', '=', scope.userId)
@@ -57,6 +58,8 @@ const listMySchemesEndpoint = answers(
 				id: row.membershipId,
 				schemeId: row.id,
 				userId: scope.userId,
+				// Whoever holds the account now may not be the person that it was written for.
+				statusReason: row.awaitingApproval ? null : row.statusReason,
 				version: row.membershipVersion
 			},
 			barrier: row.barrier,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import type { FieldPath } from 'react-hook-form'
 import type { z } from 'zod'
 
-import { type newAccount, newPassword } from '@crime-watch/contract/auth'
+import type { newAccount } from '@crime-watch/contract/auth'
 
 import { PasswordField } from '@/components/ui/field/PasswordField'
 import { TextField } from '@/components/ui/field/TextField'
@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/field/TextField'
 import type { SchemaForm } from '@/hooks/useSchemaForm'
 
 import type { Drafting } from './draft.types'
+import { NEW_PASSWORD_HINT } from './password-hint.data'
 
 type Account = z.input<typeof newAccount>
 
@@ -50,7 +51,7 @@ export function NewAccountFields<Values extends Account, Parsed>({
 				form={form}
 				name={field('password')}
 				label='Password'
-				hint={`At least ${newPassword.minLength} characters. Three random words work well.`}
+				hint={NEW_PASSWORD_HINT}
 				isNew
 				submits
 			/>
