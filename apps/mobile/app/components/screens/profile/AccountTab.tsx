@@ -1,3 +1,4 @@
+import FileUser from 'lucide-react-native/icons/file-user'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import Mail from 'lucide-react-native/icons/mail'
 import MailCheck from 'lucide-react-native/icons/mail-check'
@@ -52,6 +53,12 @@ export function AccountTab(): ReactNode {
 					title='Two-step sign-in'
 					preview={me.twoStepEnabled ? 'On' : 'Off'}
 					onPress={() => stack.navigate('TwoStep')}
+				/>
+				<Row
+					icon={FileUser}
+					title='My data'
+					preview='Download it, or delete your account.'
+					onPress={() => stack.navigate('MyData')}
 				/>
 			</Card>
 			{sheet === 'email' && <EmailSheet onClose={close} />}
