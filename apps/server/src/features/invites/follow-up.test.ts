@@ -11,6 +11,8 @@ import {
 } from '@crime-watch/contract/invite-follow-up'
 import { declineCode } from '@crime-watch/contract/invite-replies'
 import { inviteInBulk } from '@crime-watch/contract/invites'
+import { shift } from '@crime-watch/contract/london'
+import { closeScheme, reopenScheme } from '@crime-watch/contract/schemes'
 
 import { castOf } from '#test/cast'
 import { inviteSteps } from '#test/invites'
@@ -163,4 +165,20 @@ test('an unanswered invitation is erased after 90 days, and an accepted one kept
 			.where('schemeId', '=', cast.schemeId)
 			.execute()
 	).toEqual([{ id: accepted.id }])
+})
+
+test('an invitation expires with the access that it gives', async () => {
+	const endsAt = shift(t.clock.now(), { days: 3 })
+	expect((await invite(await castOf(t), { endsAt })).expiresAt).toBe(endsAt)
+})
+
+test('mail that falls due while a scheme is closed goes once it reopens', async () => {
+	const cast = await castOf(t)
+	const { params, coordinator } = cast
+	const { email } = await invite(cast)
+	await t.call(coordinator, closeScheme, { params, body: {} })
+	expect(await t.mailTo(email)).toHaveLength(0)
+	await t.call(coordinator, reopenScheme, { params })
+	await t.operate('run-jobs', 'daily')
+	expect(await t.mailTo(email)).toHaveLength(1)
 })

@@ -111,6 +111,11 @@ export async function issueInvites(
 		return {
 			...draft,
 			...issue,
+			// A code cannot outlast the access that it gives.
+			expiresAt:
+				draft.endsAt && draft.endsAt < issue.expiresAt
+					? draft.endsAt
+					: issue.expiresAt,
 			schemeId: inviter.schemeId,
 			invitedBy: inviter.userId,
 			delivery: index < mailed ? 'queued' : unmailed

@@ -37,7 +37,7 @@ export function withdrawn({ schemeName }: FullInvitation): Refusal {
 
 /** Refuses a code that no longer works, saying why and whom to ask. */
 export function assertOpen(invite: FullInvitation, now: string): void {
-	const { inviterName, schemeName, expiresAt, endsAt } = invite
+	const { inviterName, schemeName, expiresAt } = invite
 	const ask = `Ask ${inviterName} at ${schemeName} for a new one.`
 	if (invite.usedAt)
 		throw conflict(
@@ -58,11 +58,10 @@ export function assertOpen(invite: FullInvitation, now: string): void {
 			`${schemeName} has been closed.`,
 			'code'
 		)
-	const lapsedAt = endsAt && endsAt < expiresAt ? endsAt : expiresAt
-	if (lapsedAt <= now)
+	if (expiresAt <= now)
 		throw conflict(
 			'code_expired',
-			`That code expired on ${sayDay(lapsedAt)}. ${ask}`,
+			`That code expired on ${sayDay(expiresAt)}. ${ask}`,
 			'code'
 		)
 }

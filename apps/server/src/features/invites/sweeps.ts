@@ -67,6 +67,14 @@ export const releaseHeldMail: Sweep = async (server, now) => {
 		.distinct()
 		.where('delivery', '=', sql.lit('held'))
 		.where(isOpen(now))
+		.where(
+			'schemeId',
+			'not in',
+			server.db
+				.selectFrom('schemes')
+				.select('id')
+				.where('closedAt', 'is not', null)
+		)
 		.execute()
 	for (const sender of senders)
 		await write(server, JOB, change => release(change, sender))
