@@ -5,27 +5,9 @@ import {
 } from '@crime-watch/contract/account'
 
 import { lapseCutoff } from '#access/caller'
-import type { Change } from '#access/change'
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { found } from '#access/refusal'
-import { endSessions } from '#features/identity'
-
-/** Ends a person's sign-ins, apart from the one named. */
-export async function signOutDevices(
-	change: Change,
-	userId: string,
-	keptSessionId?: string
-): Promise<void> {
-	const sessions = await change.trx
-		.selectFrom('sessions')
-		.select('id')
-		.where('userId', '=', userId)
-		.execute()
-	await endSessions(
-		change,
-		sessions.map(({ id }) => id).filter(id => id !== keptSessionId)
-	)
-}
+import { endSessions, signOutDevices } from '#features/identity'
 
 export const devices: Endpoint[] = [
 	answers(listSignIns, async ({ db, caller, now }) => ({

@@ -8,7 +8,7 @@ import { activity } from '#access/activity'
 import type { Change } from '#access/change'
 import { type Endpoint, answers } from '#access/http/endpoint'
 import type { UserRow } from '#access/tables'
-import { spend } from '#access/throttle'
+import { networkOf, spend } from '#access/throttle'
 import {
 	assertPasswordUnchanged,
 	checkOwnPassword,
@@ -17,11 +17,11 @@ import {
 	issueCode,
 	markVerified,
 	proveCode,
-	rationCodes
+	rationCodes,
+	signOutDevices
 } from '#features/identity'
 import type { Db } from '#platform/database/tables'
 
-import { signOutDevices } from './devices.ts'
 import { warnByEmail } from './warnings.ts'
 
 const ASKED = activity(
@@ -74,7 +74,7 @@ export const passwords: Endpoint[] = [
 		askForReset,
 		async ({ server, body: { email }, request, write }) => {
 			await spend(server, {
-				key: `reset from ${request.ip}`,
+				key: `reset from ${networkOf(request.ip)}`,
 				most: 60,
 				minutes: 60
 			})

@@ -56,7 +56,7 @@ export function AccountTab(): ReactNode {
 				/>
 				<Row
 					icon={FileUser}
-					title='My data'
+					title='Your data'
 					preview='Download it, or delete your account.'
 					onPress={() => stack.navigate('MyData')}
 				/>
