@@ -3,6 +3,7 @@ import { readFileSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
 
+import { updateProfile } from '@crime-watch/contract/account'
 import { signUp, verifyEmail } from '@crime-watch/contract/auth'
 import { confirmDeletion, requestDeletion } from '@crime-watch/contract/erasure'
 import { createInvite, redeemInvite } from '@crime-watch/contract/invites'
@@ -81,11 +82,9 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 	const { membership } = await t.call(zeph, redeemInvite, { body: { code } })
 	const hers = { ...params, membershipId: membership.id }
 	const photo = await upload(t, zeph, null, await aPhoto('Zephyrine.jpg'))
-	await t.db
-		.updateTable('users')
-		.set({ photoId: photo.id })
-		.where('email', '=', EMAIL)
-		.execute()
+	await t.call(zeph, updateProfile, {
+		body: { photoId: photo.id, premises: 'Quillfeather Books' }
+	})
 	await t.call(zeph, createPost, {
 		params,
 		body: { title: 'Radio check', body: 'At ten.' }
