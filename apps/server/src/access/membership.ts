@@ -33,6 +33,11 @@ const LOGGED = [
 	'endsAt'
 ] as const
 
+interface Override {
+	/** Only for an account that may have changed hands, or whose erasure is due. The operator then appoints. */
+	evenIfLast?: boolean
+}
+
 const NOT_SUSPENDED = { suspendedUntil: null, awaitingApproval: false }
 
 /**
@@ -44,7 +49,8 @@ export async function changeMembership(
 	change: Change,
 	before: MembershipRow,
 	edit: MembershipEdit,
-	kind: Activity
+	kind: Activity,
+	{ evenIfLast = false }: Override = {}
 ): Promise<MembershipRow> {
 	if (!change.hasLocked(before.schemeId))
 		throw new Error('Lock a scheme before changing its membership')
@@ -55,8 +61,7 @@ export async function changeMembership(
 	if (next.role === 'coordinator') next.permissions = [...PERMISSIONS]
 	if (next.status !== 'suspended') Object.assign(next, NOT_SUSPENDED)
 	if (next.status === 'active') next.statusReason = null
-	// An account that may have changed hands is held even if that leaves no Coordinator.
-	if (anchorsScheme(before) && !anchorsScheme(next) && !next.awaitingApproval)
+	if (anchorsScheme(before) && !anchorsScheme(next) && !evenIfLast)
 		await assertCoordinatorRemains(change, before.schemeId, before.userId)
 
 	const differing = Object.entries(next).filter(

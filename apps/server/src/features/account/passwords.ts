@@ -92,8 +92,13 @@ export const passwords: Endpoint[] = [
 		}
 	),
 
-	answers(resetPassword, async ({ server, db, body, write }) => {
+	answers(resetPassword, async ({ server, db, body, request, write }) => {
 		const { email, code, newPassword } = body
+		await spend(server, {
+			key: `reset codes from ${networkOf(request.ip)}`,
+			most: 60,
+			minutes: 60
+		})
 		// Judged first so that a weak password costs no guess, and without the name, which a stranger must not probe.
 		await hashNewPassword(newPassword, [email], 'newPassword')
 		const { id: userId = '', displayName = '' } =

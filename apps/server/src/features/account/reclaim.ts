@@ -34,15 +34,21 @@ export const holdMemberships = on(
 		for (const schemeId of schemeIds) {
 			const before = await findMembership(change, schemeId, userId)
 			if (!before || before.status === 'removed') continue
+			const wasSuspended =
+				before.status === 'suspended' && !before.awaitingApproval
 			await changeMembership(
 				change,
 				before,
 				{
 					status: 'suspended',
 					suspendedUntil: null,
-					awaitingApproval: true
+					awaitingApproval: true,
+					// A reason on a held membership tells managers that it was suspended too.
+					statusReason:
+						before.statusReason ?? (wasSuspended ? 'None.' : null)
 				},
-				HELD
+				HELD,
+				{ evenIfLast: true }
 			)
 			await tellMembers(change, {
 				schemeId,

@@ -161,3 +161,34 @@ test('a timed suspension neither lifts the hold when it runs out nor shows its r
 	await t.advance({ hours: 2 })
 	expect((await t.send(holder, listPosts, { params })).status).toBe(403)
 })
+
+test('a reset does not hide an earlier suspension from managers', async () => {
+	const { params, schemeId, coordinator } = await castOf(t)
+	const person = await enrol(
+		t,
+		schemeId,
+		await newPerson(t, { verified: false })
+	)
+	await editMembership(t, schemeId, person, { status: 'suspended' })
+	await resetAndSignIn(person)
+	const { items } = await t.call(coordinator, listMembers, { params })
+	expect(items.find(item => item.userId === person.id)).toMatchObject({
+		awaitingApproval: true,
+		statusReason: 'None.'
+	})
+})
+
+test('wrong codes are throttled by network', async () => {
+	const guess = () =>
+		t.send(null, resetPassword, {
+			body: {
+				email: 'nobody@example.com',
+				code: '000000',
+				newPassword: 'password1'
+			},
+			ip: '127.0.0.9'
+		})
+	for (let tried = 0; tried < 60; tried++)
+		expect((await guess()).status).toBe(400)
+	expect((await guess()).status).toBe(429)
+})

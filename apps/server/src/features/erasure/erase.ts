@@ -80,7 +80,8 @@ async function erase(
 			change,
 			membership,
 			{ status: 'removed' },
-			MEMBER_ERASED
+			MEMBER_ERASED,
+			{ evenIfLast: true }
 		)
 		// Their name is on whatever they wrote.
 		change.announce(membership.schemeId, TOPICS)

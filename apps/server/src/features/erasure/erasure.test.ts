@@ -212,3 +212,24 @@ test('erasure comes on day 30 regardless, unless cancelled', async () => {
 	expect(await isErased(member)).toBe(true)
 	expect(await isErased(authority)).toBe(false)
 })
+
+test('reclaiming an account cancels its last holder’s request', async () => {
+	const { member } = await castOf(t)
+	await ask(member)
+	await write(t.server, OPERATOR, change =>
+		change.emit('accountReclaimed', { userId: member.id })
+	)
+	expect((await rowOf(member)).deletionRequestedAt).toBeNull()
+})
+
+test('day 30 erases a Coordinator even if the other has since been put on hold', async () => {
+	const { schemeId, coordinator } = await castOf(t)
+	const other = await enrol(t, schemeId, await newPerson(t), 'coordinator')
+	await ask(coordinator)
+	await write(t.server, OPERATOR, change =>
+		change.emit('accountReclaimed', { userId: other.id })
+	)
+	await t.advance({ days: 30 })
+	await t.operate('run-jobs', 'daily')
+	expect(await isErased(coordinator)).toBe(true)
+})

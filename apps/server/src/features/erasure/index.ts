@@ -5,11 +5,15 @@ import { download } from './download.ts'
 import { eraseDueAccounts } from './erase.ts'
 import { awaitingViewer } from './queries.ts'
 import { trackReclaimed } from './reclaimed.ts'
-import { ownRequest, refuseLeavingFounder } from './request.ts'
+import {
+	cancelWhenReclaimed,
+	ownRequest,
+	refuseLeavingFounder
+} from './request.ts'
 
 export const feature: Feature = {
 	endpoints: [download, ...ownRequest, ...confirming],
-	reactions: [refuseLeavingFounder, ...trackReclaimed],
+	reactions: [refuseLeavingFounder, cancelWhenReclaimed, ...trackReclaimed],
 	everyMinute: [eraseDueAccounts],
 	counts: [{ tile: 'members', waiting: awaitingViewer }]
 }

@@ -96,6 +96,20 @@ async function ask(change: Change, userId: string): Promise<void> {
 		})
 }
 
+async function cancel(change: Change, userId: string): Promise<void> {
+	await setRequest(change, userId, null, CANCELLED)
+	await forgetConfirmations(change, userId)
+}
+
+/** The request may have been made by someone who no longer holds the account. */
+export const cancelWhenReclaimed: Reaction = on(
+	'accountReclaimed',
+	async (change, { userId }) => {
+		if ((await lockUser(change, userId)).deletionRequestedAt)
+			await cancel(change, userId)
+	}
+)
+
 export const ownRequest: Endpoint[] = [
 	answers(getDeletion, async ({ db, now, caller: { userId } }) => ({
 		requestedAt: (await loadUser(db, userId, now)).deletionRequestedAt,
@@ -120,8 +134,7 @@ export const ownRequest: Endpoint[] = [
 				'not_requested',
 				'You have not asked for your account to be deleted.'
 			)
-		await setRequest(change, userId, null, CANCELLED)
-		await forgetConfirmations(change, userId)
+		await cancel(change, userId)
 	})
 ]
 

@@ -12,6 +12,7 @@ import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
 import { notify } from '#access/notify'
 import { conflict, forbidden } from '#access/refusal'
+import { hasHeldSuspension } from '#features/members'
 import type { Db } from '#platform/database/tables'
 
 import { ASKED } from './activities.ts'
@@ -24,10 +25,14 @@ async function stateOf(
 ): Promise<AskingState> {
 	const membership = await db
 		.selectFrom('memberships')
-		.select(['status', 'endsAt'])
+		.select(['id', 'status', 'endsAt'])
 		.where(eb => eb.and(who))
 		.executeTakeFirst()
-	if (membership?.status === 'suspended') return 'suspended'
+	if (
+		membership?.status === 'suspended' ||
+		(membership && (await hasHeldSuspension(db, membership.id, now)))
+	)
+		return 'suspended'
 	if (
 		membership?.status === 'active' &&
 		!(membership.endsAt && membership.endsAt <= now)

@@ -273,3 +273,12 @@ test('requests go with their account, or after 90 days, and a declined one is no
 	await t.operate('run-jobs', 'daily')
 	expect(await kept()).toBe(0)
 })
+
+test('someone who left while suspended cannot ask to come back', async () => {
+	const { schemeId, member, ask, stateOf, waiting } = await scene()
+	await editMembership(t, schemeId, member, { status: 'suspended' })
+	await editMembership(t, schemeId, member, { status: 'removed' })
+	await ask(member)
+	expect(await stateOf(member)).toBe('suspended')
+	expect(await waiting()).toEqual([])
+})

@@ -17,7 +17,7 @@ interface Props {
 function explain(member: MemberDetail): string {
 	const { awaitingApproval, leftSuspended, statusReason } = member
 	if (awaitingApproval)
-		return 'Their password was reset before their address was verified, so someone else may now hold the account.'
+		return `Their password was reset before their address was verified, so someone else may now hold the account.${statusReason ? ` They were already suspended, and approving them lifts that. Reason given: ${statusReason}` : ''}`
 	if (leftSuspended)
 		return 'Their membership ended while it was suspended, so no invitation will let them back in.'
 	return [sayAccess(member), statusReason && `Reason given: ${statusReason}`]

@@ -19,16 +19,17 @@ export function memberTags(member: Member): ReactNode {
 			{awaitingApproval && (
 				<Tag tone='danger' label='Awaiting approval' />
 			)}
-			{status === 'suspended' && !awaitingApproval && (
-				<Tag
-					tone='warning'
-					label={
-						suspendedUntil
-							? `Suspended until ${sayEnd(suspendedUntil)}`
-							: 'Suspended'
-					}
-				/>
-			)}
+			{status === 'suspended' &&
+				(!awaitingApproval || !!member.statusReason) && (
+					<Tag
+						tone='warning'
+						label={
+							suspendedUntil
+								? `Suspended until ${sayEnd(suspendedUntil)}`
+								: 'Suspended'
+						}
+					/>
+				)}
 			{!!endsAt && <Tag tone='info' label={`Ends ${sayEnd(endsAt)}`} />}
 			{unseen && <Tag label='Not seen lately' />}
 		</>
