@@ -87,7 +87,7 @@ create index on activity ("actorId", "schemeId", at, id);
 create index on activity ("subjectId", "schemeId", at, id) where "subjectId" is not null;
 
 create table notifications (
-	id text primary key default gen_random_uuid(),
+	id text not null,
 	"userId" text not null references users on delete cascade,
 	"schemeId" text references schemes on delete cascade,
 	type text not null,
@@ -98,7 +98,7 @@ create table notifications (
 	silent boolean not null,
 	"createdAt" timestamptz not null,
 	"readAt" timestamptz,
-	unique ("targetId", "userId", type, occasion)
+	primary key ("targetId", "userId", type, occasion)
 );
 create index on notifications ("userId", type) where "readAt" is null;
 

@@ -24,9 +24,16 @@ export const notificationType = z.enum(
 	Object.keys(NOTIFICATION_TYPES) as NotificationType[]
 )
 
+export const NOTIFICATION_LIMITS = {
+	/** A busy conversation raises no more than one in this time, until it is read. */
+	repeatMinutes: 1
+} as const
+
+/** The title of a notification that belongs to no scheme. */
+export const APP_TITLE = 'Crime Watch'
+
 export const notification = z.object({
 	id,
-	userId: id,
 	schemeId: id.nullable(),
 	type: notificationType,
 	targetId: id,

@@ -1,3 +1,5 @@
+import type { Notification } from '@crime-watch/contract/notifications'
+
 import type { Change } from './change.ts'
 import type { MembershipRow } from './tables.ts'
 
@@ -16,8 +18,10 @@ export interface Events {
 	emailChanged: { userId: string; before: string; after: string }
 	/** The password of an unverified account was reset, perhaps by someone else. */
 	accountReclaimed: { userId: string }
-	/** These notifications are to be raised on phones. */
-	notified: { notificationIds: string[] }
+	/** This notification is to be raised on these people's phones. */
+	notified: Pick<Notification, 'id' | 'type' | 'targetId' | 'urgent'> & {
+		userIds: string[]
+	}
 }
 
 export interface Reaction {

@@ -1,11 +1,18 @@
 import { type RawBuilder, sql } from 'kysely'
 
-import type { NotificationType } from '@crime-watch/contract/notifications'
+import { shift } from '@crime-watch/contract/london'
+import {
+	APP_TITLE,
+	NOTIFICATION_LIMITS,
+	type NotificationType
+} from '@crime-watch/contract/notifications'
 import type { Ability } from '@crime-watch/contract/policy'
 
-import { prepared } from '#platform/database/prepared'
+import { preparedRows } from '#platform/database/prepared'
+import type { Db } from '#platform/database/tables'
 
 import type { Change } from './change.ts'
+import { newId } from './ids.ts'
 import { holds, standings } from './standing.ts'
 
 /** Members of these schemes. Someone in several is told once, through the earliest listed. */
@@ -30,100 +37,135 @@ export interface Notice {
 	urgent?: boolean
 	/** Tells apart several notices of one target, such as a meeting's reminders. */
 	occasion?: string
+	/** For a conversation: one row a person, raised again once read or after a pause. */
+	repeats?: boolean
 	/** Who not to tell, where that is not the actor. */
 	except?: string
 }
 
 interface Stored {
-	id: string
 	userId: string
 	schemeId: string | null
 	title: string | null
 	silent: boolean
 }
 
-function amongMembers(
-	to: Members,
-	now: string,
-	urgent: boolean
-): RawBuilder<unknown> {
+type Values = Required<Omit<Notice, 'to' | 'repeats'>> &
+	Partial<Members & People> & { id: string; now: string; quietSince: string }
+
+/** What changes the SQL, as against its parameters. */
+interface Shape {
+	among: 'people' | 'members' | 'chosen members'
+	holding?: Ability
+	repeats: boolean
+}
+
+function recipients(shape: Shape, values: Values): RawBuilder<unknown> {
+	const { schemeIds, now, urgent } = values
+	if (shape.among === 'people')
+		return sql`select distinct unnest(${values.people}::text[]) as "userId", ${values.schemeId}::text as "schemeId", false as silent`
 	// Someone with rules to accept still gets a row, so that the item is unread once they are in.
 	return sql`
 		select distinct on ("userId") "userId", "schemeId",
 			barrier is not null or (muted and not ${urgent}) as silent
 		from ${standings(now)} as standing
-		where "schemeId" = any(${to.schemeIds})
+		where "schemeId" = any(${schemeIds})
 			and coalesce(barrier in ('agreement', 'two_step'), true)
-			${to.holding ? sql`and ${holds(to.holding, 'standing')}` : sql``}
-			${to.userIds ? sql`and "userId" = any(${to.userIds})` : sql``}
-		order by "userId", silent, array_position(${to.schemeIds}::text[], "schemeId")`
+			${shape.holding ? sql`and ${holds(shape.holding, 'standing')}` : sql``}
+			${shape.among === 'chosen members' ? sql`and "userId" = any(${values.userIds})` : sql``}
+			${shape.repeats ? sql`and "userId" not in ${justTold(values)}` : sql``}
+		order by "userId", silent, array_position(${schemeIds}::text[], "schemeId")`
 }
 
-type Fields = Required<Omit<Notice, 'to'>> & { now: string }
+function justTold({ type, targetId, quietSince }: Values): RawBuilder<unknown> {
+	return sql`(
+		select "userId" from notifications
+		where "targetId" = ${targetId} and type = ${type} and "readAt" is null and "createdAt" > ${quietSince}
+	)`
+}
 
-function store(
-	{ type, targetId, text, urgent, occasion, except, now }: Fields,
-	recipients: RawBuilder<unknown>
-): RawBuilder<Stored> {
+/** Told silently through a muted scheme, and now reached through another. */
+const NOW_AUDIBLE = sql`where notifications.silent and not excluded.silent
+	and notifications."readAt" is null and notifications."schemeId" <> excluded."schemeId"`
+
+function store(shape: Shape, values: Values): RawBuilder<Stored> {
+	const { id, type, targetId, text, urgent, occasion, except, now } = values
+	// In order of person, so that batches of one wide notice cannot deadlock.
 	return sql<Stored>`
-		insert into notifications ("userId", "schemeId", type, "targetId", occasion, text, urgent, silent, "createdAt")
-		select u.id, r."schemeId", ${type}, ${targetId}, ${occasion}, ${text}, ${urgent},
+		insert into notifications (id, "userId", "schemeId", type, "targetId", occasion, text, urgent, silent, "createdAt")
+		select ${id}, u.id, r."schemeId", ${type}, ${targetId}, ${occasion}, ${text}, ${urgent},
 			r.silent or ${type} = any(u."mutedTypes"), ${now}
-		from (${recipients}) as r join users u on u.id = r."userId"
+		from (${recipients(shape, values)}) as r join users u on u.id = r."userId"
 		where u.id <> ${except} and u."erasedAt" is null
-		on conflict do nothing
-		returning id, "userId", "schemeId", silent,
+		order by u.id
+		on conflict ("targetId", "userId", type, occasion) do update
+		set id = excluded.id, "schemeId" = excluded."schemeId", text = excluded.text,
+			silent = excluded.silent, "createdAt" = excluded."createdAt", "readAt" = null
+		${shape.repeats ? sql`` : NOW_AUDIBLE}
+		returning "userId", "schemeId", silent,
 			(select name from schemes where schemes.id = notifications."schemeId") as title
 	`
 }
 
-const storeForPeople = prepared((values: Fields & People) =>
-	store(
-		values,
-		sql`select unnest(${values.people}::text[]) as "userId", ${values.schemeId}::text as "schemeId", false as silent`
-	)
-)
+const statements = new Map<
+	string,
+	(db: Db, values: Values) => Promise<Stored[]>
+>()
+
+function statementFor({
+	to,
+	repeats = false
+}: Notice): (db: Db, values: Values) => Promise<Stored[]> {
+	const shape: Shape =
+		'people' in to
+			? { among: 'people', repeats }
+			: {
+					among: to.userIds ? 'chosen members' : 'members',
+					holding: to.holding,
+					repeats
+				}
+	const key = Object.values(shape).join()
+	const statement =
+		statements.get(key) ??
+		preparedRows((values: Values) => store(shape, values))
+	statements.set(key, statement)
+	return statement
+}
 
 /**
  * The one way to notify. It stores a row for each recipient, once; the socket,
  * the relay and the background check all deliver from those rows.
  */
 export async function notify(change: Change, notice: Notice): Promise<void> {
-	const { type, targetId, text, to, urgent = false, occasion = '' } = notice
+	const { type, targetId, text, urgent = false } = notice
 	const { trx, now } = change
-	const except = notice.except ?? change.actor.userId ?? ''
-	const fields = { type, targetId, text, urgent, occasion, except, now }
-	const { rows } = await trx.executeQuery(
-		'people' in to
-			? storeForPeople(trx, { ...fields, ...to })
-			: store(fields, amongMembers(to, now, urgent)).compile(trx)
-	)
+	const shown = { id: newId(), type, targetId, text, urgent }
+	const rows = await statementFor(notice)(trx, {
+		...shown,
+		...notice.to,
+		occasion: notice.occasion ?? '',
+		except: notice.except ?? change.actor.userId ?? '',
+		quietSince: shift(now, { minutes: -NOTIFICATION_LIMITS.repeatMinutes }),
+		now
+	})
 
-	for (const [schemeId, group] of Map.groupBy(rows, row => row.schemeId))
+	for (const [schemeId, group] of Map.groupBy(rows, row => row.schemeId)) {
+		const title = group[0]?.title ?? APP_TITLE
 		change.send(
 			group.map(row => row.userId),
 			{ type: 'badge.update', schemeId }
 		)
-	const raised = rows.filter(row => !row.silent)
-	for (const { id, userId, schemeId, title } of raised)
-		change.send([userId], {
+		change.send(audible(group), {
 			type: 'notification.new',
-			notification: {
-				id,
-				userId,
-				schemeId,
-				type,
-				targetId,
-				title: title ?? 'Crime Watch',
-				text,
-				urgent,
-				createdAt: change.now
-			}
+			notification: { ...shown, schemeId, title, createdAt: now }
 		})
-	if (raised.length > 0)
-		await change.emit('notified', {
-			notificationIds: raised.map(row => row.id)
-		})
+	}
+	const userIds = audible(rows)
+	if (userIds.length > 0) await change.emit('notified', { ...shown, userIds })
+}
+
+function audible(rows: Stored[]): string[] {
+	return rows.filter(row => !row.silent).map(row => row.userId)
 }
 
 /** Marks the actor's notifications of an item as read, in every scheme at once. */

@@ -101,7 +101,8 @@ declare module '#platform/database/tables' {
 			at: string
 		}
 		notifications: {
-			id: Generated<string>
+			/** Shared by everyone who was told at once. */
+			id: string
 			userId: string
 			schemeId: string | null
 			type: NotificationType
