@@ -49,6 +49,7 @@ export const scheme = z.object({
 	advisersOnly: z.boolean(),
 	requireTwoStep: z.boolean(),
 	verified: z.boolean(),
+	linkedSchemeIds: z.array(id),
 	closedAt: instant.nullable(),
 	version,
 	createdAt: instant

@@ -57,6 +57,8 @@ declare module '#platform/database/tables' {
 			agreementVersion: Generated<number>
 			agreementRenewMonths: number | null
 			verifiedAt: string | null
+			/** Kept in step with the accepted rows of `links`. */
+			linkedSchemeIds: Generated<string[]>
 			closedAt: string | null
 			version: Generated<number>
 			createdAt: string

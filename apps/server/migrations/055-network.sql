@@ -1,0 +1,18 @@
+create table links (
+	id text not null,
+	"schemeId" text not null references schemes on delete cascade,
+	"otherId" text not null references schemes on delete cascade,
+	asked boolean not null,
+	"askedById" text not null references users,
+	sends boolean not null,
+	receives boolean not null,
+	"createdAt" timestamptz not null,
+	"acceptedAt" timestamptz,
+	primary key ("schemeId", "otherId"),
+	check ("schemeId" <> "otherId")
+);
+create index on links (id);
+create index on links ("otherId");
+create index on links ("schemeId") where "acceptedAt" is null;
+
+alter table schemes add "linkedSchemeIds" text[] not null default '{}';
