@@ -11,11 +11,23 @@ export function badgeOf(alias: string, now: string): RawBuilder<Badge | null> {
 		then json_build_object('kind', ${user}."badgeKind", 'label', ${user}."badgeLabel") end`
 }
 
-/** The person whose id is in a column, such as `posts.authorId`. */
-export function personAt(column: string, now: string): RawBuilder<Person> {
+/**
+ * The person whose id is in a column, such as `posts.authorId`. Given a
+ * scheme's column too, it adds their role there, so that the app can mark an
+ * Authority who has no badge.
+ */
+export function personAt(
+	column: string,
+	now: string,
+	schemeColumn?: string
+): RawBuilder<Person> {
+	const role = schemeColumn
+		? sql`, 'role', (select place.role from memberships as place
+			where place."schemeId" = ${sql.ref(schemeColumn)} and place."userId" = person.id)`
+		: sql``
 	return sql`(
 		select json_build_object('id', person.id, 'displayName', person."displayName",
-			'photoId', person."photoId", 'badge', ${badgeOf('person', now)})
+			'photoId', person."photoId", 'badge', ${badgeOf('person', now)} ${role})
 		from users as person where person.id = ${sql.ref(column)}
 	)`
 }

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import type { Person } from '@crime-watch/contract/people'
+import { type Person, isOfficial } from '@crime-watch/contract/people'
 
 import { Tag } from './Tag'
 import { type StyledTextProps, Text } from './Text'
@@ -16,11 +16,12 @@ const BADGE_ICONS = {
 }
 
 interface Props extends Pick<StyledTextProps, 'variant' | 'tone'> {
-	person: Pick<Person, 'displayName' | 'badge'>
+	person: Pick<Person, 'displayName' | 'badge' | 'role'>
 }
 
+/** A name with its badge. An Authority with no police or council badge is marked as unverified. */
 export function PersonName({
-	person: { displayName, badge },
+	person: { displayName, badge, role },
 	variant = 'strong',
 	tone
 }: Props): ReactNode {
@@ -35,6 +36,9 @@ export function PersonName({
 					icon={BADGE_ICONS[badge.kind]}
 					tone={badge.kind === 'business' ? 'quiet' : 'info'}
 				/>
+			)}
+			{role === 'authority' && !isOfficial(badge) && (
+				<Tag label='Unverified' tone='warning' />
 			)}
 		</View>
 	)

@@ -39,6 +39,7 @@ export function MemberRow({
 			avatar={<PersonAvatar person={member} />}
 			title={member.displayName}
 			badge={member.badge}
+			personRole={userId ? member.role : null}
 			preview={preview}
 			tags={memberTags(member)}
 			actions={actions}

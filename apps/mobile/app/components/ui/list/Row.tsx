@@ -21,6 +21,8 @@ interface Props {
 	title: string
 	/** A person's badge, drawn after the title. */
 	badge?: Person['badge']
+	/** With it, an Authority who has no badge is marked as unverified. */
+	personRole?: Person['role']
 	avatar?: ReactNode
 	/** Short for an avatar that is only an icon. */
 	icon?: Glyph
@@ -39,6 +41,7 @@ interface Props {
 export function Row({
 	title,
 	badge = null,
+	personRole,
 	avatar,
 	icon,
 	preview,
@@ -71,7 +74,9 @@ export function Row({
 		<>
 			{avatar ?? (icon && <Avatar icon={icon} tone='accent' />)}
 			<View className='flex-1 gap-0.5'>
-				<PersonName person={{ displayName: title, badge }} />
+				<PersonName
+					person={{ displayName: title, badge, role: personRole }}
+				/>
 				{!!preview && (
 					<Text
 						variant='small'

@@ -1,0 +1,5 @@
+import type { Feature } from '#access/feature'
+
+export { mayVouch } from './vouching.ts'
+
+export const feature: Feature = {}
