@@ -16,12 +16,23 @@ export const tileCounts = z.object({
 export type TileCounts = z.infer<typeof tileCounts>
 export type CountedTile = keyof TileCounts
 
-export const myScheme = z.object({
+/** How a person likes one of their schemes, on every device. */
+const schemeChoices = z.object({
+	favourite: z.boolean(),
+	/** Only urgent posts notify, or count towards what waits elsewhere. */
+	muted: z.boolean()
+})
+
+export const myScheme = schemeChoices.extend({
 	scheme,
 	membership,
 	/** Null while the person has access. Otherwise every count is 0. */
 	barrier: barrier.nullable(),
-	counts: tileCounts
+	counts: tileCounts,
+	/** How many of the unread posts are urgent. */
+	urgent: z.number(),
+	/** The name of the scheme's force area. */
+	forceName: z.string().nullable()
 })
 export type MyScheme = z.infer<typeof myScheme>
 
@@ -36,4 +47,15 @@ export const listMySchemes = route({
 		limit: pageQuery.shape.limit.unwrap().optional()
 	}),
 	reply: pageOf(myScheme)
+})
+
+export const arrangeScheme = route({
+	method: 'PATCH',
+	path: '/schemes/:schemeId/my-choices',
+	summary: 'Make the scheme a favourite, or mute all but its urgent posts',
+	access: 'enrolled',
+	logs: true,
+	quiet: true,
+	topics: ['schemes'],
+	body: schemeChoices.partial()
 })

@@ -23,7 +23,7 @@ export interface Order {
 
 const DATA_EXCEPTION = /^22/
 
-function badCursor(): Refusal {
+export function badCursor(): Refusal {
 	return badField(
 		'cursor',
 		'That cursor does not belong to this list. Start from the first page.'

@@ -1,5 +1,14 @@
 import type { Feature } from '#access/feature'
 
+import { endpoints } from './endpoints.ts'
+import { waitingLinks } from './queries.ts'
+import { endLinksOfErased, lapseOldRequests } from './tidy.ts'
+
 export { FLOWS, sharesFlowTo, waitingLinks } from './queries.ts'
 
-export const feature: Feature = {}
+export const feature: Feature = {
+	endpoints,
+	reactions: [endLinksOfErased],
+	daily: [lapseOldRequests],
+	counts: [{ tile: 'members', waiting: waitingLinks }]
+}

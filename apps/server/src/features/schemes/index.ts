@@ -9,7 +9,7 @@ import { verifyScheme } from './verify.ts'
 
 export { schemeBySlug } from './appoint.ts'
 export { toScheme } from './present.ts'
-export { loadScheme, updateScheme } from './update.ts'
+export { loadScheme, openSchemeAt, updateScheme } from './update.ts'
 
 export const feature: Feature = {
 	endpoints: [

@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely'
 import { TOPICS } from '@crime-watch/contract/route'
 
 import type { Change } from '#access/change'
+import { Refusal } from '#access/refusal'
 import { standings } from '#access/standing'
 import type { SchemeRow } from '#access/tables'
 import type { Db, Tables } from '#platform/database/tables'
@@ -13,6 +14,20 @@ export function loadScheme(db: Db, schemeId: string): Promise<SchemeRow> {
 		.selectAll()
 		.where('id', '=', schemeId)
 		.executeTakeFirstOrThrow()
+}
+
+/** The scheme at a web address that someone has typed. */
+export async function openSchemeAt(db: Db, slug: string): Promise<SchemeRow> {
+	const scheme = await db
+		.selectFrom('schemes')
+		.selectAll()
+		.where('slug', '=', slug)
+		.where('closedAt', 'is', null)
+		.executeTakeFirst()
+	if (scheme) return scheme
+	const message =
+		'No open scheme has that web address. Check it with their Coordinator.'
+	throw new Refusal(404, 'not_found', message, { slug: message })
 }
 
 interface Enrolled {
