@@ -1,0 +1,159 @@
+import { fold } from '@crime-watch/contract/fold'
+import {
+	type EntryFields,
+	approveEntry,
+	createEntry,
+	editEntry,
+	removeEntry,
+	whyNotEditEntry,
+	whyNotRemoveEntry
+} from '@crime-watch/contract/gallery'
+import { may } from '@crime-watch/contract/policy'
+import { premisesKey } from '@crime-watch/contract/premises'
+
+import type { Change } from '#access/change'
+import { type Endpoint, writes } from '#access/http/endpoint'
+import { newId } from '#access/ids'
+import { withdrawNotifications } from '#access/notify'
+import { assertVersion, conflict, refuseIf } from '#access/refusal'
+import type { Scope } from '#access/standing'
+import { replaceAttachments } from '#features/attachments'
+
+import { ADDED, APPROVED, EDITED, PROPOSED, REMOVED } from './activities.ts'
+import { eraseEntry } from './erase.ts'
+import { refreshViewers, tellAuthor, tellOfEntry } from './news.ts'
+import {
+	type EntryRow,
+	ITEM_TYPE,
+	entryById,
+	oneEntry,
+	presentEntry
+} from './queries.ts'
+
+function columnsOf(fields: EntryFields) {
+	const { kind, name, alias, reason, banStart, banEnd } = fields
+	const venues = new Map(
+		fields.venues.map(venue => [premisesKey(venue), venue])
+	)
+	return {
+		kind,
+		name,
+		alias: alias || null,
+		searchKey: fold(alias ? `${name}\n${alias}` : name),
+		reason,
+		venues: [...venues.values()],
+		venueKeys: [...venues.keys()],
+		banStart,
+		banEnd
+	}
+}
+
+async function setPhotos(
+	change: Change,
+	{ id, schemeId }: Pick<EntryRow, 'id' | 'schemeId'>,
+	photoIds: string[]
+): Promise<void> {
+	await replaceAttachments(
+		change,
+		{ itemType: ITEM_TYPE, itemId: id, schemeId },
+		photoIds,
+		{ field: 'photoIds', imagesOnly: true }
+	)
+}
+
+/** Locked, so that an edit cannot slip in behind an approval. */
+function lockEntry(
+	change: Change,
+	scope: Scope,
+	entryId: string
+): Promise<EntryRow> {
+	return oneEntry(
+		entryById(change.trx, scope, entryId).forNoKeyUpdate('galleryEntries')
+	)
+}
+
+export const changes: Endpoint[] = [
+	writes(createEntry, async (change, call) => {
+		const { scope, standing, body } = call
+		const { schemeId, userId } = standing
+		const id = newId()
+		const approved = may(standing, 'approveGallery')
+		await change.trx
+			.insertInto('galleryEntries')
+			.values({
+				...columnsOf(body),
+				id,
+				schemeId,
+				status: approved ? 'active' : 'pending',
+				createdBy: userId,
+				approvedBy: approved ? userId : null,
+				createdAt: change.now
+			})
+			.execute()
+		await setPhotos(change, { id, schemeId }, body.photoIds)
+		change.log(approved ? ADDED : PROPOSED, { schemeId, targetId: id })
+		const entry = await oneEntry(entryById(change.trx, scope, id))
+		await tellOfEntry(change, entry)
+		return presentEntry(call, entry)
+	}),
+
+	writes(editEntry, async (change, call) => {
+		const { scope, standing, params, body } = call
+		const before = await lockEntry(change, scope, params.entryId)
+		const { id, schemeId } = before
+		refuseIf(whyNotEditEntry(standing, before))
+		assertVersion(before.version, body.version)
+		await change.trx
+			.updateTable('galleryEntries')
+			.set({
+				...columnsOf(body),
+				// A new last day can bring an expired entry back.
+				...(before.status === 'expired' &&
+					body.banEnd !== before.banEnd && { status: 'active' }),
+				version: before.version + 1
+			})
+			.where('id', '=', id)
+			.execute()
+		await setPhotos(change, before, body.photoIds)
+		change.log(EDITED, { schemeId, targetId: id })
+		await refreshViewers(change, before)
+		return presentEntry(
+			call,
+			await oneEntry(entryById(change.trx, scope, id))
+		)
+	}),
+
+	writes(approveEntry, async (change, call) => {
+		const { scope, standing, params, body } = call
+		const before = await lockEntry(change, scope, params.entryId)
+		const { id, schemeId } = before
+		if (before.status !== 'pending')
+			throw conflict(
+				'already_approved',
+				'This entry has been approved already.'
+			)
+		assertVersion(before.version, body.version)
+		await change.trx
+			.updateTable('galleryEntries')
+			.set({
+				status: 'active',
+				approvedBy: standing.userId,
+				version: before.version + 1
+			})
+			.where('id', '=', id)
+			.execute()
+		change.log(APPROVED, { schemeId, targetId: id })
+		await withdrawNotifications(change, 'gallery', id)
+		await refreshViewers(change, before)
+		await tellAuthor(change, before, 'Your gallery entry was approved')
+		const entry = await oneEntry(entryById(change.trx, scope, id))
+		await tellOfEntry(change, entry)
+		return presentEntry(call, entry)
+	}),
+
+	writes(removeEntry, async (change, { scope, standing, params }) => {
+		const entry = await lockEntry(change, scope, params.entryId)
+		refuseIf(whyNotRemoveEntry(standing, entry))
+		await eraseEntry(change, entry, REMOVED)
+	})
+]

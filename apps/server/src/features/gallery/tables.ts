@@ -1,0 +1,30 @@
+import type { Generated } from 'kysely'
+
+import type { EntryKind, EntryStatus } from '@crime-watch/contract/gallery'
+
+declare module '#platform/database/tables' {
+	interface Tables {
+		/** A removed entry keeps a row with no words, which nobody is shown. */
+		galleryEntries: {
+			id: string
+			schemeId: string
+			kind: EntryKind
+			name: string
+			alias: string | null
+			/** The name and the alias, folded, each on a line. */
+			searchKey: string
+			reason: string
+			venues: string[]
+			/** The `premisesKey` of each venue. */
+			venueKeys: string[]
+			banStart: string
+			banEnd: string | null
+			/** Lags the calendar until the daily job: read `statusOn` instead. */
+			status: EntryStatus
+			createdBy: string
+			approvedBy: string | null
+			version: Generated<number>
+			createdAt: string
+		}
+	}
+}

@@ -1,0 +1,34 @@
+import type { Feature } from '#access/feature'
+
+import { endpoints } from './endpoints.ts'
+import { ITEM_TYPE, incidentById } from './queries.ts'
+
+export { changeIncident } from './manage.ts'
+export {
+	INCIDENT_ORDER,
+	type IncidentRow,
+	presentIncident,
+	visibleIncidents
+} from './queries.ts'
+
+export const feature: Feature = {
+	endpoints,
+	attachments: [{ itemType: ITEM_TYPE, visible: incidentById }],
+	exportUser: async (db, userId) => ({
+		incidents: await db
+			.selectFrom('incidents')
+			.select([
+				'id',
+				'schemeId',
+				'occurredAt',
+				'venue',
+				'category',
+				'description',
+				'status',
+				'createdAt'
+			])
+			.where('reporterId', '=', userId)
+			.orderBy('createdAt')
+			.execute()
+	})
+}
