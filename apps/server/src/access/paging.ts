@@ -68,3 +68,15 @@ export async function paginate<
 	)
 	return { items, next: Buffer.from(values.join('\0')).toString('base64url') }
 }
+
+/** Every row of a list, read a page at a time as it is wanted. */
+export async function* everyRow<Row>(
+	read: (cursor?: string) => Promise<Page<Row>>
+): AsyncIterable<Row> {
+	let cursor: string | undefined
+	do {
+		const { items, next } = await read(cursor)
+		yield* items
+		cursor = next ?? undefined
+	} while (cursor)
+}

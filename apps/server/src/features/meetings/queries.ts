@@ -1,6 +1,5 @@
 import { type Expression, type RawBuilder, sql } from 'kysely'
 
-import { shift } from '@crime-watch/contract/london'
 import {
 	MEETING_LIMITS,
 	type Meeting,
@@ -26,7 +25,7 @@ const MY_RSVP = sql<Rsvp | null>`(
 )`
 
 function awaitsAnswer(now: string): RawBuilder<boolean> {
-	const horizon = shift(now, { days: MEETING_LIMITS.answerWithinDays })
+	const horizon = sql`${now}::timestamptz + make_interval(days => ${sql.lit(MEETING_LIMITS.answerWithinDays)})`
 	return sql`(meetings."startAt" > ${now} and meetings."startAt" <= ${horizon}
 		and meetings."cancelledAt" is null and ${MY_RSVP} is null)`
 }
