@@ -71,6 +71,7 @@ const setForce: Command = {
 				.onConflict(clash => clash.column('id').doUpdateSet(force))
 				.execute()
 			change.log(SET, { schemeId: null, targetId: force.id })
+			await change.emit('forcesChanged', { forceId: force.id })
 		})
 		return `${force.name} now has ${force.domains.join(', ') || 'no email domains'}.`
 	}
@@ -93,6 +94,7 @@ const removeForce: Command = {
 					'No force has that id. list-forces shows them.'
 				)
 			change.log(REMOVED, { schemeId: null, targetId: id })
+			await change.emit('forcesChanged', { forceId: id })
 			return `${force.name} has been removed.`
 		})
 }

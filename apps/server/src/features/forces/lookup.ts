@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 
+import { domainOf } from '@crime-watch/contract/badges'
 import type { Force } from '@crime-watch/contract/forces'
 
 import type { Db } from '#platform/database/tables'
@@ -14,7 +15,7 @@ export function forceForEmail(
 	db: Db,
 	email: string
 ): Promise<Force | undefined> {
-	const domain = plainDomain(email.slice(email.lastIndexOf('@') + 1))
+	const domain = plainDomain(domainOf(email))
 	return db
 		.selectFrom('forces')
 		.select(['id', 'name', 'onsCode'])

@@ -8,3 +8,9 @@ declare module '#platform/database/tables' {
 		}
 	}
 }
+
+declare module '#access/events' {
+	interface Events {
+		forcesChanged: { forceId: string }
+	}
+}

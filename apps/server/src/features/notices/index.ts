@@ -12,9 +12,11 @@ import { markRead } from '#access/notify'
 import { paginate } from '#access/paging'
 import { found } from '#access/refusal'
 
+import { sendAlertMail } from './alert.ts'
 import { sendNoticeMail } from './mail.ts'
 import { IS_UNREAD, noticesOf } from './queries.ts'
 
+export { alertPerson } from './alert.ts'
 export { tellMembers } from './tell.ts'
 
 const eraseOldNotices: Sweep = ({ db }, now) =>
@@ -54,7 +56,7 @@ export const feature: Feature = {
 				.execute()
 		})
 	],
-	jobs: [sendNoticeMail],
+	jobs: [sendNoticeMail, sendAlertMail],
 	daily: [eraseOldNotices],
 	exportUser: async (db, userId) => ({
 		notices: await noticesOf(db, userId).orderBy('notices.id').execute()
