@@ -10,6 +10,8 @@ create table "joinRequests" (
 	id text primary key,
 	"schemeId" text not null references schemes on delete cascade,
 	"userId" text not null references users,
+	role text not null check (role in ('authority', 'member')),
+	note text,
 	premises text not null,
 	"premisesKey" text collate "C" not null,
 	"createdAt" timestamptz not null,

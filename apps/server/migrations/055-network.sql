@@ -16,3 +16,14 @@ create index on links ("otherId");
 create index on links ("schemeId") where "acceptedAt" is null;
 
 alter table schemes add "linkedSchemeIds" text[] not null default '{}';
+
+create table verifications (
+	"schemeId" text primary key references schemes on delete cascade,
+	"vouchedById" text references users,
+	"withdrawnAt" timestamptz
+);
+create index on verifications ("vouchedById");
+
+create table listings (
+	"schemeId" text primary key references schemes on delete cascade
+);

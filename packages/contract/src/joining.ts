@@ -4,6 +4,7 @@ import { id, instant } from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { badge } from './people.ts'
 import { premisesName } from './premises.ts'
+import { role } from './roles.ts'
 import { route } from './route.ts'
 import { schemeType } from './schemes.ts'
 
@@ -105,11 +106,23 @@ export const askingState = z.enum([
 ])
 export type AskingState = z.infer<typeof askingState>
 
-export const ASKING_MESSAGES: Record<Exclude<AskingState, 'none'>, string> = {
+/** What came of asking one scheme. */
+export const askingOutcome = z.enum([
+	'asked',
+	'full',
+	...askingState.exclude(['none']).options
+])
+export type AskingOutcome = z.infer<typeof askingOutcome>
+
+export const ASKING_MESSAGES: Record<
+	Exclude<AskingOutcome, 'asked'>,
+	string
+> = {
+	full: 'This scheme has too many requests to answer at the moment. Try again in a few days.',
 	waiting:
 		'Your request is with the people who run the scheme. It will appear on your Home screen if they approve it.',
 	declined:
-		'Your request was not approved. If that seems wrong, ask whoever gave you the link to invite you.',
+		'Your request was not approved. If that seems wrong, ask someone who runs the scheme to invite you.',
 	member: 'You are a member of this scheme.',
 	suspended:
 		'Your membership is suspended. Only a manager of the scheme can lift that.'
@@ -134,11 +147,37 @@ export const askToJoin = route({
 	body: z.object({ premises: premisesName })
 })
 
+export const askedRole = role.exclude(['coordinator'])
+export type AskedRole = z.infer<typeof askedRole>
+
+export const myJoinRequest = z.object({
+	id,
+	scheme: linkedScheme,
+	role: askedRole,
+	declined: z.boolean(),
+	createdAt: instant
+})
+export type MyJoinRequest = z.infer<typeof myJoinRequest>
+
+export const listMyJoinRequests = route({
+	method: 'GET',
+	path: '/me/join-requests',
+	summary: 'The caller’s requests that wait or were declined, newest first',
+	access: 'user',
+	topics: ['joining'],
+	query: pageQuery,
+	reply: pageOf(myJoinRequest)
+})
+
 export const joinRequest = z.object({
 	id,
 	displayName: z.string(),
 	email: z.string(),
 	badge: badge.nullable(),
+	/** Only a Coordinator sees, and can answer, a request to be an Authority. */
+	role: askedRole,
+	note: z.string().nullable(),
+	/** Empty for an Authority. */
 	premises: z.string(),
 	/** Approving adds these premises to the scheme. */
 	newPremises: z.boolean(),

@@ -25,6 +25,11 @@ export const ASKED = activity(
 	'join_request',
 	'asked to join'
 )
+export const ASKED_FOR_ACCESS = activity(
+	'join_request.made_by_officer',
+	'join_request',
+	'asked for access as an Authority'
+)
 export const APPROVED = activity(
 	'member.approved_to_join',
 	'membership',

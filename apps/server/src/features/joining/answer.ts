@@ -37,20 +37,21 @@ async function approve(
 		.select('roleDefaults')
 		.where('id', '=', schemeId)
 		.executeTakeFirstOrThrow()
-	const grant = {
-		role: 'member',
-		permissions: startingPermissions(manager, 'member', roleDefaults),
-		invitedBy: manager.userId
-	} as const
 	const premisesIds = await matchOrCreatePremises(
 		change,
 		schemeId,
 		requests.map(request => request.premises)
 	)
-	for (const { userId, premises } of requests) {
+	for (const { userId, role, premises } of requests) {
 		const membership = await admit(
 			change,
-			{ schemeId, userId, ...grant },
+			{
+				schemeId,
+				userId,
+				role,
+				permissions: startingPermissions(manager, role, roleDefaults),
+				invitedBy: manager.userId
+			},
 			APPROVED
 		)
 		const premisesId = premisesIds.get(premises)
@@ -101,6 +102,7 @@ export const answering: Endpoint[] = [
 				badgeOf('users', now).as('badge'),
 				isNewPremises.as('newPremises'),
 				isFormerMember.as('formerMember'),
+				'joinRequests.note',
 				'joinRequests.createdAt'
 			]),
 			query,

@@ -1,65 +1,19 @@
+import { sql } from 'kysely'
+
 import {
-	ASKING_MESSAGES,
-	type AskingState,
-	JOINING_LIMITS,
+	type LinkedScheme,
 	askToJoin,
 	getMyJoinRequest,
+	listMyJoinRequests,
 	previewJoinLink
 } from '@crime-watch/contract/joining'
-import { premisesKey } from '@crime-watch/contract/premises'
 
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
-import { newId } from '#access/ids'
-import { notify } from '#access/notify'
-import { conflict, forbidden } from '#access/refusal'
-import { hasHeldSuspension } from '#features/members'
-import type { Db } from '#platform/database/tables'
+import { paginate } from '#access/paging'
 
-import { ASKED } from './activities.ts'
+import { askingStateOf } from './queries.ts'
+import { askOne } from './request.ts'
 import { loadLinkedScheme } from './tokens.ts'
-
-async function stateOf(
-	db: Db,
-	now: string,
-	who: { schemeId: string; userId: string }
-): Promise<AskingState> {
-	const membership = await db
-		.selectFrom('memberships')
-		.select(['id', 'status', 'endsAt'])
-		.where(eb => eb.and(who))
-		.executeTakeFirst()
-	if (
-		membership?.status === 'suspended' ||
-		(membership && (await hasHeldSuspension(db, membership.id, now)))
-	)
-		return 'suspended'
-	if (
-		membership?.status === 'active' &&
-		!(membership.endsAt && membership.endsAt <= now)
-	)
-		return 'member'
-	const request = await db
-		.selectFrom('joinRequests')
-		.select('declinedAt')
-		.where(eb => eb.and(who))
-		.executeTakeFirst()
-	if (!request) return 'none'
-	return request.declinedAt ? 'declined' : 'waiting'
-}
-
-async function assertRoom(db: Db, schemeId: string): Promise<void> {
-	const { count } = await db
-		.selectFrom('joinRequests')
-		.select(eb => eb.fn.countAll<number>().as('count'))
-		.where('schemeId', '=', schemeId)
-		.where('declinedAt', 'is', null)
-		.executeTakeFirstOrThrow()
-	if (count >= JOINING_LIMITS.waiting)
-		throw conflict(
-			'too_many_requests',
-			'This scheme has too many requests to answer at the moment. Try again in a few days.'
-		)
-}
 
 export const asking: Endpoint[] = [
 	answers(previewJoinLink, ({ db, server, params }) =>
@@ -68,47 +22,40 @@ export const asking: Endpoint[] = [
 
 	answers(getMyJoinRequest, async ({ db, server, now, caller, params }) => {
 		const { id } = await loadLinkedScheme(db, server.keys, params.token)
-		return {
-			state: await stateOf(db, now, {
-				schemeId: id,
-				userId: caller.userId
-			})
-		}
+		return await db
+			.selectFrom('schemes')
+			.select(askingStateOf(caller.userId, now).as('state'))
+			.where('id', '=', id)
+			.executeTakeFirstOrThrow()
 	}),
 
 	writes(askToJoin, async (change, { server, caller, params, body }) => {
-		const { trx, now } = change
-		const { id: schemeId } = await loadLinkedScheme(
-			trx,
+		const { id } = await loadLinkedScheme(
+			change.trx,
 			server.keys,
 			params.token
 		)
-		if (!caller.emailVerified)
-			throw forbidden('Verify your email address before you ask to join.')
-		await change.lock([schemeId])
-		const who = { schemeId, userId: caller.userId }
-		const state = await stateOf(trx, now, who)
-		if (state !== 'none') throw conflict(state, ASKING_MESSAGES[state])
-		await assertRoom(trx, schemeId)
+		await askOne(change, caller, id, { role: 'member', ...body })
+	}),
 
-		const id = newId()
-		await trx
-			.insertInto('joinRequests')
-			.values({
-				id,
-				...who,
-				...body,
-				premisesKey: premisesKey(body.premises),
-				createdAt: now
-			})
-			.execute()
-		change.log(ASKED, { schemeId, targetId: id })
-		change.announce(schemeId, ['joining', 'schemes'])
-		await notify(change, {
-			type: 'request',
-			targetId: id,
-			text: 'Someone has asked to join',
-			to: { schemeIds: [schemeId], holding: 'manageMembers' }
-		})
-	})
+	answers(listMyJoinRequests, ({ db, caller, query }) =>
+		paginate(
+			db
+				.selectFrom('joinRequests')
+				.innerJoin('schemes', 'schemes.id', 'joinRequests.schemeId')
+				.select([
+					'joinRequests.id',
+					'joinRequests.createdAt',
+					'role',
+					sql<boolean>`"declinedAt" is not null`.as('declined'),
+					sql<LinkedScheme>`json_build_object('name', name, 'type', type, 'town', town)`.as(
+						'scheme'
+					)
+				])
+				.where('userId', '=', caller.userId)
+				.where('closedAt', 'is', null),
+			query,
+			{ by: ['joinRequests.id'], descending: true }
+		)
+	)
 ]

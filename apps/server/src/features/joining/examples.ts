@@ -5,6 +5,7 @@ import {
 	getJoinLink,
 	getMyJoinRequest,
 	listJoinRequests,
+	listMyJoinRequests,
 	previewJoinLink,
 	printPoster,
 	printSlips,
@@ -53,6 +54,7 @@ export const examples = [
 	example(previewJoinLink, switchOn),
 	example(getMyJoinRequest, switchOn),
 	example(askToJoin, asking),
+	example(listMyJoinRequests),
 	example(listJoinRequests),
 	example(answerJoinRequests, async (t, cast) => {
 		const { as, ...input } = await asking(t, cast)

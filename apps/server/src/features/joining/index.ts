@@ -8,7 +8,9 @@ import { managingLink } from './link.ts'
 import { printing } from './print.ts'
 import { waitingRequests } from './queries.ts'
 
-export { loadJoinLink } from './tokens.ts'
+export { askingStateOf, waitingRequests } from './queries.ts'
+export { askOne, askSchemes } from './request.ts'
+export { loadJoinLink, loadLinkedScheme } from './tokens.ts'
 
 export const feature: Feature = {
 	endpoints: [...managingLink, ...asking, ...answering, ...printing],
@@ -19,7 +21,14 @@ export const feature: Feature = {
 	exportUser: async (db, userId) => ({
 		requestsToJoin: await db
 			.selectFrom('joinRequests')
-			.select(['schemeId', 'premises', 'createdAt', 'declinedAt'])
+			.select([
+				'schemeId',
+				'role',
+				'note',
+				'premises',
+				'createdAt',
+				'declinedAt'
+			])
 			.where('userId', '=', userId)
 			.execute()
 	})

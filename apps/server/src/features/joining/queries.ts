@@ -1,4 +1,6 @@
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
+
+import type { AskedRole, AskingState } from '@crime-watch/contract/joining'
 
 import type { Selection } from '#access/paging'
 import { type Scope, holds } from '#access/standing'
@@ -8,6 +10,7 @@ export interface WaitingRequest {
 	id: string
 	schemeId: string
 	userId: string
+	role: AskedRole
 	premises: string
 }
 
@@ -24,18 +27,40 @@ export function waitingRequests(
 			'joinRequests.id',
 			'joinRequests.schemeId',
 			'joinRequests.userId',
+			'joinRequests.role',
 			'joinRequests.premises'
 		])
 		.where('declinedAt', 'is', null)
 		.where('emailVerifiedAt', 'is not', null)
 		.where('deletionRequestedAt', 'is', null)
 		.where(holds('manageMembers'))
+		.where(
+			sql<boolean>`("joinRequests".role = 'member' or ${holds('runScheme')})`
+		)
 }
 
-export const isNewPremises = sql<boolean>`not exists (
+export const isNewPremises = sql<boolean>`"joinRequests".role = 'member' and not exists (
 	select from premises p where p."schemeId" = "joinRequests"."schemeId" and p."nameKey" = "joinRequests"."premisesKey"
 )`
 
 export const isFormerMember = sql<boolean>`exists (
 	select from memberships m where m."schemeId" = "joinRequests"."schemeId" and m."userId" = "joinRequests"."userId"
 )`
+
+/** Where a person stands with each row of `schemes`. */
+export function askingStateOf(
+	userId: string,
+	now: string
+): RawBuilder<AskingState> {
+	return sql`coalesce(
+		(select case
+			when m.status = 'suspended' or exists (
+				select from "heldSuspensions" where "membershipId" = m.id and coalesce(until > ${now}, true)
+			) then 'suspended'
+			when m.status = 'active' and coalesce(m."endsAt" > ${now}, true) then 'member' end
+			from memberships m where m."schemeId" = schemes.id and m."userId" = ${userId}),
+		(select case when r."declinedAt" is null then 'waiting' else 'declined' end
+			from "joinRequests" r where r."schemeId" = schemes.id and r."userId" = ${userId}),
+		'none'
+	)`
+}

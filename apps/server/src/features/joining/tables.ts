@@ -1,5 +1,7 @@
 import type { Generated } from 'kysely'
 
+import type { AskedRole } from '@crime-watch/contract/joining'
+
 declare module '#platform/database/tables' {
 	interface Tables {
 		joinLinks: {
@@ -14,6 +16,9 @@ declare module '#platform/database/tables' {
 			id: string
 			schemeId: string
 			userId: string
+			role: AskedRole
+			note: string | null
+			/** Empty for an Authority. */
 			premises: string
 			premisesKey: string
 			createdAt: string

@@ -5,7 +5,6 @@ import { closure, eraseClosedSchemes } from './closure.ts'
 import { createSchemeEndpoint } from './create.ts'
 import { editSchemeEndpoint } from './settings.ts'
 import { succession } from './succession.ts'
-import { verifyScheme } from './verify.ts'
 
 export { schemeBySlug } from './appoint.ts'
 export { toScheme } from './present.ts'
@@ -18,6 +17,6 @@ export const feature: Feature = {
 		...succession,
 		...closure
 	],
-	commands: [appointCoordinator, verifyScheme],
+	commands: [appointCoordinator],
 	daily: [eraseClosedSchemes]
 }
