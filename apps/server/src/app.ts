@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet'
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import helmet from 'helmet'
 import type { ServerOptions } from 'node:https'
 
 import { accessTokens } from '#access/access-tokens'
@@ -58,7 +58,10 @@ export async function buildApp(
 	http.setErrorHandler(sendError)
 	http.setNotFoundHandler(sendNotFound)
 	// Pinning localhost to TLS would break the operator's other local servers.
-	await http.register(helmet, { hsts: !config.isPrivate })
+	const secure = helmet({ hsts: !config.isPrivate })
+	http.addHook('onRequest', (request, reply, done) => {
+		secure(request.raw, reply.raw, () => done())
+	})
 	await serveSockets(http, server)
 	await serveApi(http, server)
 	await http.register(pageAssets)

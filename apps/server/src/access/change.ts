@@ -11,6 +11,7 @@ import type { Activity, ActivityEntry } from './activity.ts'
 import type { Events } from './events.ts'
 import type { Server } from './feature.ts'
 import { newId } from './ids.ts'
+import { Locks } from './locks.ts'
 import type { Delivery } from './sockets/hub.ts'
 import {
 	type SchemeAccess,
@@ -22,11 +23,6 @@ import {
 export type Actor =
 	| { kind: 'user'; userId: string }
 	| { kind: 'visitor' | 'job' | 'operator'; userId?: undefined }
-
-const lockSchemes = prepared(
-	({ ids }: { ids: string[] }) =>
-		sql`select from schemes where id = any(${ids}) order by id for no key update`
-)
 
 const insertActivity = prepared(
 	({ rows }: { rows: string }) => sql`
@@ -40,33 +36,31 @@ export class Change {
 	readonly server: Server
 	readonly trx: Trx
 	readonly now: string
+	readonly locks: Locks
 	/** A visitor becomes a user on signing up or signing in. */
 	actor: Actor
 
-	readonly #locked = new Set<string>()
 	readonly #entries: (ActivityEntry &
 		Omit<Insertable<Tables['activity']>, 'detail'>)[] = []
 	readonly #deliveries: Delivery[] = []
 	readonly #announced = new Map<string, Set<Topic>>()
 	readonly #queues = new Set<string>()
 
-	constructor(server: Server, trx: Trx, actor: Actor) {
+	constructor(server: Server, trx: Trx, actor: Actor, mayShare: boolean) {
 		this.server = server
 		this.trx = trx
 		this.actor = actor
+		this.locks = new Locks(trx, mayShare)
 		this.now = server.clock.now().toISOString()
 	}
 
 	/** Takes turns with other changes to these schemes' membership. Lock before reading: it is the next statement that waits. */
-	async lock(schemeIds: readonly string[]): Promise<void> {
-		const wanted = schemeIds.filter(id => !this.#locked.has(id))
-		if (wanted.length === 0) return
-		await sendAhead(this.trx, lockSchemes(this.trx, { ids: wanted }))
-		for (const id of wanted) this.#locked.add(id)
+	lock(schemeIds: readonly string[]): Promise<void> {
+		return this.locks.whole(schemeIds)
 	}
 
 	hasLocked(schemeId: string): boolean {
-		return this.#locked.has(schemeId)
+		return this.locks.hasWhole(schemeId)
 	}
 
 	/** The actor's standing in a scheme, or a 403. */

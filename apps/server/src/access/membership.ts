@@ -41,6 +41,26 @@ interface Override {
 const NOT_SUSPENDED = { suspendedUntil: null, awaitingApproval: false }
 
 /**
+ * Whether only what an active person may do differs, and they are a Coordinator
+ * neither before nor after. Such changes to different people need not take turns.
+ */
+export function isRegrant(
+	before: MembershipRow | null,
+	after: MembershipRow
+): boolean {
+	if (before?.status !== 'active') return false
+	const { role, permissions, presetId, version } = after
+	return (
+		before.role !== 'coordinator' &&
+		role !== 'coordinator' &&
+		isDeepStrictEqual(
+			{ ...before, role, permissions, presetId, version },
+			after
+		)
+	)
+}
+
+/**
  * The one place where a membership changes. The caller locks the scheme, reads
  * `before` and asks the policy; this keeps a Coordinator in place, logs the
  * change, lets features react and tells the person's open apps.
@@ -52,8 +72,6 @@ export async function changeMembership(
 	kind: Activity,
 	{ evenIfLast = false }: Override = {}
 ): Promise<MembershipRow> {
-	if (!change.hasLocked(before.schemeId))
-		throw new Error('Lock a scheme before changing its membership')
 	const given = Object.entries<unknown>(edit).filter(
 		([, value]) => value !== undefined
 	)
@@ -61,6 +79,8 @@ export async function changeMembership(
 	if (next.role === 'coordinator') next.permissions = [...PERMISSIONS]
 	if (next.status !== 'suspended') Object.assign(next, NOT_SUSPENDED)
 	if (next.status === 'active') next.statusReason = null
+	if (!(change.locks.hasMembership(before.id) && isRegrant(before, next)))
+		change.locks.assertWhole(before.schemeId)
 	if (anchorsScheme(before) && !anchorsScheme(next) && !evenIfLast)
 		await assertCoordinatorRemains(change, before.schemeId, before.userId)
 

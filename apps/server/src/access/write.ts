@@ -1,5 +1,6 @@
 import { type Actor, Change } from './change.ts'
 import type { Server } from './feature.ts'
+import { ShareTooSmall } from './locks.ts'
 
 export const JOB: Actor = { kind: 'job' }
 export const OPERATOR: Actor = { kind: 'operator' }
@@ -16,7 +17,8 @@ export function errorCode(error: unknown): string {
 /**
  * The one write path: the change, its activity rows and its jobs share a
  * transaction, and socket frames leave after commit. `work` is run again after
- * a deadlock, so it must touch nothing outside `change`.
+ * a deadlock, or if it outgrows its share of a scheme, so it must touch nothing
+ * outside `change`.
  */
 export async function write<Result>(
 	server: Server,
@@ -26,7 +28,7 @@ export async function write<Result>(
 	for (let tried = 1; ; tried++) {
 		try {
 			const done = await server.db.transaction().execute(async trx => {
-				const change = new Change(server, trx, actor)
+				const change = new Change(server, trx, actor, tried === 1)
 				const result = await work(change)
 				await change.beforeCommit()
 				return { change, result }
@@ -34,7 +36,9 @@ export async function write<Result>(
 			done.change.afterCommit()
 			return done.result
 		} catch (error) {
-			if (errorCode(error) !== DEADLOCK || tried === TRIES) throw error
+			const mayPass =
+				error instanceof ShareTooSmall || errorCode(error) === DEADLOCK
+			if (!mayPass || tried === TRIES) throw error
 		}
 	}
 }

@@ -59,8 +59,11 @@ export type Call<R extends Route> = Who<R> & {
 }
 
 export interface WriteOptions {
-	/** Locks the scheme in the path before anything is read. Membership changes need it. */
-	locks?: true
+	/**
+	 * Locks the scheme in the path before anything is read. Membership changes need it.
+	 * A share holds only the caller's membership and any that the path names.
+	 */
+	locks?: true | 'share'
 }
 
 type Write<R extends Route> = <Done>(
@@ -158,6 +161,17 @@ class Passage<R extends Route> {
 		}
 	}
 
+	async #lock(change: Change, { locks }: WriteOptions = {}): Promise<void> {
+		const schemeId = this.#schemeId
+		const actorId = this.#bearer?.userId
+		if (!locks || !schemeId || !actorId) return
+		if (locks === true) return await change.lock([schemeId])
+		const { membershipId } = this.#request.params as {
+			membershipId?: string
+		}
+		await change.locks.share({ schemeId, actorId, membershipId })
+	}
+
 	write: Write<R> = (work, options) => {
 		const route: Route = this.#route
 		const userId = this.#bearer?.userId
@@ -166,7 +180,7 @@ class Passage<R extends Route> {
 			this.#server,
 			userId ? { kind: 'user', userId } : VISITOR,
 			async change => {
-				if (options?.locks && schemeId) await change.lock([schemeId])
+				await this.#lock(change, options)
 				const done = await work(
 					change,
 					await this.admit(change.trx, change.now)

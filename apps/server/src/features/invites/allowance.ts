@@ -16,21 +16,21 @@ export interface Sender {
 	userId: string
 }
 
+type Asking = Sender & { day: string; wanted: number }
+
+// A spent allowance is left unwritten, so that invitations do not queue at its row.
 const addToUsed = preparedRows(
-	({
-		holders,
-		day,
-		wanted
-	}: {
-		holders: string[]
-		day: string
-		wanted: number
-	}) => sql<{ used: number; most: number | null }>`
+	({ schemeId, userId, day, wanted }: Asking) => sql<{ over: number }>`
+		with today as (
+			select coalesce(max(most), ${INVITE_LIMITS.mailADay}) as most,
+				coalesce(max(used) filter (where day = ${day}), 0) as used
+			from "inviteMailAllowances" where "holderId" in (${schemeId}, ${userId})
+		)
 		insert into "inviteMailAllowances" as held ("holderId", day, used)
-		select unnest(${holders}::text[]), ${day}, ${wanted}
+		select unnest(array[${schemeId}, ${userId}]), ${day}, ${wanted} from today where used < most
 		on conflict ("holderId") do update
 			set day = excluded.day, used = excluded.used + case when held.day = excluded.day then held.used else 0 end
-		returning used, most
+		returning used - (select most from today) as over
 	`
 )
 
@@ -49,19 +49,11 @@ export async function takeAllowance(
 	{ schemeId, userId }: Sender,
 	wanted: number
 ): Promise<number> {
+	const day = londonDay(change.now)
+	const rows = await addToUsed(change.trx, { schemeId, userId, day, wanted })
+	if (rows.length === 0) return 0
 	const holders = [schemeId, userId]
-	const rows = await addToUsed(change.trx, {
-		holders,
-		wanted,
-		day: londonDay(change.now)
-	})
-	const limits = rows.flatMap(row => row.most ?? [])
-	const most =
-		limits.length > 0 ? Math.max(...limits) : INVITE_LIMITS.mailADay
-	const over = Math.min(
-		wanted,
-		Math.max(0, ...rows.map(row => row.used - most))
-	)
+	const over = Math.min(wanted, Math.max(0, ...rows.map(row => row.over)))
 	if (over > 0)
 		await sendAhead(change.trx, giveBack(change.trx, { holders, over }))
 	return wanted - over

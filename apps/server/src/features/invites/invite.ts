@@ -16,7 +16,7 @@ import { loadPreset } from '#features/presets'
 import { INVITED } from './activities.ts'
 import { type Inviter, loadInviter } from './inviter.ts'
 import { type Issued, issueInvites } from './issue.ts'
-import { type Candidate, type Verdict, judgeRows } from './judge.ts'
+import { type Candidate, type Verdict, markTaken, readRow } from './judge.ts'
 import { queueLetters } from './mail.ts'
 
 export interface Outcome extends Verdict {
@@ -35,8 +35,6 @@ async function store(
 ): Promise<{ outcomes: Outcome[]; issued: Issued[] }> {
 	const { trx, now } = change
 	const { schemeId } = inviter
-	if (!change.hasLocked(schemeId))
-		throw new Error('Lock a scheme before inviting to it')
 	const { presetId, endsAt = null, note } = terms
 	if (endsAt && endsAt <= now)
 		throw badField('endsAt', 'Choose an end date in the future.')
@@ -44,7 +42,12 @@ async function store(
 		? await loadPreset(trx, schemeId, presetId)
 		: undefined
 
-	const verdicts = await judgeRows(trx, inviter, rows, now, preset)
+	const verdicts = rows.map(row => readRow(inviter, row, preset))
+	await change.locks.within(
+		schemeId,
+		verdicts.map(verdict => verdict.email)
+	)
+	await markTaken(trx, schemeId, verdicts, now)
 	const fresh = verdicts.filter(verdict => verdict.outcome === 'new')
 	const premisesIds = await matchOrCreatePremises(
 		change,
@@ -149,7 +152,7 @@ export const inviting: Endpoint[] = [
 			if (!outcome.invite) throw refusalOf(outcome)
 			return outcome.invite
 		},
-		{ locks: true }
+		{ locks: 'share' }
 	),
 
 	writes(

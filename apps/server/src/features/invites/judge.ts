@@ -13,7 +13,7 @@ import { premisesKey, premisesName } from '@crime-watch/contract/premises'
 import type { Preset } from '@crime-watch/contract/presets'
 import { type Permission, ROLES, type Role } from '@crime-watch/contract/roles'
 
-import { preparedRows } from '#platform/database/prepared'
+import { anyValue, preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
 import type { Inviter } from './inviter.ts'
@@ -60,12 +60,15 @@ const findTaken = preparedRows(
 		outcome: 'member' | 'invited'
 		id: string
 	}>`
-		select email, 'invited' as outcome, id from invites
-		where email = any(${emails}) and "schemeId" = ${schemeId} and ${isOpen(now)}
-		union all
-		select email, 'member', m.id from users join memberships m on m."userId" = users.id
-		where email = any(${emails}) and m."schemeId" = ${schemeId}
-			and (m.status = 'suspended' or m.status = 'active' and coalesce(m."endsAt" > ${now}, true))
+		select taken.* from unnest(${anyValue(emails, 'text[]')}) as asked (address), lateral (
+			select email, 'invited' as outcome, id from invites
+			where email = address and "schemeId" = ${schemeId} and ${isOpen(now)}
+			union all
+			select email, 'member', m.id from users join memberships m on m."userId" = users.id
+			where email = address and m."schemeId" = ${schemeId}
+				and (m.status = 'suspended' or m.status = 'active' and coalesce(m."endsAt" > ${now}, true))
+			offset 0
+		) as taken
 		order by outcome
 	`
 )
@@ -93,7 +96,12 @@ function ownPremisesId(
 	)
 }
 
-function readRow(inviter: Inviter, row: Candidate, preset?: Preset): Verdict {
+/** What can be told from the row alone. */
+export function readRow(
+	inviter: Inviter,
+	row: Candidate,
+	preset?: Preset
+): Verdict {
 	const typed = {
 		email: row.email?.trim() ?? '',
 		role: row.role?.trim().toLowerCase() || 'member',
@@ -148,19 +156,17 @@ function readRow(inviter: Inviter, row: Candidate, preset?: Preset): Verdict {
 	return refusal ? { ...invalid(refusal), forbidden: true } : verdict
 }
 
-/** One verdict for each row, in order, from one query. It changes nothing. */
-export async function judgeRows(
+/** Picks out the sound rows whose address is repeated, a member's or already invited. */
+export async function markTaken(
 	db: Db,
-	inviter: Inviter,
-	rows: readonly Candidate[],
-	now: string,
-	preset?: Preset
-): Promise<Verdict[]> {
-	const verdicts = rows.map(row => readRow(inviter, row, preset))
+	schemeId: string,
+	verdicts: readonly Verdict[],
+	now: string
+): Promise<void> {
 	const sound = verdicts.filter(verdict => verdict.outcome === 'new')
 	const taken = await takenAddresses(
 		db,
-		inviter.schemeId,
+		schemeId,
 		sound.map(verdict => verdict.email),
 		now
 	)
@@ -173,5 +179,17 @@ export async function judgeRows(
 		if (outcome)
 			Object.assign(verdict, { outcome, reason: TAKEN_REASONS[outcome] })
 	}
+}
+
+/** One verdict for each row, in order, from one query. It changes nothing. */
+export async function judgeRows(
+	db: Db,
+	inviter: Inviter,
+	rows: readonly Candidate[],
+	now: string,
+	preset?: Preset
+): Promise<Verdict[]> {
+	const verdicts = rows.map(row => readRow(inviter, row, preset))
+	await markTaken(db, inviter.schemeId, verdicts, now)
 	return verdicts
 }

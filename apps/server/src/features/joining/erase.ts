@@ -6,6 +6,7 @@ import { shift } from '@crime-watch/contract/london'
 import type { Change } from '#access/change'
 import { type Reaction, on } from '#access/events'
 import type { Sweep } from '#access/feature'
+import { isRegrant } from '#access/membership'
 import { withdrawNotifications } from '#access/notify'
 import { JOB, write } from '#access/write'
 
@@ -30,15 +31,13 @@ async function eraseRequests(
 
 export const reactions: Reaction[] = [
 	// A spare request must not bring back someone who is later suspended or removed.
-	on(
-		'membershipChanged',
-		(change, { after: { status, schemeId, userId } }) =>
-			status === 'removed'
-				? undefined
-				: eraseRequests(
-						change,
-						sql`"userId" = ${userId} and "schemeId" = ${schemeId}`
-					)
+	on('membershipChanged', (change, { before, after }) =>
+		after.status === 'removed' || isRegrant(before, after)
+			? undefined
+			: eraseRequests(
+					change,
+					sql`"userId" = ${after.userId} and "schemeId" = ${after.schemeId}`
+				)
 	),
 	on('userErased', (change, { userId }) =>
 		eraseRequests(change, sql`"userId" = ${userId}`)

@@ -57,7 +57,7 @@ export const changes: Endpoint[] = [
 		updateMember,
 		(change, { standing, params, body }) =>
 			manageMember(change, standing, params.membershipId, body),
-		{ locks: true }
+		{ locks: 'share' }
 	),
 
 	writes(

@@ -24,6 +24,7 @@ import { badgeOf, personAt } from '#access/people'
 import { type Scope, type Standing, holds, standings } from '#access/standing'
 import type { UserRow } from '#access/tables'
 import { isPremisesManager, workplacesAt } from '#features/premises'
+import { anyValue } from '#platform/database/prepared'
 import type { Db, Tables } from '#platform/database/tables'
 
 export interface Viewing {
@@ -58,7 +59,11 @@ export function isUnseen(now: string): RawBuilder<boolean> {
 export function roll(db: Db, { standing, searching }: Viewing): Roll<object> {
 	const memberships = db
 		.selectFrom('memberships')
-		.where('memberships.schemeId', '=', standing.schemeId)
+		.where(
+			'memberships.schemeId',
+			'=',
+			searching ? standing.schemeId : anyValue(standing.schemeId, 'text')
+		)
 	// The offset stops the planner reading every user on the server to list a small scheme.
 	const user = sql<UserRow>`(select * from users where id = memberships."userId" offset 0)`
 	const joined: Roll<object> = searching

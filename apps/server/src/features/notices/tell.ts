@@ -4,7 +4,7 @@ import type { Change } from '#access/change'
 import { newId } from '#access/ids'
 import { notify } from '#access/notify'
 import { standings } from '#access/standing'
-import { sendAhead } from '#platform/database/prepared'
+import { anyValue, prepared, sendAhead } from '#platform/database/prepared'
 
 import { NOTICE_MAIL } from './mail.ts'
 import type { NoticeRow } from './tables.ts'
@@ -29,6 +29,23 @@ const LONGEST_SERVING_COORDINATOR = sql`(
 	where "schemeId" = scheme.id and role = 'coordinator' and status = 'active' and "userId" <> users.id
 	order by "joinedAt" limit 1
 )`
+
+const insertNotices = prepared(
+	({
+		noticeId,
+		schemeId,
+		userIds,
+		text,
+		reason,
+		askId,
+		now
+	}: News & { noticeId: string; now: string }) => sql`
+		insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
+		select ${noticeId}, users.id, scheme.id, ${text}, ${reason}, coalesce(${anyValue(askId, 'text')}, ${LONGEST_SERVING_COORDINATOR}), ${now}
+		from users, (values (${schemeId})) as scheme (id)
+		where users.id = any(${anyValue(userIds, 'text[]')}) and "erasedAt" is null
+	`
+)
 
 async function queueMail(
 	change: Change,
@@ -63,13 +80,16 @@ export async function tellMembers(change: Change, news: News): Promise<void> {
 	const userIds = news.userIds.filter(id => id !== change.actor.userId)
 	if (userIds.length === 0) return
 	const noticeId = newId()
-	const insert = sql`
-		insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
-		select ${noticeId}, users.id, scheme.id, ${text}, ${reason}, ${askId ?? LONGEST_SERVING_COORDINATOR}, ${change.now}
-		from users, (values (${schemeId})) as scheme (id)
-		where users.id = any(${userIds}) and "erasedAt" is null
-	`
-	await sendAhead(change.trx, insert.compile(change.trx))
+	const notice = {
+		noticeId,
+		schemeId,
+		userIds,
+		text,
+		reason,
+		askId,
+		now: change.now
+	}
+	await sendAhead(change.trx, insertNotices(change.trx, notice))
 	await notify(change, {
 		type: 'notice',
 		targetId: noticeId,

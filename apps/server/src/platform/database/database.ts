@@ -46,6 +46,13 @@ async function startEngine(config: Config): Promise<Engine> {
 	return embeddedEngine(config.dataDir)
 }
 
+/** A write to the socket costs more than most statements, so those that follow at once share one. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+	if (stream.writableCorked) return
+	stream.cork()
+	process.nextTick(() => stream.uncork())
+}
+
 function wrap(
 	client: pg.PoolClient,
 	nameOf: ReturnType<typeof createStatementNames>,
@@ -70,12 +77,14 @@ function wrap(
 	}
 
 	async function query(text: string, values: unknown[]): Promise<unknown> {
-		const reply = send(text, values)
-		if (pipelined && isSentAhead(values)) {
+		if (pipelined && (text === 'begin' || isSentAhead(values))) {
+			gatherWrites(client)
+			const reply = send(text, values)
 			reply.catch(() => {})
 			ahead.push(reply)
 			return { rows: [] }
 		}
+		const reply = send(text, values)
 		if (ahead.length === 0) return await reply
 		const earlier = ahead
 		ahead = []

@@ -1,4 +1,9 @@
-import type { Compilable, CompiledQuery, RawBuilder } from 'kysely'
+import {
+	type Compilable,
+	type CompiledQuery,
+	type RawBuilder,
+	sql
+} from 'kysely'
 
 import type { Db, Trx } from '#platform/database/tables'
 
@@ -45,6 +50,17 @@ export function preparedRows<Values extends object, Row>(
 ): (db: Db, values: Values) => Promise<Row[]> {
 	const bind = prepared(build)
 	return async (db, values) => (await db.executeQuery(bind(db, values))).rows
+}
+
+/**
+ * A parameter that the planner cannot see. Where it can see a list's length or a
+ * scheme's size it plans afresh for each call, which can cost more than the query.
+ */
+export function anyValue<Value>(
+	value: Value,
+	type: 'text' | 'text[]'
+): RawBuilder<Value> {
+	return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`
 }
 
 const sentAhead = new WeakSet<readonly unknown[]>()

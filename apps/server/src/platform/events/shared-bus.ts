@@ -98,16 +98,17 @@ export async function openSharedBus(
 		await send(null)
 	}
 
-	async function run(text: string, values?: unknown[]): Promise<void> {
+	async function run(query: pg.QueryConfig): Promise<void> {
 		const current = client
-		await current?.query(text, values).catch(error => lose(current, error))
+		await current?.query(query).catch(error => lose(current, error))
 	}
 
 	function send(batch: Batch): Promise<void> {
-		return run(
-			`select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`,
-			[toParts(self, batch)]
-		)
+		return run({
+			name: 'publish',
+			text: `select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`,
+			values: [toParts(self, batch)]
+		})
 	}
 
 	async function flush(): Promise<void> {
@@ -123,7 +124,7 @@ export async function openSharedBus(
 	client = await connect()
 	// A connection that dies silently is noticed only when it is used.
 	const heartbeat = setInterval(() => {
-		sending ??= run('select 1').then(flush)
+		sending ??= run({ text: 'select 1' }).then(flush)
 	}, HEARTBEAT_MS)
 
 	return {

@@ -1,10 +1,11 @@
-import { sql } from 'kysely'
+import { CompiledQuery, sql } from 'kysely'
 import { PgBoss, fromKysely } from 'pg-boss'
 
 import type { Clock } from '#platform/clock'
 import type { Config } from '#platform/config'
 import type { Database } from '#platform/database/database'
 import { upkeepWorker } from '#platform/database/embedded/upkeep'
+import { sendAhead } from '#platform/database/prepared'
 import type { Jobs, Worker } from '#platform/jobs/jobs'
 import { Runner, queueOptions } from '#platform/jobs/runner'
 import type { Log } from '#platform/log'
@@ -134,7 +135,14 @@ export async function openJobs(
 			runnerFor(queue)
 			if (items.length === 0) return
 			const jobs = items.map(data => ({ data, startAfter }))
-			await boss.insert(queue, jobs, { db: fromKysely(trx) })
+			await boss.insert(queue, jobs, {
+				db: {
+					async executeSql(text, values) {
+						await sendAhead(trx, CompiledQuery.raw(text, values))
+						return { rows: [] }
+					}
+				}
+			})
 		},
 		wake,
 		async drain() {
