@@ -18,7 +18,7 @@ const INPUTS = [
 	'packages/contract/src/**/*.*',
 	'apps/mobile/*.*',
 	'apps/mobile/.env*',
-	'apps/mobile/{app,public}/**/*.*'
+	'apps/mobile/{app,bundling,public}/**/*.*'
 ]
 
 // Above 9, Brotli takes many times as long for a few per cent.

@@ -5,7 +5,9 @@ module.exports = api => {
 			['babel-preset-expo', { jsxImportSource: 'nativewind' }],
 			'nativewind/babel'
 		],
-		// Bundles only the Paper components that are imported.
-		plugins: production ? ['react-native-paper/babel'] : []
+		// These bundle only the parts of Paper and Sentry that are imported.
+		plugins: production
+			? ['react-native-paper/babel', './bundling/inline-constants']
+			: []
 	}
 }

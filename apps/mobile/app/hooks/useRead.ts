@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query'
+import { skipToken } from '@reduxjs/toolkit/query/react'
 
 import type { Input, Reply, Route, UrlParts } from '@crime-watch/contract/route'
 
