@@ -27,7 +27,7 @@ export interface LiveServer extends Address {
 /** `plainHttp` sets it up as a public server behind a proxy on loopback. */
 export async function startLiveServer(
 	given: Settings,
-	{ plainHttp = false } = {}
+	{ plainHttp = false, program = SERVER_MAIN } = {}
 ): Promise<LiveServer> {
 	const PORT = String(await freePort())
 	const secureUrl = `https://localhost:${PORT}`
@@ -41,7 +41,7 @@ export async function startLiveServer(
 		...given
 	}
 	const serve = () =>
-		startProcess([SERVER_MAIN, 'serve'], settings, /https:\S+\/app/)
+		startProcess([program, 'serve'], settings, /https:\S+\/app/)
 	const first = await serve()
 	const address = plainHttp
 		? { url: `http://127.0.0.1:${PORT}` }
@@ -62,7 +62,7 @@ export async function startLiveServer(
 		async admin(...args) {
 			const { stdout } = await promisify(execFile)(
 				process.execPath,
-				[SERVER_MAIN, ...args],
+				[program, ...args],
 				{ env: settings }
 			)
 			return stdout

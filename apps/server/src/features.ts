@@ -1,5 +1,5 @@
 import { globSync } from 'node:fs'
-import { join } from 'node:path'
+import { extname, join } from 'node:path'
 
 import type { Feature } from '#access/feature'
 import { housekeeping } from '#access/sweeps'
@@ -12,7 +12,9 @@ async function load(path: string): Promise<Feature> {
 
 /** Every folder under features/ and views/, in name order. */
 export async function loadFeatures(): Promise<Feature[]> {
-	const paths = globSync('{features,views}/*/index.ts', {
+	// The installed package holds these files as JavaScript.
+	const index = `index${extname(import.meta.filename)}`
+	const paths = globSync(`{features,views}/*/${index}`, {
 		cwd: import.meta.dirname
 	})
 	return [housekeeping, ...(await Promise.all(paths.sort().map(load)))]
