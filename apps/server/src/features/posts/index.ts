@@ -1,18 +1,36 @@
 import type { Feature } from '#access/feature'
 
-import { endpoints } from './endpoints.ts'
-import { unreadPosts, visiblePosts } from './queries.ts'
+import { commands } from './commands.ts'
+import { commenting } from './comments.ts'
+import { fanOut } from './fan-out.ts'
+import { managing } from './manage.ts'
+import { publishing } from './publish.ts'
+import { unreadPosts, visibleBoards } from './queries.ts'
+import { reach } from './reach.ts'
+import { reactions } from './reactions.ts'
+import { reads } from './reads.ts'
+import { sources } from './sources.ts'
 
 export const feature: Feature = {
-	endpoints,
+	endpoints: [
+		...reads,
+		...publishing,
+		...managing,
+		...commenting,
+		...sources,
+		reach
+	],
 	attachments: [
 		{
 			itemType: 'post',
 			visible: (db, scope, postId) =>
-				visiblePosts(db, scope).where('posts.id', '=', postId)
+				visibleBoards(db, scope).where('postId', '=', postId).limit(1)
 		}
 	],
 	counts: [{ tile: 'noticeboard', waiting: unreadPosts }],
+	jobs: [fanOut],
+	reactions,
+	commands,
 	exportUser: async (db, userId) => ({
 		posts: await db
 			.selectFrom('posts')
@@ -22,9 +40,23 @@ export const feature: Feature = {
 				'title',
 				'body',
 				'priority',
+				'audience',
 				'createdAt'
 			])
 			.where('authorId', '=', userId)
+			.where('deletedAt', 'is', null)
+			.orderBy('createdAt')
+			.execute(),
+		comments: await db
+			.selectFrom('comments')
+			.select(['id', 'schemeId', 'postId', 'body', 'createdAt'])
+			.where('authorId', '=', userId)
+			.orderBy('createdAt')
+			.execute(),
+		postReports: await db
+			.selectFrom('postReports')
+			.select(['schemeId', 'postId', 'reason', 'createdAt'])
+			.where('reportedBy', '=', userId)
 			.orderBy('createdAt')
 			.execute()
 	})

@@ -1,0 +1,115 @@
+import { sql } from 'kysely'
+
+import { findGonePosts } from '@crime-watch/contract/post-sharing'
+import {
+	type OpenPost,
+	countAlerts,
+	getPost,
+	listAlerts,
+	listPosts,
+	readPost
+} from '@crime-watch/contract/posts'
+
+import { type Endpoint, answers, writes } from '#access/http/endpoint'
+import { markRead } from '#access/notify'
+import { paginate } from '#access/paging'
+import { found } from '#access/refusal'
+import { scopeOf } from '#access/standing'
+
+import {
+	awaits,
+	onceEach,
+	onePost,
+	postsOn,
+	present,
+	unreadPosts,
+	visibleBoards
+} from './queries.ts'
+
+const NEWEST = ['board.createdAt', 'board.postId']
+
+const noticeboard = answers(listPosts, async call => {
+	const { db, scope, query } = call
+	const { items, next } = await paginate(
+		postsOn(db, scope, visibleBoards(db, scope)),
+		query,
+		{ by: ['board.pinned', ...NEWEST], descending: true }
+	)
+	return { items: items.map(post => present(call, post)), next }
+})
+
+const alerts = answers(listAlerts, async call => {
+	const { db, now, query } = call
+	const scope = scopeOf(call.caller.userId, now, query.schemeId)
+	let boards = visibleBoards(db, scope)
+	if (query.unread) boards = boards.where(awaits(scope, 'postBoards.postId'))
+	let posts = postsOn(db, scope, onceEach(boards))
+	if (query.unread) posts = posts.where('board.fresh', '=', true)
+	if (query.urgent) posts = posts.where('posts.priority', '=', 'urgent')
+	const { items, next } = await paginate(posts, query, {
+		by: NEWEST,
+		descending: true
+	})
+	return { items: items.map(post => present(call, post)), next }
+})
+
+const unreadAlerts = answers(countAlerts, ({ db, scope }) =>
+	db
+		.selectFrom(unreadPosts(db, scope).as('waiting'))
+		.select(eb => eb.fn.count<number>('postId').distinct().as('unread'))
+		.executeTakeFirstOrThrow()
+)
+
+const one = answers(getPost, async call => {
+	const { db, scope, params } = call
+	const row = await onePost(db, scope, params.postId)
+		.select([
+			sql<boolean>`exists (
+				select from "postReads" where "postId" = posts.id and "userId" = ${scope.userId}
+			)`.as('opened'),
+			sql<
+				OpenPost['spread']
+			>`case when board.own and posts."authorId" = ${scope.userId} then json_build_object(
+				'schemes', (select count(*) from "postBoards" where "postId" = posts.id),
+				'readers', (select count(*) from "postReads" where "postId" = posts.id and "userId" <> posts."authorId")
+			) end`.as('spread')
+		])
+		.executeTakeFirst()
+	const post = found(row, 'post')
+	return { ...post, ...present(call, post) }
+})
+
+const read = writes(readPost, async (change, { scope, params: { postId } }) => {
+	const board = await visibleBoards(change.trx, scope)
+		.where('postId', '=', postId)
+		.executeTakeFirst()
+	found(board, 'post')
+	await change.trx
+		.insertInto('postReads')
+		.values({ postId, userId: scope.userId })
+		.onConflict(clash => clash.doNothing())
+		.execute()
+	await markRead(change, 'post', postId)
+})
+
+const gone = answers(findGonePosts, async ({ db, scope, body }) => {
+	const postIds = body.items.map(item => item.id)
+	const boards = await visibleBoards(db, scope)
+		.where(sql<boolean>`"postId" = any(${postIds})`)
+		.execute()
+	const shown = new Set(boards.map(at => `${at.postId} ${at.schemeId}`))
+	return {
+		items: body.items.filter(
+			item => !shown.has(`${item.id} ${item.viaSchemeId}`)
+		)
+	}
+})
+
+export const reads: Endpoint[] = [
+	noticeboard,
+	alerts,
+	unreadAlerts,
+	one,
+	read,
+	gone
+]
