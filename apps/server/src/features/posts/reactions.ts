@@ -11,6 +11,12 @@ export const reactions: Reaction[] = [
 			sql`${receivedBy(toId, fromId)} and audience = 'linked'`
 		)
 	),
+	on('verificationWithdrawn', (change, { schemeId }) =>
+		withdraw(
+			change,
+			sql`audience = 'all' and not own and ${schemeId} in (board."schemeId", posts."schemeId")`
+		)
+	),
 	on('schemeErased', async (change, { schemeId }) => {
 		await withdraw(change, sql`board."schemeId" = ${schemeId}`)
 		// What was posted to several schemes passes to one that still shows it.
