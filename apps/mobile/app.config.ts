@@ -44,6 +44,8 @@ const config: ExpoConfig = {
 	android: {
 		package: APP_ID,
 		allowBackup: false,
+		// Only a build that is to use a push relay needs one.
+		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		intentFilters: [
 			{
 				action: 'VIEW',

@@ -96,6 +96,13 @@ export async function openSession() {
 	await appModule('services/session/session.service').resumeSession()
 }
 
+/** Loads the app's code and starts nothing, as for a background task. */
+export async function openBundle() {
+	await freshStart()
+	require('../App')
+	close = finishWrites
+}
+
 /** Waits until the check stops throwing. */
 export async function until(check: () => unknown) {
 	for (let tries = 0; ; tries++) {

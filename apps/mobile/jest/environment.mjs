@@ -26,7 +26,9 @@ export default class PhoneEnvironment extends NativeEnvironment {
 				Request,
 				Response
 			},
-			server: () => (this.#starting ??= this.#startServer())
+			server: () => (this.#starting ??= this.#startServer()),
+			startRelay: async () =>
+				(await import('../../server/test/gorush.ts')).startGorush()
 		}
 		for (const name of ['setTimeout', 'setInterval']) this.#noteTimers(name)
 		subscribe(CONNECTED, this.#noteConnection)

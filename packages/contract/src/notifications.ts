@@ -24,6 +24,14 @@ export const notificationType = z.enum(
 	Object.keys(NOTIFICATION_TYPES) as NotificationType[]
 )
 
+/** These reach a person whether or not they have access to the scheme that is named. */
+export const PERSONAL_TYPES: readonly NotificationType[] = [
+	'invite',
+	'notice',
+	'handover',
+	'organisation'
+]
+
 export const NOTIFICATION_LIMITS = {
 	/** A busy conversation raises no more than one in this time, until it is read. */
 	repeatMinutes: 1
@@ -37,6 +45,8 @@ export const notification = z.object({
 	schemeId: id.nullable(),
 	type: notificationType,
 	targetId: id,
+	/** Tells apart several notifications of one target, such as a meeting's reminders. */
+	occasion: z.string(),
 	/** The scheme's name. */
 	title: z.string(),
 	/** The kind of item, never its content. */

@@ -22,9 +22,16 @@ export function openScreen(target: Target): void {
 		container.isReady() &&
 		container.getRootState()?.routeNames.includes(target.name)
 	if (!reachable) return openLater(target)
-	const current = container.getCurrentRoute()
-	const showing = current && identityOf(current) === identityOf(target)
-	container.dispatch({ type: showing ? 'NAVIGATE' : 'PUSH', payload: target })
+	const type = isShowing(target) ? 'NAVIGATE' : 'PUSH'
+	container.dispatch({
+		type: target.name === 'Home' ? 'POP_TO' : type,
+		payload: target
+	})
+}
+
+export function isShowing(target: Target): boolean {
+	const current = container.isReady() && container.getCurrentRoute()
+	return !!current && identityOf(current) === identityOf(target)
 }
 
 export function openWaitingScreen(userId: string | undefined): void {

@@ -13,6 +13,7 @@ import { vault } from '@/services/storage/vault.service'
 import { api } from './api/api'
 import { connectionSlice } from './connection/connection.slice'
 import { preferencesSlice } from './preferences/preferences.slice'
+import { pushSlice } from './push/push.slice'
 import { savedListeners } from './saved/saved.listeners'
 import { SAVED_VERSION, savedSlice } from './saved/saved.slice'
 import { sessionSlice } from './session/session.slice'
@@ -24,6 +25,7 @@ const reducer = combineReducers({
 	api: api.reducer,
 	session: sessionSlice.reducer,
 	connection: connectionSlice.reducer,
+	push: pushSlice.reducer,
 	preferences: persistReducer(
 		{ key: preferencesSlice.name, storage: AsyncStorage, timeout: 0 },
 		preferencesSlice.reducer

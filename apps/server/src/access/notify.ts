@@ -8,7 +8,7 @@ import {
 } from '@crime-watch/contract/notifications'
 import type { Ability } from '@crime-watch/contract/policy'
 
-import { preparedRows } from '#platform/database/prepared'
+import { anyValue, preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
 import type { Change } from './change.ts'
@@ -63,7 +63,7 @@ interface Shape {
 function recipients(shape: Shape, values: Values): RawBuilder<unknown> {
 	const { schemeIds, now, urgent } = values
 	if (shape.among === 'people')
-		return sql`select distinct unnest(${values.people}::text[]) as "userId", ${values.schemeId}::text as "schemeId", false as silent`
+		return sql`select distinct unnest(${anyValue(values.people, 'text[]')}) as "userId", ${values.schemeId}::text as "schemeId", false as silent`
 	// Someone with rules to accept still gets a row, so that the item is unread once they are in.
 	return sql`
 		select distinct on ("userId") "userId", "schemeId",
@@ -77,7 +77,12 @@ function recipients(shape: Shape, values: Values): RawBuilder<unknown> {
 		order by "userId", silent, array_position(${schemeIds}::text[], "schemeId")`
 }
 
-function justTold({ type, targetId, quietSince }: Values): RawBuilder<unknown> {
+/** Those whom a notice that `repeats` would pass over. */
+export function justTold({
+	type,
+	targetId,
+	quietSince
+}: Pick<Values, 'type' | 'targetId' | 'quietSince'>): RawBuilder<unknown> {
 	return sql`(
 		select "userId" from notifications
 		where "targetId" = ${targetId} and type = ${type} and "readAt" is null and "createdAt" > ${quietSince}
@@ -137,13 +142,12 @@ function statementFor({
  * the relay and the background check all deliver from those rows.
  */
 export async function notify(change: Change, notice: Notice): Promise<void> {
-	const { type, targetId, text, urgent = false } = notice
+	const { type, targetId, text, urgent = false, occasion = '' } = notice
 	const { trx, now } = change
-	const shown = { id: newId(), type, targetId, text, urgent }
+	const shown = { id: newId(), type, targetId, occasion, text, urgent }
 	const rows = await statementFor(notice)(trx, {
 		...shown,
 		...notice.to,
-		occasion: notice.occasion ?? '',
 		except: notice.except ?? change.actor.userId ?? '',
 		quietSince: shift(now, { minutes: -NOTIFICATION_LIMITS.repeatMinutes }),
 		now

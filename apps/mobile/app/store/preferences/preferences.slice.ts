@@ -5,9 +5,11 @@ export type ThemeChoice = 'system' | 'light' | 'dark'
 /** Choices that belong to the device. They are not encrypted, and outlive sign-out. */
 export interface Preferences {
 	theme: ThemeChoice
+	/** "Not now" was the answer to Home's offer of notifications. */
+	pushPutOff: boolean
 }
 
-const initialState: Preferences = { theme: 'system' }
+const initialState: Preferences = { theme: 'system', pushPutOff: false }
 
 export const preferencesSlice = createSlice({
 	name: 'preferences',
