@@ -93,6 +93,14 @@ test('an urgent post goes by email as a bare link, to proved addresses that want
 		expect(await t.mailTo(other.email)).toEqual([])
 })
 
+test('an urgent post from another scheme notifies but is not emailed', async () => {
+	const [from, to] = [await castOf(t), await castOf(t, 'Harbour Pubs')]
+	const { id } = await post(from, { priority: 'urgent', audience: 'all' })
+	expect(await t.mailTo(to.member.email)).toEqual([])
+	expect(await waiting(to.member)).toMatchObject([{ targetId: id }])
+	expect(await t.mailTo(from.member.email)).toHaveLength(1)
+})
+
 test('a person reached through several schemes is told once, unless all are muted', async () => {
 	const casts = [
 		await castOf(t, 'Muted'),

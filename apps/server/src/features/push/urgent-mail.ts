@@ -18,14 +18,15 @@ export async function queueUrgentMail(
 	if (type !== 'post' || !urgent) return
 	const readers = await change.trx
 		.selectFrom('notifications')
-		.innerJoin('posts', join =>
+		.innerJoin('postBoards', join =>
 			join
-				.onRef('posts.id', '=', 'notifications.targetId')
-				.onRef('posts.schemeId', '=', 'notifications.schemeId')
+				.onRef('postBoards.postId', '=', 'notifications.targetId')
+				.onRef('postBoards.schemeId', '=', 'notifications.schemeId')
 		)
-		.select(['notifications.userId', 'posts.id as postId'])
+		.select(['notifications.userId', 'postBoards.postId'])
 		.where('notifications.targetId', '=', targetId)
 		.where('notifications.id', '=', id)
+		.where('postBoards.own', '=', true)
 		.where(eb =>
 			eb('notifications.userId', '=', eb.fn.any(eb.val(userIds)))
 		)
