@@ -1,1 +1,3 @@
+export { GalleryEntry } from '@/components/screens/gallery-entry/GalleryEntry'
+export { GalleryForm } from '@/components/screens/gallery-form/GalleryForm'
 export { Gallery } from '@/components/screens/gallery/Gallery'

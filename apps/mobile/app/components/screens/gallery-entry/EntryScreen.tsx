@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+
+import { openEntry } from '@crime-watch/contract/gallery'
+import type { Params } from '@crime-watch/contract/route'
+
+import { Page } from '@/components/layout/Page'
+import { Loaded } from '@/components/ui/Loaded'
+
+import { useRead } from '@/hooks/useRead'
+import { useScheme } from '@/hooks/useScheme'
+import { useStack } from '@/hooks/useStack'
+
+import { ApproveButton } from './ApproveButton'
+import { EntryBody } from './EntryBody'
+import { EntryMenu } from './EntryMenu'
+import { LinkedIncidents } from './LinkedIncidents'
+
+export function EntryScreen({
+	schemeId,
+	entryId
+}: Params<typeof openEntry>): ReactNode {
+	const stack = useStack()
+	const { may } = useScheme()
+	const read = useRead(openEntry, { params: { schemeId, entryId } })
+	const shown = read.data
+	return (
+		<Page
+			title='Gallery entry'
+			actions={
+				shown && (
+					<EntryMenu entry={shown} onRemoved={() => stack.goBack()} />
+				)
+			}
+			footer={
+				shown?.status === 'pending' &&
+				may('approveGallery') && <ApproveButton entry={shown} />
+			}
+		>
+			<Loaded read={read}>
+				{entry => (
+					<>
+						<EntryBody entry={entry} />
+						<LinkedIncidents entry={entry} />
+					</>
+				)}
+			</Loaded>
+		</Page>
+	)
+}

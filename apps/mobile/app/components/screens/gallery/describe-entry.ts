@@ -1,0 +1,38 @@
+import type {
+	EntryKind,
+	EntryStatus,
+	GalleryEntry
+} from '@crime-watch/contract/gallery'
+import { londonDay, sayDay } from '@crime-watch/contract/london'
+
+export const KIND_LABELS: Record<EntryKind, string> = {
+	ban: 'Ban',
+	interest: 'Person of interest'
+}
+
+export const EVERY_PREMISES = 'Every premises in the scheme'
+
+export type Dated = Pick<
+	GalleryEntry,
+	'kind' | 'status' | 'banStart' | 'banEnd'
+>
+
+const today = (): string => londonDay(new Date())
+
+/** A saved copy can outlast the ban that it shows. */
+export function statusToday({ status, banEnd }: Dated): EntryStatus {
+	return status === 'active' && banEnd && banEnd < today()
+		? 'expired'
+		: status
+}
+
+export function isInForce(entry: Dated): boolean {
+	return statusToday(entry) === 'active' && entry.banStart <= today()
+}
+
+/** The one date that matters most now. */
+export function sayTerm({ banStart, banEnd }: Dated): string {
+	if (banStart > today()) return `Starts ${sayDay(banStart)}`
+	if (!banEnd) return 'No end date'
+	return `${banEnd < today() ? 'Ended' : 'Until'} ${sayDay(banEnd)}`
+}
