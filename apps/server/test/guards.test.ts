@@ -1,28 +1,16 @@
 import fastify from 'fastify'
 import { describe, expect, test } from 'vitest'
 
-import type { Route } from '@crime-watch/contract/route'
-
 import { castOf, editMembership, enrol, newPerson } from './cast.ts'
-import type { Example } from './example.ts'
+import { nameOf, routesOf, workingRequest } from './routes.ts'
 import { startTestServer } from './server.ts'
 
 const t = await startTestServer()
-const routes = t.server.features
-	.flatMap(feature => feature.endpoints ?? [])
-	.map(endpoint => endpoint.route)
-const examples = Object.values(
-	import.meta.glob<Example[]>('../src/{features,views}/*/examples.ts', {
-		eager: true,
-		import: 'examples'
-	})
-).flat()
+const routes = routesOf(t)
 const elsewhere = await castOf(t, 'Harbour Pubs')
 const leaver = await newPerson(t)
 
 const HOLDS_ID = /Ids?":\[?"[0-9a-f]{8}-/i
-
-const nameOf = (route: Route) => `${route.method} ${route.path}`
 
 async function activityRows(schemeId?: string) {
 	const rows = t.db
@@ -39,18 +27,7 @@ describe.each(routes.map(route => [nameOf(route), route] as const))(
 	'%s',
 	(_, route) => {
 		test('is guarded, and logs what it should', async () => {
-			const example = examples.find(
-				candidate => candidate.route === route
-			)
-			if (!example)
-				throw new Error(
-					'Add an example of this route to its feature’s examples.ts'
-				)
-			const cast = await castOf(t)
-			const {
-				as = route.access === 'public' ? null : cast.coordinator,
-				...input
-			} = await example.arrange(t, cast)
+			const { as, input } = await workingRequest(t, route)
 			const params: Record<string, string> = input.params ?? {}
 			const inScheme = route.path.startsWith('/schemes/:schemeId')
 			const namesItem = /:(?!schemeId)\w+Id\b/.test(route.path)
