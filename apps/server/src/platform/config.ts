@@ -36,6 +36,8 @@ export interface Config {
 	/** The operator's own build of the phone app, which may open this server's links. */
 	appLinks: { appId?: string; appleTeamId?: string; androidCerts?: string[] }
 	webAppDir: string
+	/** Where the web app was built to send crash reports. */
+	crashReportOrigin?: string
 	logLevel: string
 }
 
@@ -135,6 +137,9 @@ const settingsSchema = z.object({
 		)
 		.optional(),
 	WEB_APP_DIR: z.string().default(fileURLToPath(WEB_APP_DIR)),
+	EXPO_PUBLIC_SENTRY_DSN: address('https:')
+		.transform(text => new URL(text).origin)
+		.optional(),
 	LOG_LEVEL: z
 		.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
 		.optional()
@@ -209,6 +214,7 @@ export function readConfig(env: Env): Config {
 			appleTeamId: settings.APPLE_TEAM_ID,
 			androidCerts: settings.ANDROID_CERT_SHA256
 		},
+		crashReportOrigin: settings.EXPO_PUBLIC_SENTRY_DSN,
 		webAppDir: resolve(settings.WEB_APP_DIR),
 		// Request lines would bury the codes that a private server prints.
 		logLevel: settings.LOG_LEVEL ?? (isPrivate ? 'warn' : 'info')

@@ -10,10 +10,10 @@ import { freshFolder } from '#test/platform'
 
 const SCRIPT = `index-${'ab12'.repeat(8)}.js`
 
-async function serving() {
+async function serving(env = {}) {
 	const parent = await freshFolder()
 	const folder = join(parent, 'web')
-	const config = readConfig({ WEB_APP_DIR: folder })
+	const config = readConfig({ WEB_APP_DIR: folder, ...env })
 	const http = await Fastify().register(webApp, { config })
 	async function build() {
 		await mkdir(folder)
@@ -42,6 +42,17 @@ test('any screen’s address gives the app, once it has been built', async () =>
 			"script-src 'self';"
 		)
 	}
+})
+
+test('the app may reach the host of its crash reports, and no other', async () => {
+	const { http, build } = await serving({
+		EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.example.com/1'
+	})
+	await build()
+	const { headers } = await http.inject('/app')
+	expect(headers['content-security-policy']).toContain(
+		"connect-src 'self' https://localhost:8443 data: blob: https://sentry.example.com;"
+	)
 })
 
 test('hashed files are precompressed and cached for good', async () => {

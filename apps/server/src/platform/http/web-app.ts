@@ -18,7 +18,7 @@ const NOT_BUILT = {
 	data: {}
 }
 
-function policy(publicUrl: string): string {
+function policy({ publicUrl, crashReportOrigin = '' }: Config): string {
 	return [
 		`default-src 'none'`,
 		`script-src 'self'`,
@@ -28,7 +28,7 @@ function policy(publicUrl: string): string {
 		`manifest-src 'self'`,
 		// Signed file links name the public address, whichever one was opened.
 		`img-src 'self' ${publicUrl} data: blob:`,
-		`connect-src 'self' ${publicUrl} data: blob:`,
+		`connect-src 'self' ${publicUrl} data: blob: ${crashReportOrigin}`.trim(),
 		`base-uri 'none'`,
 		`form-action 'none'`,
 		`frame-ancestors 'none'`
@@ -40,7 +40,7 @@ export async function webApp(
 	http: FastifyInstance,
 	{ config }: { config: Config }
 ): Promise<void> {
-	const contentPolicy = policy(config.publicUrl)
+	const contentPolicy = policy(config)
 	await http.register(fastifyStatic, {
 		root: config.webAppDir,
 		serve: false,
