@@ -1,4 +1,5 @@
 import {
+	type ThreadParams,
 	createThread,
 	listMessages,
 	sendMessage
@@ -7,11 +8,6 @@ import {
 import type { TestPerson } from './cast.ts'
 import type { TestServer } from './server.ts'
 
-interface Place {
-	schemeId: string
-	threadId: string
-}
-
 /** Starts a thread, and gives the params of its routes. */
 export async function startChat(
 	t: TestServer,
@@ -19,7 +15,7 @@ export async function startChat(
 	kind: 'direct' | 'group',
 	starter: TestPerson,
 	...others: TestPerson[]
-): Promise<Place> {
+): Promise<ThreadParams> {
 	const { id } = await t.call(starter, createThread, {
 		params: { schemeId },
 		body: { kind, memberIds: others.map(person => person.id) }
@@ -30,7 +26,7 @@ export async function startChat(
 export function say(
 	t: TestServer,
 	who: TestPerson,
-	params: Place,
+	params: ThreadParams,
 	text: string
 ) {
 	return t.call(who, sendMessage, { params, body: { text } })
@@ -40,7 +36,7 @@ export function say(
 export async function transcript(
 	t: TestServer,
 	who: TestPerson,
-	params: Place
+	params: ThreadParams
 ) {
 	const { items } = await t.call(who, listMessages, { params })
 	return items.map(message => message.text).reverse()

@@ -30,6 +30,9 @@ export const CHAT_LIMITS = {
 
 export const GROUP_TOO_LARGE = `A group can hold up to ${CHAT_LIMITS.groupSize.toLocaleString('en-GB')} people. Use the noticeboard to reach more.`
 
+/** The params that name a thread. */
+export type ThreadParams = { schemeId: string; threadId: string }
+
 export const threadKind = z.enum(['direct', 'group'])
 
 const threadBase = z.object({
@@ -128,7 +131,8 @@ export const listThreads = route({
 	path: '/schemes/:schemeId/threads',
 	summary: 'The caller’s chats, the latest first',
 	access: 'member',
-	topics: ['chat'],
+	// The app refetches `threads` at each message and read mark.
+	topics: ['chat', 'threads'],
 	query: pageQuery,
 	reply: pageOf(thread)
 })

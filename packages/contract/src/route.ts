@@ -18,6 +18,7 @@ export const TOPICS = [
 	'links',
 	'posts',
 	'chat',
+	'threads',
 	'files',
 	'gallery',
 	'incidents',

@@ -3,6 +3,8 @@ import type { User } from '@crime-watch/contract/people'
 
 import type { Failure } from '@/services/api/api-error'
 import { serverAnswered } from '@/services/api/http.service'
+import { followChat } from '@/services/chat/follow-chat.service'
+import { catchUpTranscripts } from '@/services/chat/transcripts.service'
 import { frameArrived, onFrame } from '@/services/socket/frames.service'
 import { keepSocketOpen } from '@/services/socket/live-socket.service'
 import type { Dial } from '@/services/socket/socket.types'
@@ -32,7 +34,7 @@ function noteServer(server: boolean): void {
 
 function catchUp(): void {
 	noteServer(true)
-	dispatch(refetchEverything())
+	dispatch(refetchEverything(catchUpTranscripts()))
 	void sendOwedSignOuts()
 	void sessionEvents.reconnected.send()
 }
@@ -65,6 +67,7 @@ export function followAccount(): () => void {
 	const stops = [
 		...reads.map(read => () => read.unsubscribe()),
 		followMe(),
+		followChat(),
 		serverAnswered.listen(noteServer),
 		onFrame('changed', frame =>
 			dispatch(refetch(frame.topics, frame.schemeId))

@@ -18,8 +18,14 @@ export function refetch(
 	return api.util.invalidateTags(ids.map(id => ({ type: 'topic', id })))
 }
 
-export function refetchEverything(): UnknownAction {
-	return api.util.invalidateTags([EVERY_READ])
+/** Spares the reads that have their own way to catch up. */
+export function refetchEverything(spared: ReadTarget[]): Thunk {
+	return (dispatch, getState) => {
+		const stale = Object.keys(getState().api.queries)
+			.filter(key => !spared.some(target => target.key === key))
+			.map(id => ({ type: EVERY_READ, id }))
+		dispatch(api.util.invalidateTags(stale))
+	}
 }
 
 export function refetchReads(targets: ReadTarget[]): UnknownAction {

@@ -22,9 +22,14 @@ export interface Connection extends Bearer {
 	ready: boolean
 }
 
-export function sendText(socket: WebSocket, text: string): void {
+/** A socket that does not read must not fill the server's memory. */
+export function dropIfBehind(socket: WebSocket): void {
 	if (socket.bufferedAmount > SOCKET_LIMITS.unreadBytes) socket.terminate()
-	else socket.send(text)
+}
+
+export function sendText(socket: WebSocket, text: string): void {
+	socket.send(text)
+	dropIfBehind(socket)
 }
 
 /** This instance's signed-in sockets, fed from the bus. */

@@ -15,7 +15,10 @@ import { identify } from '../caller.ts'
 import type { Server } from '../feature.ts'
 import { checked } from '../http/validation.ts'
 import { Refusal, signedOut } from '../refusal.ts'
-import { type Connection, Hub, sendText } from './hub.ts'
+import { type Connection, Hub, dropIfBehind, sendText } from './hub.ts'
+
+/** How long a socket that has been told to close may take about it. */
+const CLOSE_WAIT_MS = 2000
 
 function readFrame(data: Buffer): ClientFrame {
 	let json: unknown
@@ -62,6 +65,8 @@ function attend(server: Server, hub: Hub, socket: WebSocket): void {
 		send({ type: 'ready' })
 	}
 
+	// The library answers each ping by itself, read or not.
+	socket.on('ping', () => dropIfBehind(socket))
 	socket.on('pong', () => (answered = true))
 	socket.on('close', () => {
 		clearTimeout(deadline)
@@ -92,8 +97,14 @@ export async function serveSockets(
 	server: Server
 ): Promise<void> {
 	const hub = new Hub(server)
+	const options = {
+		maxPayload: SOCKET_LIMITS.frameBytes,
+		closeTimeout: CLOSE_WAIT_MS
+	}
 	await http.register(websocket, {
-		options: { maxPayload: SOCKET_LIMITS.frameBytes }
+		options,
+		// A broken or oversized frame is the sender's fault, and no cause for alarm.
+		errorHandler: (_, socket) => socket.terminate()
 	})
 	http.get(
 		SOCKET_PATH,

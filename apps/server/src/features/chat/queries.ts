@@ -11,7 +11,8 @@ import {
 	type Message,
 	type Seat,
 	type Thread,
-	type ThreadDetail
+	type ThreadDetail,
+	type ThreadParams
 } from '@crime-watch/contract/chat'
 import type { Person } from '@crime-watch/contract/people'
 
@@ -76,7 +77,7 @@ function outlines(
 		'threads.lastMessageAt',
 		MEMBER_IDS.as('memberIds'),
 		sql<Person[]>`(
-			select json_agg(${personAt('named.id', scope.now)})
+			select json_agg(${personAt('named.id', scope.now, 'threads.schemeId')})
 			from unnest(coalesce(threads.pair, (${MEMBER_IDS})[:${sql.lit(CHAT_LIMITS.named)}])) as named (id)
 		)`.as('people')
 	])
@@ -118,11 +119,12 @@ export function seatsOf(
 ): Promise<Seat[]> {
 	return db
 		.selectFrom('seats')
+		.innerJoin('threads', 'threads.id', 'seats.threadId')
 		.select([
 			'seesAfter',
 			'readUpTo',
 			'readAt',
-			personAt('seats.userId', now).as('person')
+			personAt('seats.userId', now, 'threads.schemeId').as('person')
 		])
 		.where('threadId', '=', threadId)
 		.orderBy(sql`(select "nameKey" from users where id = seats."userId")`)
@@ -142,25 +144,21 @@ export async function loadDetail(
 export function messageRows(
 	db: Db,
 	now: string
-): SelectQueryBuilder<Tables, 'messages', MessageRow> {
+): SelectQueryBuilder<Tables, 'messages' | 'threads', MessageRow> {
 	return db
 		.selectFrom('messages')
-		.selectAll()
+		.innerJoin('threads', 'threads.id', 'messages.threadId')
+		.selectAll('messages')
 		.select([
-			personAt('messages.senderId', now).as('sender'),
+			personAt('messages.senderId', now, 'threads.schemeId').as('sender'),
 			sql<Attachment | null>`case when "attachmentId" is not null
 				then ${attachmentsOf('message', 'messages.id')} -> 0 end`.as('attachment')
 		])
 }
 
-export interface Place {
-	schemeId: string
-	threadId: string
-}
-
 /** Who is in a thread and has access to its scheme now. Frames go to nobody else. */
 export function listeners(
-	{ schemeId, threadId }: Place,
+	{ schemeId, threadId }: ThreadParams,
 	now: string
 ): RawBuilder<{ userId: string }> {
 	return sql`(

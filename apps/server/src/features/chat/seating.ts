@@ -1,29 +1,34 @@
 import { sql } from 'kysely'
 
+import type { ThreadParams } from '@crime-watch/contract/chat'
+
 import type { Change } from '#access/change'
 import { withdrawNotifications } from '#access/notify'
 import { eraseAttachments } from '#features/attachments'
 import { prepared, preparedRows, sendAhead } from '#platform/database/prepared'
 
-import { type Place, listeners } from './queries.ts'
+import { listeners } from './queries.ts'
 
 const lock = prepared(
-	({ schemeId, threadId }: Place) =>
+	({ schemeId, threadId }: ThreadParams) =>
 		sql`select from threads where id = ${threadId} and "schemeId" = ${schemeId} for no key update`
 )
 
 /** Takes turns with a thread's other messages and changes. It is the next statement that waits. */
-export function lockThread({ trx }: Change, place: Place): Promise<void> {
+export function lockThread(
+	{ trx }: Change,
+	place: ThreadParams
+): Promise<void> {
 	return sendAhead(trx, lock(trx, place))
 }
 
-const findListeners = preparedRows((at: Place & { now: string }) =>
+const findListeners = preparedRows((at: ThreadParams & { now: string }) =>
 	listeners(at, at.now)
 )
 
 export async function listenersOf(
 	{ trx, now }: Change,
-	place: Place
+	place: ThreadParams
 ): Promise<string[]> {
 	const rows = await findListeners(trx, { ...place, now })
 	return rows.map(row => row.userId)
@@ -32,7 +37,7 @@ export async function listenersOf(
 /** Has the people in a thread fetch it again, and gives those told. */
 export async function tellOfChange(
 	change: Change,
-	place: Place
+	place: ThreadParams
 ): Promise<string[]> {
 	const userIds = await listenersOf(change, place)
 	change.send(userIds, {
@@ -82,7 +87,7 @@ async function eraseIfEmpty(
 export async function unseat(
 	change: Change,
 	userId: string,
-	only: Partial<Place> = {}
+	only: Partial<ThreadParams> = {}
 ): Promise<void> {
 	const { trx } = change
 	const places = await trx

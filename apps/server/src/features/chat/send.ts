@@ -1,6 +1,10 @@
 import { sql } from 'kysely'
 
-import { type Message, sendMessage } from '@crime-watch/contract/chat'
+import {
+	type Message,
+	type ThreadParams,
+	sendMessage
+} from '@crime-watch/contract/chat'
 import { shift } from '@crime-watch/contract/london'
 import { NOTIFICATION_LIMITS } from '@crime-watch/contract/notifications'
 import type { Person } from '@crime-watch/contract/people'
@@ -8,7 +12,7 @@ import type { Person } from '@crime-watch/contract/people'
 import type { Change } from '#access/change'
 import { type Endpoint, writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
-import { notify } from '#access/notify'
+import { justTold, notify } from '#access/notify'
 import { personAt } from '#access/people'
 import { found } from '#access/refusal'
 import { claimAttachments } from '#features/attachments'
@@ -16,19 +20,14 @@ import { preparedRows } from '#platform/database/prepared'
 
 import { SENT } from './activities.ts'
 import { present } from './messages.ts'
-import {
-	type MessageRow,
-	type Place,
-	listeners,
-	messageRows
-} from './queries.ts'
+import { type MessageRow, listeners, messageRows } from './queries.ts'
 import { lockThread } from './seating.ts'
 
 type Draft = Pick<
 	Message,
 	'id' | 'senderId' | 'clientId' | 'text' | 'attachmentId'
 > &
-	Place
+	ThreadParams
 
 interface Stored extends Pick<Message, 'position' | 'createdAt'> {
 	sender: Person
@@ -58,16 +57,12 @@ const store = preparedRows(
 			select ${draft.id}, id, ${draft.senderId}, ${draft.clientId}, ${draft.text}, ${draft.attachmentId},
 				"lastPosition", "lastMessageAt"
 			from moved
-			returning "senderId", position, "createdAt"
+			returning ${draft.schemeId}::text as "schemeId", "senderId", position, "createdAt"
 		)
-		select position, "createdAt", ${personAt('stored.senderId', draft.now)} as sender, others, untold
+		select position, "createdAt", ${personAt('stored.senderId', draft.now, 'stored.schemeId')} as sender, others, untold
 		from stored, (
 			select coalesce(json_agg("userId"), '[]') as others,
-				coalesce(json_agg("userId") filter (where "userId" not in (
-					select "userId" from notifications
-					where "targetId" = ${draft.threadId} and type = 'message'
-						and "readAt" is null and "createdAt" > ${draft.quietSince}
-				)), '[]') as untold
+				coalesce(json_agg("userId") filter (where "userId" not in ${justTold({ type: 'message', targetId: draft.threadId, quietSince: draft.quietSince })}), '[]') as untold
 			from ${listeners(draft, draft.now)} as listening
 			where "userId" <> ${draft.senderId}
 		) as audience`
@@ -82,11 +77,11 @@ function findEarlier(
 		.where('senderId', '=', draft.senderId)
 		.where('clientId', '=', draft.clientId)
 		.where('threadId', '=', draft.threadId)
+		.where('schemeId', '=', draft.schemeId)
 		.where(
 			sql<boolean>`exists (
-				select from seats join threads on threads.id = seats."threadId"
-				where threads.id = messages."threadId" and "schemeId" = ${draft.schemeId} and "userId" = messages."senderId"
-					and "seesAfter" < messages."createdAt"
+				select from seats
+				where "threadId" = threads.id and "userId" = "senderId" and "seesAfter" < "createdAt"
 			)`
 		)
 		.executeTakeFirst()

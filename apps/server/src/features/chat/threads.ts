@@ -5,6 +5,7 @@ import {
 	type ChosenPeople,
 	GROUP_TOO_LARGE,
 	type Thread,
+	type ThreadParams,
 	addToThread,
 	createThread,
 	getThread,
@@ -20,13 +21,7 @@ import { Refusal, badField, conflict } from '#access/refusal'
 import { type Scope, type Standing, standings } from '#access/standing'
 
 import { ADDED, LEFT, STARTED } from './activities.ts'
-import {
-	type Place,
-	loadDetail,
-	loadOwn,
-	ownThreads,
-	visibleThreads
-} from './queries.ts'
+import { loadDetail, loadOwn, ownThreads, visibleThreads } from './queries.ts'
 import { lockThread, seat, tellOfChange, unseat } from './seating.ts'
 
 const NOT_HERE =
@@ -63,7 +58,7 @@ async function choose(
 async function bringIn(
 	change: Change,
 	scope: Scope,
-	place: Place,
+	place: ThreadParams,
 	userIds: string[]
 ): Promise<{ thread: Thread; changed: boolean }> {
 	const newcomers = new Set(await seat(change, place.threadId, userIds))
@@ -89,7 +84,7 @@ async function bringIn(
 async function lockGroup(
 	change: Change,
 	scope: Scope,
-	place: Place,
+	place: ThreadParams,
 	refusal: string
 ): Promise<void> {
 	await lockThread(change, place)
