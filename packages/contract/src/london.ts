@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz'
+import { TZDate, tzOffset } from '@date-fns/tz'
 import { format } from 'date-fns/format'
 
 export const LONDON = 'Europe/London'
@@ -11,7 +11,8 @@ export function inLondon(moment: Moment): TZDate {
 
 /** 2027-03-28 */
 export function londonDay(moment: Moment): string {
-	return format(inLondon(moment), 'yyyy-MM-dd')
+	const minutes = tzOffset(LONDON, new Date(moment))
+	return shift(moment, { minutes }).slice(0, 10)
 }
 
 /** 28 March 2027. Also takes a day, which reads as midnight UTC. */

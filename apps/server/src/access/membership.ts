@@ -4,6 +4,8 @@ import { LAST_COORDINATOR } from '@crime-watch/contract/policy'
 import { PERMISSIONS } from '@crime-watch/contract/roles'
 import { TOPICS } from '@crime-watch/contract/route'
 
+import { sendAhead } from '#platform/database/prepared'
+
 import type { Activity } from './activity.ts'
 import type { Change } from './change.ts'
 import { newId } from './ids.ts'
@@ -88,12 +90,12 @@ export async function changeMembership(
 		([field, value]) =>
 			!isDeepStrictEqual(value, before[field as keyof MembershipRow])
 	)
-	const after = await change.trx
+	const after = { ...next, version: before.version + 1 }
+	const update = change.trx
 		.updateTable('memberships')
-		.set({ ...Object.fromEntries(differing), version: before.version + 1 })
+		.set({ ...Object.fromEntries(differing), version: after.version })
 		.where('id', '=', before.id)
-		.returningAll()
-		.executeTakeFirstOrThrow()
+	await sendAhead(change.trx, update.compile())
 	return await publish(change, before, after, kind)
 }
 

@@ -2,7 +2,8 @@ import { type SelectQueryBuilder, sql } from 'kysely'
 
 import type { Page, PageQuery } from '@crime-watch/contract/paging'
 
-import type { Tables } from '#platform/database/tables'
+import { packedRows } from '#platform/database/prepared'
+import type { Db, Tables } from '#platform/database/tables'
 
 import { type Refusal, badField } from './refusal.ts'
 import type { Standing } from './standing.ts'
@@ -36,26 +37,31 @@ function readCursor(cursor: string, length: number): string[] {
 	return values
 }
 
-/** Pages by key rather than offset, so that a deep page costs the same as the first. */
-export async function paginate<
-	Schema,
-	From extends keyof Schema,
-	Row extends object
->(
+/** One row more than the page, which shows whether another follows. */
+function bounded<Schema, From extends keyof Schema, Row>(
 	query: SelectQueryBuilder<Schema, From, Row>,
-	{ cursor, limit }: PageQuery,
-	{ by, descending = false }: Order
-): Promise<Page<Row>> {
+	{ by, descending = false }: Order,
+	limit: number,
+	after?: unknown[]
+): SelectQueryBuilder<Schema, From, Row> {
 	const columns = by.map(column => sql.ref(column))
 	let paged = query.limit(sql.lit(limit + 1))
 	for (const column of columns)
 		paged = paged.orderBy(column, descending ? 'desc' : 'asc')
-	if (cursor)
-		paged = paged.where(
-			sql<boolean>`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(readCursor(cursor, by.length))})`
-		)
+	return after
+		? paged.where(
+				sql<boolean>`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(after)})`
+			)
+		: paged
+}
 
-	const rows = await paged.execute().catch((error: unknown) => {
+async function readPage<Row extends object>(
+	{ cursor, limit }: PageQuery,
+	{ by }: Order,
+	read: (after?: string[]) => Promise<Row[]>
+): Promise<Page<Row>> {
+	const after = cursor ? readCursor(cursor, by.length) : undefined
+	const rows = await read(after).catch((error: unknown) => {
 		throw cursor && DATA_EXCEPTION.test(errorCode(error))
 			? badCursor()
 			: error
@@ -67,6 +73,57 @@ export async function paginate<
 		String(last[column.replace(/^.*\./, '') as keyof typeof last])
 	)
 	return { items, next: Buffer.from(values.join('\0')).toString('base64url') }
+}
+
+/** Pages by key rather than offset, so that a deep page costs the same as the first. */
+export function paginate<Schema, From extends keyof Schema, Row extends object>(
+	query: SelectQueryBuilder<Schema, From, Row>,
+	page: PageQuery,
+	order: Order
+): Promise<Page<Row>> {
+	return readPage(page, order, after =>
+		bounded(query, order, page.limit, after).execute()
+	)
+}
+
+/**
+ * As `paginate`, for a much-read list of wide rows. The SQL is built once, as by
+ * `prepared`, and a page comes as one JSON value. Name its timestamp columns.
+ */
+export function preparedPages<
+	Values extends object,
+	From extends keyof Tables,
+	Row extends object
+>(
+	build: (values: Values, db: Db) => SelectQueryBuilder<Tables, From, Row>,
+	order: Order,
+	instants: readonly (keyof Row)[]
+): (db: Db, values: Values, page: PageQuery) => Promise<Page<Row>> {
+	// The cursor's values go by their numbers.
+	type Given = Values & Record<number, unknown>
+	const statements = new Map<
+		string,
+		(db: Db, given: Given) => Promise<Row[]>
+	>()
+
+	return (db, values, page) =>
+		readPage(page, order, after => {
+			const shape = `${page.limit} ${Boolean(after)}`
+			const statement =
+				statements.get(shape) ??
+				packedRows(
+					(given: Given, db) =>
+						bounded(
+							build(given, db),
+							order,
+							page.limit,
+							after?.map((_, index) => given[index])
+						),
+					instants
+				)
+			statements.set(shape, statement)
+			return statement(db, Object.assign({}, values, after))
+		})
 }
 
 /** Every row of a list, read a page at a time as it is wanted. */

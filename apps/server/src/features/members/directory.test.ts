@@ -14,6 +14,7 @@ import {
 } from '@crime-watch/contract/members'
 import { attachStaff, createPremises } from '@crime-watch/contract/premises'
 
+import { everyRow } from '#access/paging'
 import { managedCast } from '#test/members'
 import { startTestServer } from '#test/server'
 
@@ -49,6 +50,35 @@ test.each(['SIAN', 'obrien', "o'brien siân", 'cafe', 'sian ROUGE'])(
 		expect(await names({ q }, member)).toEqual([sian.displayName])
 	}
 )
+
+test('the whole directory, page by page, is in the same form as what a search finds', async () => {
+	const cast = await managedCast(t)
+	await cast.patch(
+		cast.coordinator,
+		await cast.add('Tess "T" 2027-01-06T07:06:38+00:00'),
+		{
+			status: 'suspended',
+			suspendedUntil: '2099-06-01T10:00:00.120Z',
+			endsAt: '2099-07-01T00:00:00.000Z'
+		}
+	)
+	for (const viewer of [cast.coordinator, cast.member]) {
+		const read = (query: object) =>
+			t.call(viewer, listMembers, {
+				params: cast.params,
+				query,
+				headers: { 'x-background': '1' }
+			})
+		const paged = await Array.fromAsync(
+			everyRow(cursor => read({ cursor, limit: 2 }))
+		)
+		const searched = await read({ q: 'e' })
+		expect(paged.length).toBe(viewer === cast.member ? 4 : 5)
+		expect(
+			paged.filter(row => row.displayName.includes('e') || row.email)
+		).toEqual(searched.items)
+	}
+})
 
 test('a search is text, not a pattern', async () => {
 	expect(await names({ q: '%' })).toEqual([])

@@ -10,7 +10,7 @@ import type { Page, PageQuery } from '@crime-watch/contract/paging'
 import { may, whyNot } from '@crime-watch/contract/policy'
 import { PERMISSIONS, ROLES } from '@crime-watch/contract/roles'
 
-import { paginate } from '#access/paging'
+import { paginate, preparedPages } from '#access/paging'
 import { found, refuseIf } from '#access/refusal'
 import type { Scope } from '#access/standing'
 import type { Db } from '#platform/database/tables'
@@ -18,6 +18,7 @@ import type { Db } from '#platform/database/tables'
 import { countInvited, invitedPage } from './invited.ts'
 import {
 	BY_NAME,
+	type Sight,
 	type Viewing,
 	awaitingViewer,
 	isUnseen,
@@ -25,14 +26,15 @@ import {
 	members,
 	roll,
 	searched,
+	sightOf,
 	statusAt
 } from './queries.ts'
 
 export type Browsing = Viewing & { scope: Scope }
 
 /** The active, and for managers the suspended. */
-function isListed({ standing, now }: Viewing): RawBuilder<boolean> {
-	return may(standing, 'manageMembers')
+function isListed({ manager, now }: Sight): RawBuilder<boolean> {
+	return manager
 		? sql`${statusAt(now)} <> 'removed'`
 		: sql`${statusAt(now)} = 'active'`
 }
@@ -41,23 +43,46 @@ function isAwaiting(db: Db, scope: Scope): RawBuilder<boolean> {
 	return sql`memberships.id in (select id from ${awaitingViewer(db, scope)} as awaiting)`
 }
 
+function wholeDirectory(
+	manager: boolean
+): (db: Db, sight: Sight, page: PageQuery) => Promise<Page<Member>> {
+	return preparedPages(
+		({ schemeId, now }: Sight, db) => {
+			const sight = { schemeId, now, manager }
+			return members(db, sight).where(isListed(sight))
+		},
+		BY_NAME,
+		['joinedAt', 'endsAt', 'suspendedUntil', 'lastSeenAt']
+	)
+}
+
+/** Every phone reads the unfiltered directory, to keep it for use offline. */
+const forManagers = wholeDirectory(true)
+const forOthers = wholeDirectory(false)
+
 export async function directoryPage(
 	db: Db,
 	browsing: Browsing,
-	filter: MemberFilter & PageQuery
+	query: MemberFilter & PageQuery
 ): Promise<Page<Member>> {
 	const { standing, scope, now } = browsing
+	const sight = sightOf(browsing)
+	const { cursor, limit, ...filter } = query
+	const page = { cursor, limit }
+	if (!Object.values(filter).some(Boolean))
+		return await (sight.manager ? forManagers : forOthers)(db, sight, page)
+
 	const { status, role, permission, premisesId, unseen, awaiting } = filter
 	if (unseen || status === 'suspended' || status === 'removed')
 		refuseIf(whyNot(standing, 'manageMembers'))
-	if (status === 'invited') return await invitedPage(db, scope, filter)
+	if (status === 'invited') return await invitedPage(db, scope, query)
 
 	let rows = searched(
-		members(db, { standing, now, searching: !!filter.q }),
+		members(db, { ...sight, searching: !!filter.q }),
 		browsing,
 		filter.q
 	).where(
-		status ? sql<boolean>`${statusAt(now)} = ${status}` : isListed(browsing)
+		status ? sql<boolean>`${statusAt(now)} = ${status}` : isListed(sight)
 	)
 	if (role) rows = rows.where('role', '=', role)
 	if (permission)
@@ -73,7 +98,7 @@ export async function directoryPage(
 		)
 	if (unseen) rows = rows.where(isUnseen(now))
 	if (awaiting) rows = rows.where(isAwaiting(db, scope))
-	return await paginate(rows, filter, BY_NAME)
+	return await paginate(rows, page, BY_NAME)
 }
 
 export async function loadMember(
@@ -85,7 +110,7 @@ export async function loadMember(
 		await memberDetails(db, viewing)
 			.where('memberships.id', '=', membershipId)
 			.$if(!may(viewing.standing, 'manageMembers'), rows =>
-				rows.where(isListed(viewing))
+				rows.where(isListed(sightOf(viewing)))
 			)
 			.executeTakeFirst(),
 		'member'
@@ -117,7 +142,7 @@ export async function directoryCounts(
 			isAwaiting(db, scope).as('awaiting'),
 			sql<number>`count(*)`.as('count')
 		])
-		.$if(!manager, rows => rows.where(isListed(browsing)))
+		.$if(!manager, rows => rows.where(isListed(sightOf(browsing))))
 		.groupBy(sql`1, 2, 3, 4, 5`)
 		.execute()
 	const total = (some: typeof groups): number =>

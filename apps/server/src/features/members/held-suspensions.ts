@@ -1,7 +1,6 @@
 import type { Change } from '#access/change'
 import { on } from '#access/events'
 import { conflict } from '#access/refusal'
-import type { Db } from '#platform/database/tables'
 
 /** A manager has decided what becomes of this person, so no suspension lingers. */
 export async function releaseSuspension(
@@ -13,28 +12,6 @@ export async function releaseSuspension(
 		.where('membershipId', '=', membershipId)
 		.returning('until')
 		.executeTakeFirst()
-}
-
-function stands(
-	held: { until: string | null } | undefined,
-	now: string
-): boolean {
-	return !!held && (held.until === null || held.until > now)
-}
-
-export async function hasHeldSuspension(
-	db: Db,
-	membershipId: string,
-	now: string
-): Promise<boolean> {
-	return stands(
-		await db
-			.selectFrom('heldSuspensions')
-			.select('until')
-			.where('membershipId', '=', membershipId)
-			.executeTakeFirst(),
-		now
-	)
 }
 
 /** However a suspended membership ends, no invitation or join link undoes the suspension. */
@@ -51,7 +28,8 @@ export const holdSuspensions = on(
 				.execute()
 		if (before?.status !== 'removed' || after.status === 'removed') return
 		const held = await releaseSuspension(change, after.id)
-		if (stands(held, change.now) && change.actor.kind !== 'operator')
+		const stands = held && (held.until === null || held.until > change.now)
+		if (stands && change.actor.kind !== 'operator')
 			throw conflict(
 				'suspended',
 				'This membership was suspended when it ended. A manager of the scheme must reinstate it.'

@@ -9,7 +9,6 @@ import { reads } from './reads.ts'
 
 export { forEachLocked } from './dates.ts'
 export { loadMember } from './directory.ts'
-export { hasHeldSuspension } from './held-suspensions.ts'
 export { manageMember } from './manage.ts'
 export {
 	LAST_SEEN,

@@ -30,8 +30,23 @@ import type { Db, Tables } from '#platform/database/tables'
 export interface Viewing {
 	standing: Standing
 	now: string
+}
+
+/** All of a viewing that the directory's SQL depends on. */
+export interface Sight {
+	schemeId: string
+	now: string
+	manager: boolean
 	/** A search reads the whole scheme, which is quicker in one pass than person by person. */
 	searching?: boolean
+}
+
+export function sightOf({ standing, now }: Viewing): Sight {
+	return {
+		schemeId: standing.schemeId,
+		now,
+		manager: may(standing, 'manageMembers')
+	}
 }
 
 export type Roll<Row> = SelectQueryBuilder<Tables, 'memberships' | 'users', Row>
@@ -55,14 +70,13 @@ export function isUnseen(now: string): RawBuilder<boolean> {
 	return sql`${LAST_SEEN} <= ${shift(now, { days: -MEMBER_LIMITS.unseenDays })}`
 }
 
-/** Everyone who is or was in the viewer's scheme, unless they have been erased. */
-export function roll(db: Db, { standing, searching }: Viewing): Roll<object> {
+function rollOf(db: Db, { schemeId, searching }: Sight): Roll<object> {
 	const memberships = db
 		.selectFrom('memberships')
 		.where(
 			'memberships.schemeId',
 			'=',
-			searching ? standing.schemeId : anyValue(standing.schemeId, 'text')
+			searching ? schemeId : anyValue(schemeId, 'text')
 		)
 	// The offset stops the planner reading every user on the server to list a small scheme.
 	const user = sql<UserRow>`(select * from users where id = memberships."userId" offset 0)`
@@ -72,12 +86,16 @@ export function roll(db: Db, { standing, searching }: Viewing): Roll<object> {
 	return joined.where('users.erasedAt', 'is', null)
 }
 
-export function members(db: Db, viewing: Viewing): Roll<Member> {
-	const { now, standing } = viewing
-	const manager = may(standing, 'manageMembers')
+/** Everyone who is or was in the viewer's scheme, unless they have been erased. */
+export function roll(db: Db, viewing: Viewing): Roll<object> {
+	return rollOf(db, sightOf(viewing))
+}
+
+export function members(db: Db, sight: Sight): Roll<Member> {
+	const { now, manager } = sight
 	const managersOnly = (column: string): RawBuilder<string | null> =>
 		manager ? sql.ref(column) : sql`null`
-	return roll(db, viewing)
+	return rollOf(db, sight)
 		.select([
 			'memberships.id',
 			'schemeId',
@@ -113,7 +131,7 @@ export function members(db: Db, viewing: Viewing): Roll<Member> {
 
 export function memberDetails(db: Db, viewing: Viewing): Roll<MemberDetail> {
 	const { now, standing } = viewing
-	return members(db, viewing)
+	return members(db, sightOf(viewing))
 		.select([
 			'users.premises as profilePremises',
 			personAt('memberships.invitedBy', now)

@@ -9,6 +9,11 @@ function toIsoInstant(text: string): string {
 	return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`
 }
 
+/** From `2027-01-06T07:06:38.12+00:00`, as that session writes it inside JSON. */
+export function fromJsonInstant(text: string): string {
+	return toIsoInstant(text.slice(0, -3))
+}
+
 export const columnTypes = new pg.TypeOverrides()
 
 const parseTexts = columnTypes.getTypeParser(ARRAY_OF.text) as unknown as (

@@ -62,18 +62,20 @@ function wrap(
 	let doomed = false
 	let ahead: Promise<unknown>[] = []
 
-	async function send(text: string, values: unknown[]): Promise<unknown> {
-		try {
-			return await client.query({
-				text,
-				values,
-				name: nameOf(text, values.length)
+	function send(text: string, values: unknown[]): Promise<unknown> {
+		return new Promise((resolve, reject) => {
+			// Given an object of settings instead, pg makes a slow copy of it.
+			const statement = new pg.Query(text, values, (error, result) => {
+				doomed ||=
+					error instanceof pg.DatabaseError &&
+					error.severity !== 'ERROR'
+				if (error) reject(error)
+				else resolve(result)
 			})
-		} catch (error) {
-			doomed ||=
-				error instanceof pg.DatabaseError && error.severity !== 'ERROR'
-			throw error
-		}
+			client.query(
+				Object.assign(statement, { name: nameOf(text, values.length) })
+			)
+		})
 	}
 
 	async function query(text: string, values: unknown[]): Promise<unknown> {

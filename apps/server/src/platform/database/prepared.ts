@@ -1,10 +1,12 @@
 import {
 	type Compilable,
 	type CompiledQuery,
+	type Expression,
 	type RawBuilder,
 	sql
 } from 'kysely'
 
+import { fromJsonInstant } from '#platform/database/column-types'
 import type { Db, Trx } from '#platform/database/tables'
 
 /** Stands for a value while SQL is built, and refuses to be computed with. */
@@ -50,6 +52,32 @@ export function preparedRows<Values extends object, Row>(
 ): (db: Db, values: Values) => Promise<Row[]> {
 	const bind = prepared(build)
 	return async (db, values) => (await db.executeQuery(bind(db, values))).rows
+}
+
+/**
+ * As `preparedRows`, but the rows come as one JSON value, which is several times
+ * quicker to read than a page of cells. JSON has no timestamps, so name them.
+ */
+export function packedRows<Values extends object, Row>(
+	build: (values: Values, db: Db) => Expression<Row>,
+	instants: readonly (keyof Row)[]
+): (db: Db, values: Values) => Promise<Row[]> {
+	const read = preparedRows(
+		(values: Values, db) =>
+			sql<{
+				rows: Record<keyof Row, unknown>[] | null
+			}>`select json_agg(packed) as rows from ${build(values, db)} as packed`
+	)
+	return async (db, values) => {
+		const rows = (await read(db, values))[0]?.rows ?? []
+		for (const row of rows)
+			for (const column of instants) {
+				const text = row[column]
+				if (typeof text === 'string')
+					row[column] = fromJsonInstant(text)
+			}
+		return rows as Row[]
+	}
 }
 
 /**
