@@ -1,3 +1,7 @@
 export { Noticeboard } from '@/components/screens/noticeboard/Noticeboard'
 export { PostDetail } from '@/components/screens/post-detail/PostDetail'
 export { PostForm } from '@/components/screens/post-form/PostForm'
+export { MutedSources } from '@/components/screens/noticeboard/MutedSources'
+export { ReportPost } from '@/components/screens/post-detail/ReportPost'
+export { EditPost } from '@/components/screens/post-form/EditPost'
+export { PostToSeveral } from '@/components/screens/post-form/PostToSeveral'

@@ -1,3 +1,5 @@
+import BellOff from 'lucide-react-native/icons/bell-off'
+import Layers from 'lucide-react-native/icons/layers'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
@@ -6,14 +8,18 @@ import { createPost, listPosts } from '@crime-watch/contract/posts'
 
 import { Page } from '@/components/layout/Page'
 import { Button } from '@/components/ui/button/Button'
+import { MoreButton } from '@/components/ui/button/MoreButton'
 import { PagedList } from '@/components/ui/list/PagedList'
 
 import { useList } from '@/hooks/useList'
+import { useOpenSchemes } from '@/hooks/useOpenSchemes'
 import { useOutbox } from '@/hooks/useOutbox'
+import { useScheme } from '@/hooks/useScheme'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
 import { PendingPost } from './PendingPost'
 import { PostCard } from './PostCard'
+import { usePostActions } from './usePostActions'
 
 export function Noticeboard({
 	navigation,
@@ -22,13 +28,40 @@ export function Noticeboard({
 	const { schemeId } = route.params
 	const list = useList(listPosts, { params: { schemeId } })
 	const pending = useOutbox(createPost, { schemeId }, list.items)
+	const { may } = useScheme()
+	const several = useOpenSchemes().length > 1
+	const actionsFor = usePostActions()
 	const write = {
 		label: 'New post',
 		icon: Plus,
 		onPress: () => navigation.navigate('PostForm', { schemeId })
 	}
 	return (
-		<Page title='Noticeboard' scroll={false} footer={<Button {...write} />}>
+		<Page
+			title='Noticeboard'
+			scroll={false}
+			footer={<Button {...write} />}
+			actions={
+				<MoreButton
+					title='Noticeboard'
+					actions={[
+						several && {
+							label: 'Post to several schemes',
+							icon: Layers,
+							onPress: () => navigation.navigate('PostToSeveral')
+						},
+						may('runScheme') && {
+							label: 'Muted sources',
+							icon: BellOff,
+							onPress: () =>
+								navigation.navigate('MutedSources', {
+									schemeId
+								})
+						}
+					]}
+				/>
+			}
+		>
 			<PagedList
 				list={{
 					...list,
@@ -45,15 +78,7 @@ export function Noticeboard({
 					!('id' in post) ? (
 						<PendingPost item={post} />
 					) : (
-						<PostCard
-							post={post}
-							onPress={() =>
-								navigation.navigate('PostDetail', {
-									schemeId,
-									postId: post.id
-								})
-							}
-						/>
+						<PostCard post={post} actions={actionsFor(post)} />
 					)
 				}
 			/>

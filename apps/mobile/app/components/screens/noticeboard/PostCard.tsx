@@ -1,61 +1,106 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Paperclip from 'lucide-react-native/icons/paperclip'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { Pressable, View } from 'react-native'
 
 import type { Post } from '@crime-watch/contract/posts'
 
-import { PersonAvatar } from '@/components/ui/PersonAvatar'
-import { PersonName } from '@/components/ui/PersonName'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
+import { IconButton } from '@/components/ui/button/IconButton'
+import {
+	ActionCard,
+	type Actions,
+	offered
+} from '@/components/ui/overlay/ActionCard'
 
-import { counted, sayWhen } from '@/utils/words'
+import { useStack } from '@/hooks/useStack'
+import { cn } from '@/utils/cn'
+import { counted } from '@/utils/words'
 
+import { Byline } from './Byline'
 import { PostTags } from './PostTags'
+import { sayOrigin } from './describe-post'
 
 interface Props {
 	post: Post
-	/** The scheme's name, in a list that spans schemes. */
-	source?: string
-	onPress: () => void
+	/** The name of the viewer's scheme, in a list that spans schemes. */
+	schemeName?: string
+	actions?: Actions
 }
 
-export function PostCard({ post, source, onPress }: Props): ReactNode {
+export function PostCard({ post, schemeName, actions = [] }: Props): ReactNode {
+	const stack = useStack()
+	// Holds the id, so that a recycled card never shows another's actions.
+	const [openFor, setOpenFor] = useState<string | null>(null)
+	const showActions =
+		offered(actions).length > 0 ? () => setOpenFor(post.id) : undefined
+	const source = sayOrigin(post) ?? schemeName
+	const extras = [
+		{ icon: Paperclip, count: post.attachments.length, noun: 'attachment' },
+		{ icon: MessageCircle, count: post.commentCount, noun: 'comment' }
+	].filter(extra => extra.count > 0)
+
 	return (
-		<Pressable
-			role='button'
-			onPress={onPress}
-			className='gap-2 rounded-lg bg-card p-gutter active:opacity-70'
-		>
-			<PostTags priority={post.priority} unread={post.unread} />
-			<View className='gap-0.5'>
-				{source && (
-					<Text variant='small' tone='link'>
-						{source}
-					</Text>
+		<View>
+			<Pressable
+				role='button'
+				onPress={() =>
+					stack.navigate('PostDetail', {
+						schemeId: post.viaSchemeId,
+						postId: post.id
+					})
+				}
+				onLongPress={showActions}
+				className='gap-2 rounded-lg bg-card p-gutter active:opacity-70'
+			>
+				<View className={cn('gap-2', showActions && 'pr-8')}>
+					<PostTags post={post} />
+					<View className='gap-0.5'>
+						{!!source && (
+							<Text variant='small' tone='link'>
+								{source}
+							</Text>
+						)}
+						<Text variant='heading' className='leading-snug'>
+							{post.title}
+						</Text>
+						<Text tone='quiet' numberOfLines={2}>
+							{post.body}
+						</Text>
+					</View>
+				</View>
+				{extras.length > 0 && (
+					<View className='flex-row flex-wrap gap-1.5'>
+						{extras.map(({ icon, count, noun }) => (
+							<Tag
+								key={noun}
+								icon={icon}
+								label={counted(count, noun)}
+							/>
+						))}
+					</View>
 				)}
-				<Text variant='heading' className='leading-snug'>
-					{post.title}
-				</Text>
-				<Text tone='quiet' numberOfLines={2}>
-					{post.body}
-				</Text>
-			</View>
-			{post.attachments.length > 0 && (
-				<Tag
-					icon={Paperclip}
-					label={counted(post.attachments.length, 'attachment')}
+				<Byline item={post} />
+			</Pressable>
+			{showActions && (
+				<View className='absolute right-0 top-1'>
+					<IconButton
+						icon={EllipsisVertical}
+						label={`More for ${post.title}`}
+						tone='quiet'
+						onPress={showActions}
+					/>
+				</View>
+			)}
+			{openFor === post.id && (
+				<ActionCard
+					title={post.title}
+					actions={actions}
+					onClose={() => setOpenFor(null)}
 				/>
 			)}
-			<View className='flex-row items-center gap-2 pt-1'>
-				<PersonAvatar person={post.author} size='small' />
-				<View className='flex-1'>
-					<PersonName person={post.author} variant='label' />
-				</View>
-				<Text variant='small' tone='quiet'>
-					{sayWhen(post.createdAt)}
-				</Text>
-			</View>
-		</Pressable>
+		</View>
 	)
 }
