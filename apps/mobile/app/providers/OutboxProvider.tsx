@@ -5,6 +5,7 @@ import { toast } from '@/components/ui/toast'
 import { keepFilesTidy } from '@/services/files/tidy.service'
 import { runOutbox } from '@/services/outbox/outbox.service'
 import { outboxEvents } from '@/services/outbox/sender.service'
+import { followWithdrawals } from '@/services/posts/saved-posts.service'
 
 // The person may have left the screen that marks the item as failed.
 function sayRefusals(): () => void {
@@ -16,6 +17,7 @@ function sayRefusals(): () => void {
 export function OutboxProvider({ children }: PropsWithChildren): ReactNode {
 	useEffect(() => runOutbox(), [])
 	useEffect(() => keepFilesTidy(), [])
+	useEffect(() => followWithdrawals(), [])
 	useEffect(() => sayRefusals(), [])
 	return children
 }

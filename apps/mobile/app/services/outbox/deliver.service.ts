@@ -1,4 +1,5 @@
 import { UPLOAD_GONE } from '@crime-watch/contract/attachments'
+import { DAILY_CAP } from '@crime-watch/contract/post-sharing'
 
 import { ApiError } from '@/services/api/api-error'
 import { sendRequest } from '@/services/api/request.service'
@@ -16,7 +17,8 @@ export function isFinal(error: unknown): error is ApiError {
 		error instanceof ApiError &&
 		error.status >= 400 &&
 		error.status < 500 &&
-		!WORTH_ANOTHER_TRY.includes(error.status)
+		// An alert held back until tomorrow would be stale, and would block the rest.
+		(error.code === DAILY_CAP || !WORTH_ANOTHER_TRY.includes(error.status))
 	)
 }
 

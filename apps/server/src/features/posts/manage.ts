@@ -23,7 +23,6 @@ import {
 	UNPINNED
 } from './activities.ts'
 import { refreshBoards, schemesShowing } from './fan-out.ts'
-import { ownerOfFiles } from './publish.ts'
 import { type PostRow, loadPost, present } from './queries.ts'
 import { withdraw } from './withdraw.ts'
 
@@ -84,7 +83,7 @@ const edit = writes(editPost, async (change, call) => {
 			{
 				itemType: 'post',
 				itemId: post.id,
-				schemeId: ownerOfFiles(ownIds)
+				schemeId: ownIds.length > 1 ? null : standing.schemeId
 			},
 			attachmentIds
 		)

@@ -38,15 +38,12 @@ async function store(
 	return { id, isNew: id === newPostId }
 }
 
-/** The files of a post in several schemes belong to none, so that they outlast any one. */
-export function ownerOfFiles(ownIds: readonly string[]): string | null {
-	return ownIds.length === 1 ? (ownIds[0] ?? null) : null
-}
-
+/** `filesIn` is null for a post to several, whose files must outlast any one scheme. */
 async function putUp(
 	change: Change,
 	post: Draft & { id: string },
-	ownIds: string[]
+	ownIds: string[],
+	filesIn: string | null
 ): Promise<void> {
 	const { trx, now } = change
 	const schemeIds = [
@@ -59,7 +56,7 @@ async function putUp(
 	`.execute(trx)
 	await claimAttachments(
 		change,
-		{ itemType: 'post', itemId: post.id, schemeId: ownerOfFiles(ownIds) },
+		{ itemType: 'post', itemId: post.id, schemeId: filesIn },
 		post.attachmentIds
 	)
 	for (const schemeId of ownIds)
@@ -77,7 +74,7 @@ const toOne = writes(createPost, async (change, call) => {
 	if (isNew) {
 		refuseIf(whyNotPost(standing, draft))
 		if (body.audience === 'all') await assertMayReachAll(change, schemeId)
-		await putUp(change, { ...draft, id }, [schemeId])
+		await putUp(change, { ...draft, id }, [schemeId], schemeId)
 	}
 	return present(call, await loadPost(change.trx, scope, id))
 })
@@ -121,7 +118,8 @@ const toSeveral = writes(postToSeveral, async (change, { caller, body }) => {
 	let postId = await sentBefore(change, authorId, body.clientId)
 	if (!postId && schemeId) {
 		const { id, isNew } = await store(change, { ...draft, schemeId })
-		if (isNew) await putUp(change, { ...draft, schemeId, id }, allowed)
+		if (isNew)
+			await putUp(change, { ...draft, schemeId, id }, allowed, null)
 		postId = id
 	}
 	const showing = postId ? await schemesShowing(change.trx, postId) : []

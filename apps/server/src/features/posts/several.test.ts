@@ -45,9 +45,11 @@ test('permission is checked in each scheme, and each gives its result', async ()
 	const [asMember, stranger] = [await castOf(t), await castOf(t)]
 	await enrol(t, asMember.schemeId, officer)
 	await editMembership(t, pubs.schemeId, officer, { status: 'suspended' })
+	const file = await upload(t, officer, asMember.schemeId)
 	const all = [asMember, shops, pubs, stranger]
 	const { items } = await send({
 		priority: 'urgent',
+		attachmentIds: [file.id],
 		schemeIds: all.map(cast => cast.schemeId)
 	})
 	expect(items).toMatchObject([
@@ -58,6 +60,7 @@ test('permission is checked in each scheme, and each gives its result', async ()
 	])
 	const boards = await Promise.all(all.map(board))
 	expect(boards.map(posts => posts.length)).toEqual([0, 1, 0, 0])
+	expect(await canOpen(t, shops.member, file.id)).toBe(true)
 	expect((await send({ schemeIds: [pubs.schemeId] })).postId).toBeNull()
 })
 

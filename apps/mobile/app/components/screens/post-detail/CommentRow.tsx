@@ -33,7 +33,7 @@ export function CommentRow({ comment }: { comment: Comment }): ReactNode {
 	}
 
 	return (
-		<View className='flex-row items-start pl-gutter'>
+		<View className='flex-row items-start pl-gutter pt-1'>
 			<View
 				className={cn(
 					'flex-1 gap-1.5 pb-3 pt-1',

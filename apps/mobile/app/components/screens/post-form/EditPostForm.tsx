@@ -48,7 +48,7 @@ export function EditPostForm({ post }: { post: OpenPost }): ReactNode {
 		>
 			{schemes > 1 && (
 				<Notice>
-					Your change will show in all {counted(schemes, 'scheme')}.
+					Your change will show in {counted(schemes, 'scheme')}.
 					Nobody is notified again.
 				</Notice>
 			)}

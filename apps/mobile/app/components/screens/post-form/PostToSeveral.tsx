@@ -44,14 +44,24 @@ export function PostToSeveral(): ReactNode {
 			setOutcomes(items)
 		}
 	})
-	const urgent =
-		useWatch({ control: form.control, name: 'priority' }) === 'urgent'
+	const [priority, chosen] = useWatch({
+		control: form.control,
+		name: ['priority', 'schemeIds']
+	})
+	const urgent = priority === 'urgent'
+	const noneChosen = chosen.length === 0 ? 'Tick at least one scheme.' : null
 	if (outcomes) return <SeveralResults outcomes={outcomes} />
 
 	return (
 		<Page
 			title='Post to several schemes'
-			footer={<SubmitButton form={form} label='Post' whyNot={offline} />}
+			footer={
+				<SubmitButton
+					form={form}
+					label='Post'
+					whyNot={offline ?? noneChosen}
+				/>
+			}
 		>
 			<PostFields form={form} />
 			<ChoiceField
