@@ -11,6 +11,8 @@ import { reactions } from './reactions.ts'
 import { reads } from './reads.ts'
 import { sources } from './sources.ts'
 
+export { unreadPosts }
+
 export const feature: Feature = {
 	endpoints: [
 		...reads,
