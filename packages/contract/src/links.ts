@@ -46,11 +46,14 @@ export const listLinks = route({
 	method: 'GET',
 	path: '/schemes/:schemeId/links',
 	summary:
-		'The scheme’s links by name. Only a Coordinator also sees requests',
+		'The scheme’s links by name. A Coordinator also sees requests, those to answer first',
 	access: 'member',
 	topics: ['links'],
 	query: pageQuery,
-	reply: pageOf(link)
+	reply: pageOf(link).extend({
+		/** Requests that await the caller's answer. */
+		waiting: z.number()
+	})
 })
 
 export const askToLink = route({

@@ -1,3 +1,5 @@
+import { useEffect } from 'react'
+
 import type { MyScheme } from '@crime-watch/contract/my-schemes'
 
 import { schemeChosen } from '@/store/saved/saved.slice'
@@ -22,5 +24,10 @@ export function useChosenScheme(): {
 		schemes.find(item => !item.barrier) ??
 		schemes[0] ??
 		null
+	// Held from first sight, so that being let into another scheme never moves Home unasked.
+	const firstId = chosenId ? undefined : chosen?.scheme.id
+	useEffect(() => {
+		if (firstId && !store.getState().saved.chosenSchemeId) choose(firstId)
+	}, [firstId])
 	return { chosen, choose }
 }

@@ -1,5 +1,6 @@
 import {
 	type Preferences,
+	type SchemeGrouping,
 	type ThemeChoice,
 	preferencesChanged
 } from '@/store/preferences/preferences.slice'
@@ -11,6 +12,12 @@ function setTheme(theme: ThemeChoice): void {
 	store.dispatch(preferencesChanged({ theme }))
 }
 
-export function usePreferences(): Preferences & { setTheme: typeof setTheme } {
-	return { ...useStoreValue(state => state.preferences), setTheme }
+function setSchemeGrouping(schemeGrouping: SchemeGrouping): void {
+	store.dispatch(preferencesChanged({ schemeGrouping }))
+}
+
+const SETTERS = { setTheme, setSchemeGrouping }
+
+export function usePreferences(): Preferences & typeof SETTERS {
+	return { ...useStoreValue(state => state.preferences), ...SETTERS }
 }

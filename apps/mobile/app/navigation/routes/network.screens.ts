@@ -1,2 +1,5 @@
 export { MySchemes } from '@/components/screens/my-schemes/MySchemes'
 export { Alerts } from '@/components/screens/alerts/Alerts'
+export { SchemeDirectory as Directory } from '@/components/screens/directory/SchemeDirectory'
+export { Links } from '@/components/screens/links/Links'
+export { Verification } from '@/components/screens/verification/Verification'

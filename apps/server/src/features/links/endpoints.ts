@@ -13,6 +13,7 @@ import { conflict, forbidden, found } from '#access/refusal'
 import { accept, direct, end } from './actions.ts'
 import { askToLinkEndpoint } from './ask.ts'
 import { loadLink, visibleLinks } from './present.ts'
+import { waitingLinks } from './queries.ts'
 import { CANCELLED, DECLINED, ENDED, record } from './record.ts'
 import type { LinkSide } from './tables.ts'
 
@@ -32,11 +33,15 @@ async function lockSide(
 }
 
 export const endpoints: Endpoint[] = [
-	answers(listLinks, ({ db, scope, query }) =>
-		paginate(visibleLinks(db, scope), query, {
-			by: ['schemes.name', 'links.id']
-		})
-	),
+	answers(listLinks, async ({ db, scope, query }) => {
+		const page = await paginate(
+			db.selectFrom(visibleLinks(db, scope).as('link')).selectAll(),
+			query,
+			{ by: ['settled', 'name', 'id'] }
+		)
+		const { length } = await waitingLinks(db, scope).execute()
+		return { ...page, waiting: length }
+	}),
 
 	askToLinkEndpoint,
 

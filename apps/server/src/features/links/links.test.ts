@@ -117,6 +117,21 @@ test('each direction needs both sides, and switching one off withdraws only that
 	expect(stopped).toEqual([{ fromId: a.schemeId, toId: b.schemeId }])
 })
 
+test('requests to answer come first, on every page', async () => {
+	const [a, b] = await pair()
+	const c = await castOf(t, 'Castle Hotels')
+	await linkSchemes(t, a, c)
+	await ask(b, c)
+	const page = cursor =>
+		t.call(c.coordinator, listLinks, {
+			params: c.params,
+			query: { limit: 1, cursor }
+		})
+	const first = await page(undefined)
+	expect(first).toMatchObject({ items: [{ status: 'incoming' }], waiting: 1 })
+	expect((await page(first.next)).items).toMatchObject([{ status: 'active' }])
+})
+
 test('links do not chain', async () => {
 	const [a, b] = await pair()
 	const c = await castOf(t, 'Castle Hotels')

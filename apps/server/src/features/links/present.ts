@@ -15,7 +15,7 @@ const STATUS = sql<Link['status']>`case
 export function visibleLinks(
 	db: Db,
 	scope: Scope
-): Selection<'links' | 'schemes', Link & { name: string }> {
+): Selection<'links' | 'schemes', Link & { settled: boolean; name: string }> {
 	return db
 		.selectFrom('links')
 		.innerJoin(scope.mine, 'mine.schemeId', 'links.schemeId')
@@ -29,6 +29,7 @@ export function visibleLinks(
 			'links.acceptedAt',
 			'schemes.name',
 			STATUS.as('status'),
+			sql<boolean>`${STATUS} <> 'incoming'`.as('settled'),
 			sql<Link['other']>`json_build_object(
 				'id', schemes.id, 'name', schemes.name, 'type', schemes.type, 'town', schemes.town,
 				'slug', schemes.slug, 'verified', schemes."verifiedAt" is not null

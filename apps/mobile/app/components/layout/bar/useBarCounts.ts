@@ -1,6 +1,9 @@
+import { countAlerts } from '@crime-watch/contract/posts'
+
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useMySchemes } from '@/hooks/useMySchemes'
-import { waitingIn } from '@/utils/waiting'
+import { useRead } from '@/hooks/useRead'
+import { waitingElsewhere, waitingIn } from '@/utils/waiting'
 
 import type { Destination } from './destinations.data'
 
@@ -8,6 +11,10 @@ import type { Destination } from './destinations.data'
 export function useBarCounts(): Partial<Record<Destination['name'], number>> {
 	const { schemes } = useMySchemes()
 	const { chosen } = useChosenScheme()
-	const here = chosen ? waitingIn(chosen) : 0
-	return { Home: here, MySchemes: waitingIn(...schemes) - here }
+	const alerts = useRead(countAlerts).data
+	return {
+		Home: chosen ? waitingIn(chosen) : 0,
+		MySchemes: waitingElsewhere(schemes, chosen),
+		Alerts: alerts?.unread
+	}
 }

@@ -4,13 +4,16 @@ import { Pressable, View } from 'react-native'
 
 import type { MyScheme } from '@crime-watch/contract/my-schemes'
 
+import { Count } from '@/components/ui/Count'
 import { Heading } from '@/components/ui/Heading'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 
 import { useLargeText } from '@/hooks/useLargeText'
 import { useMe } from '@/hooks/useMe'
+import { useMySchemes } from '@/hooks/useMySchemes'
 import { cn } from '@/utils/cn'
+import { waitingElsewhere } from '@/utils/waiting'
 
 import { describeScheme } from '../my-schemes/describe-scheme'
 import { SchemeSwitcher } from './SchemeSwitcher'
@@ -18,6 +21,8 @@ import { greeting } from './greeting'
 
 export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
 	const me = useMe()
+	const { schemes } = useMySchemes()
+	const elsewhere = waitingElsewhere(schemes, chosen)
 	const stacked = useLargeText()
 	const [switching, setSwitching] = useState(false)
 	return (
@@ -46,22 +51,36 @@ export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
 						</Text>
 					)}
 				</View>
-				{chosen && (
-					<Pressable
-						role='button'
-						aria-label='Switch scheme'
-						onPress={() => setSwitching(true)}
-						className='min-h-control flex-row items-center gap-1 rounded-full bg-on-action/15 pl-4 pr-3 active:opacity-70'
-					>
-						<Text
-							variant='label'
-							tone='onAction'
-							maxFontSizeMultiplier={1.3}
+				{schemes.length > 1 && (
+					<View>
+						<Pressable
+							role='button'
+							aria-label='Switch scheme'
+							accessibilityHint={`${elsewhere} waiting in other schemes`}
+							onPress={() => setSwitching(true)}
+							className='min-h-control flex-row items-center gap-1 rounded-full bg-on-action/15 pl-4 pr-3 active:opacity-70'
 						>
-							Switch
-						</Text>
-						<Icon icon={ChevronsUpDown} size={16} tone='onAction' />
-					</Pressable>
+							<Text
+								variant='label'
+								tone='onAction'
+								maxFontSizeMultiplier={1.3}
+							>
+								Switch
+							</Text>
+							<Icon
+								icon={ChevronsUpDown}
+								size={16}
+								tone='onAction'
+							/>
+						</Pressable>
+						<View
+							testID='waiting-elsewhere'
+							pointerEvents='none'
+							className='absolute -right-1 -top-1'
+						>
+							<Count count={elsewhere} />
+						</View>
+					</View>
 				)}
 			</View>
 			{switching && (

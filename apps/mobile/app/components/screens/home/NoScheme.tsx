@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { EmptyState } from '@/components/ui/EmptyState'
 
-import { WaysIn } from '../my-schemes/WaysIn'
+import { Entries } from '../my-schemes/Entries'
 
 export function NoScheme(): ReactNode {
 	return (
@@ -14,7 +14,7 @@ export function NoScheme(): ReactNode {
 				title='You are not in a scheme yet'
 				hint='A scheme is where local businesses, police and the council warn each other and act together.'
 			/>
-			<WaysIn />
+			<Entries />
 		</View>
 	)
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
+import { Entries } from '../my-schemes/Entries'
 import { SchemeList } from '../my-schemes/SchemeList'
-import { WaysIn } from '../my-schemes/WaysIn'
 
 export function SchemeSwitcher({
 	onClose
@@ -13,8 +13,9 @@ export function SchemeSwitcher({
 	return (
 		<Sheet title='Switch scheme' scroll={false} onClose={onClose}>
 			<SchemeList
+				brief
 				onChosen={onClose}
-				footer={<WaysIn onLeave={onClose} />}
+				footer={<Entries onLeave={onClose} />}
 			/>
 		</Sheet>
 	)

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
 
+import { askForAccess } from '@crime-watch/contract/directory'
 import { askToJoin } from '@crime-watch/contract/joining'
+import { isOfficial } from '@crime-watch/contract/people'
 
 import { Card } from '@/components/ui/Card'
 import { Detail } from '@/components/ui/Detail'
@@ -16,8 +18,9 @@ import { useWrite } from '@/hooks/useWrite'
 
 export function RequestForm({ token }: { token: string }): ReactNode {
 	const stack = useStack()
-	const { displayName, email, emailVerified, premises } = useMe()
+	const { displayName, email, emailVerified, premises, badge } = useMe()
 	const [ask] = useWrite(askToJoin)
+	const [askAsOfficer] = useWrite(askForAccess)
 	const form = useSchemaForm({
 		schema: askToJoin.body,
 		defaults: { premises: premises ?? '' },
@@ -31,6 +34,17 @@ export function RequestForm({ token }: { token: string }): ReactNode {
 				<Detail label='Your name' value={displayName} />
 				<Detail label='Your email address' value={email} />
 			</Card>
+			{isOfficial(badge) && (
+				<Notice
+					title='Here as an officer?'
+					action={{
+						label: 'Ask for access as an Authority',
+						onPress: () => askAsOfficer({ body: { token } })
+					}}
+				>
+					The Coordinator will see your name, email address and badge.
+				</Notice>
+			)}
 			{emailVerified ? (
 				<>
 					<TextField

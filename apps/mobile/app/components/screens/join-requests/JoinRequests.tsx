@@ -26,7 +26,7 @@ export function JoinRequests({
 	const params = { schemeId: route.params.schemeId }
 	const list = useList(listJoinRequests, { params })
 	const [ticked, setTicked] = useState<string[] | null>(null)
-	const answer = useAnswer(() => setTicked(null))
+	const answer = useAnswer(list.items, () => setTicked(null))
 	const listed = list.items.map(request => request.id)
 	const chosen = ticked?.filter(id => listed.includes(id))
 
@@ -89,7 +89,7 @@ export function JoinRequests({
 				empty={{
 					icon: DoorOpen,
 					title: 'Nobody is waiting',
-					hint: 'People who ask through your join link or poster appear here.',
+					hint: 'People who ask through your join link, your poster or the directory appear here.',
 					action: {
 						label: 'Open the join link',
 						onPress: () => navigation.navigate('JoinLink', params)

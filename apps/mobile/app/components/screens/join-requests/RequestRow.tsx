@@ -21,14 +21,22 @@ interface Props {
 }
 
 const FORMER = 'Former member'
+const AS_AUTHORITY = 'Asks to be an Authority'
 
 export function RequestRow({ request, onAnswer, tick }: Props): ReactNode {
-	const { id, displayName, email, premises, formerMember } = request
+	const { id, displayName, email, role, formerMember } = request
+	const asOfficer = role === 'authority'
+	const about = asOfficer ? request.note : request.premises
 	if (tick)
 		return (
 			<TickRow
 				label={displayName}
-				hint={[formerMember && FORMER, premises, email]
+				hint={[
+					formerMember && FORMER,
+					asOfficer && AS_AUTHORITY,
+					about,
+					email
+				]
 					.filter(Boolean)
 					.join(' · ')}
 				{...tick}
@@ -39,12 +47,14 @@ export function RequestRow({ request, onAnswer, tick }: Props): ReactNode {
 			avatar={<Avatar name={displayName} />}
 			title={displayName}
 			badge={request.badge}
-			preview={premises}
+			personRole={role}
+			preview={about}
 			tags={
 				<>
 					<Text variant='small' className='w-full'>
 						{email}
 					</Text>
+					{asOfficer && <Tag label={AS_AUTHORITY} tone='accent' />}
 					{formerMember && <Tag label={FORMER} tone='warning' />}
 					{request.newPremises && (
 						<Tag label='New premises' tone='info' />

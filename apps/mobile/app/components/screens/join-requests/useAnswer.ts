@@ -1,5 +1,6 @@
 import {
 	type JoinAnswer,
+	type JoinRequest,
 	answerJoinRequests
 } from '@crime-watch/contract/joining'
 
@@ -25,20 +26,28 @@ const WORDS = {
 	}
 }
 
+const AUTHORITY_WARNING =
+	'Anyone who asked to be an Authority will be one, and so can see the gallery and read the scheme’s reports. A badge proves only a work mailbox, so check that they cover your area.'
+
 export type Answer = (
 	answer: JoinAnswer,
 	ids: string[],
 	who: string
 ) => Promise<void>
 
-export function useAnswer(onDone: () => void): Answer {
+export function useAnswer(requests: JoinRequest[], onDone: () => void): Answer {
 	const { schemeId } = useScheme()
 	const confirm = useConfirm()
 	return async (answer, ids, who) => {
 		const { action, message, outcome } = WORDS[answer]
+		const makesAuthority =
+			answer === 'approve' &&
+			requests.some(
+				({ id, role }) => role === 'authority' && ids.includes(id)
+			)
 		const sure = await confirm({
 			title: `${action} ${who}?`,
-			message,
+			message: makesAuthority ? AUTHORITY_WARNING : message,
 			action,
 			destructive: answer === 'decline'
 		})

@@ -2,6 +2,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import Eye from 'lucide-react-native/icons/eye'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
+import Link2 from 'lucide-react-native/icons/link-2'
 import MailPlus from 'lucide-react-native/icons/mail-plus'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import Settings from 'lucide-react-native/icons/settings'
@@ -16,6 +17,7 @@ import type { Glyph } from '@/types/icon.types'
 
 import { DeletionsWaiting } from '../deletions/DeletionsWaiting'
 import { RequestCount } from '../join-requests/RequestCount'
+import { LinksWaiting } from '../links/LinksWaiting'
 import type { SchemeScreen } from '../scheme-settings/settings-rows.data'
 import { ReviewDue } from './ReviewDue'
 
@@ -100,6 +102,13 @@ export const HUB_GROUPS: Record<string, HubRow[]> = {
 			icon: Store,
 			title: 'Premises',
 			preview: 'The businesses in the scheme, and who works at each.'
+		},
+		{
+			screen: 'Links',
+			icon: Link2,
+			title: 'Linked schemes',
+			preview: 'The other schemes that this one shares posts with.',
+			Waiting: LinksWaiting
 		},
 		{
 			screen: 'SchemeSettings',

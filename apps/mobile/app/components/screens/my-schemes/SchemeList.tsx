@@ -1,40 +1,73 @@
 import Layers from 'lucide-react-native/icons/layers'
 import { type ReactNode, useState } from 'react'
 
+import { Chips } from '@/components/ui/Chips'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { PagedList } from '@/components/ui/list/PagedList'
 
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useMySchemes } from '@/hooks/useMySchemes'
+import { usePreferences } from '@/hooks/usePreferences'
+import { optionsFrom } from '@/utils/options'
 import { matches } from '@/utils/words'
 
 import { SchemeRow } from './SchemeRow'
+import { arrange } from './arrange'
 
+const GROUP_FROM = 4
 const SEARCH_FROM = 7
 
+const GROUPINGS = optionsFrom({
+	pressing: 'Most pressing',
+	town: 'Town',
+	force: 'Force area'
+})
+
 interface Props {
+	/** For the switcher, which leaves arranging to My schemes. */
+	brief?: boolean
 	/** Called once a scheme has become the one on Home. */
 	onChosen: () => void
 	footer?: ReactNode
 }
 
-export function SchemeList({ onChosen, footer }: Props): ReactNode {
+export function SchemeList({ brief, onChosen, footer }: Props): ReactNode {
 	const read = useMySchemes()
 	const { chosen, choose } = useChosenScheme()
+	const { schemeGrouping, setSchemeGrouping } = usePreferences()
 	const [search, setSearch] = useState('')
-	const items = read.schemes.filter(({ scheme }) =>
-		matches(search, scheme.name, scheme.town)
+	const grouped = read.schemes.length >= GROUP_FROM
+	const searchable = read.schemes.length >= SEARCH_FROM || !!search
+	const regroupable = grouped && !brief
+	const items = arrange(
+		read.schemes.filter(({ scheme, forceName }) =>
+			matches(search, scheme.name, scheme.town, forceName)
+		),
+		regroupable ? schemeGrouping : 'pressing'
 	)
 	return (
 		<PagedList
 			list={{ ...read, items }}
-			keyOf={({ scheme }) => scheme.id}
+			keyOf={({ mine }) => mine.scheme.id}
+			sectionOf={grouped ? ({ section }) => section : undefined}
 			header={
-				(read.schemes.length >= SEARCH_FROM || !!search) && (
-					<SearchBox
-						label='Search your schemes'
-						onSearch={setSearch}
-					/>
+				(searchable || regroupable) && (
+					<>
+						{searchable && (
+							<SearchBox
+								label='Search your schemes'
+								onSearch={setSearch}
+							/>
+						)}
+						{regroupable && (
+							<Chips
+								label='Group by'
+								options={GROUPINGS}
+								value={schemeGrouping}
+								onChange={setSchemeGrouping}
+							/>
+						)}
+					</>
 				)
 			}
 			footer={footer}
@@ -43,7 +76,7 @@ export function SchemeList({ onChosen, footer }: Props): ReactNode {
 					? {
 							icon: Layers,
 							title: 'No scheme matches',
-							hint: 'Try part of its name or town.'
+							hint: 'Try part of its name, town or force area.'
 						}
 					: {
 							icon: Layers,
@@ -51,9 +84,10 @@ export function SchemeList({ onChosen, footer }: Props): ReactNode {
 							hint: 'Join one with a code, or create your own.'
 						}
 			}
-			renderItem={mine => (
+			renderItem={({ mine }) => (
 				<SchemeRow
 					mine={mine}
+					brief={brief}
 					current={mine.scheme.id === chosen?.scheme.id}
 					onPress={() => {
 						choose(mine.scheme.id)

@@ -1,28 +1,24 @@
-import BedDouble from 'lucide-react-native/icons/bed-double'
-import Beer from 'lucide-react-native/icons/beer'
-import Building from 'lucide-react-native/icons/building'
-import Shield from 'lucide-react-native/icons/shield'
-import Store from 'lucide-react-native/icons/store'
+import Bell from 'lucide-react-native/icons/bell'
+import BellOff from 'lucide-react-native/icons/bell-off'
+import Star from 'lucide-react-native/icons/star'
 import type { ReactNode } from 'react'
 
+import { sayDay } from '@crime-watch/contract/london'
 import type { Barrier } from '@crime-watch/contract/membership'
-import type { MyScheme } from '@crime-watch/contract/my-schemes'
+import { type MyScheme, arrangeScheme } from '@crime-watch/contract/my-schemes'
 
 import { Count } from '@/components/ui/Count'
 import { Tag } from '@/components/ui/Tag'
+import { Text } from '@/components/ui/Text'
 import { Row } from '@/components/ui/list/Row'
+import type { Actions } from '@/components/ui/overlay/ActionCard'
 
-import { waitingIn } from '@/utils/waiting'
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
+import { callApi } from '@/services/api/call-api.service'
+import { callsFrom } from '@/utils/waiting'
 
-import { describeScheme } from './describe-scheme'
-
-const TYPE_ICONS = {
-	pub: Beer,
-	shop: Store,
-	town: Building,
-	hotel: BedDouble,
-	other: Shield
-}
+import { describeScheme, describeWaiting } from './describe-scheme'
+import { TYPE_ICONS } from './type-icons.data'
 
 const BARRIER_LABELS: Record<Barrier, string> = {
 	removed: 'Removed',
@@ -33,32 +29,71 @@ const BARRIER_LABELS: Record<Barrier, string> = {
 	agreement: 'Rules to accept'
 }
 
+function choices(
+	{ scheme, favourite, muted }: MyScheme,
+	whyNot: string | null
+): Actions {
+	const params = { schemeId: scheme.id }
+	return [
+		{
+			label: favourite ? 'Remove from favourites' : 'Add to favourites',
+			icon: Star,
+			whyNot,
+			onPress: () =>
+				callApi(arrangeScheme, {
+					params,
+					body: { favourite: !favourite }
+				})
+		},
+		{
+			label: muted ? 'Unmute' : 'Mute all but urgent posts',
+			icon: muted ? Bell : BellOff,
+			whyNot,
+			onPress: () =>
+				callApi(arrangeScheme, { params, body: { muted: !muted } })
+		}
+	]
+}
+
 interface Props {
 	mine: MyScheme
 	current: boolean
+	brief?: boolean
 	onPress: () => void
 }
 
-export function SchemeRow({ mine, current, onPress }: Props): ReactNode {
-	const waiting = waitingIn(mine)
+export function SchemeRow({ mine, current, brief, onPress }: Props): ReactNode {
+	const { scheme, membership, barrier, urgent } = mine
+	const offline = useNeedsConnection()
+	const waiting = describeWaiting(mine)
+	const calls = callsFrom(mine)
+	const tags = [
+		current && <Tag key='current' tone='accent' label='Current' />,
+		urgent > 0 && (
+			<Tag key='urgent' tone='danger' label={`${urgent} urgent`} />
+		),
+		barrier && (
+			<Tag key='barrier' tone='warning' label={BARRIER_LABELS[barrier]} />
+		),
+		mine.favourite && <Tag key='favourite' icon={Star} label='Favourite' />,
+		mine.muted && <Tag key='muted' icon={BellOff} label='Muted' />,
+		membership.endsAt && (
+			<Tag key='ends' label={`Ends ${sayDay(membership.endsAt)}`} />
+		),
+		waiting && (
+			<Text key='waiting' variant='small' className='shrink'>
+				{waiting}
+			</Text>
+		)
+	].filter(Boolean)
 	return (
 		<Row
-			icon={TYPE_ICONS[mine.scheme.type]}
-			title={mine.scheme.name}
+			icon={TYPE_ICONS[scheme.type]}
+			title={scheme.name}
 			preview={describeScheme(mine)}
-			tags={
-				mine.barrier && (
-					<Tag tone='warning' label={BARRIER_LABELS[mine.barrier]} />
-				)
-			}
-			trailing={
-				(current || waiting > 0) && (
-					<>
-						<Count count={waiting} />
-						{current && <Tag tone='accent' label='Current' />}
-					</>
-				)
-			}
+			tags={tags.length > 0 && tags}
+			trailing={calls > 0 && <Count count={calls} />}
+			actions={brief ? undefined : choices(mine, offline)}
 			onPress={onPress}
 		/>
 	)

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react'
 import { Card } from '@/components/ui/Card'
 import { Row } from '@/components/ui/list/Row'
 
+import { OtherSchemesRow } from '../my-schemes/OtherSchemesRow'
 import { DetailsSheet } from './DetailsSheet'
 import { PhotoRow } from './PhotoRow'
 
@@ -19,6 +20,7 @@ export function ProfileTab(): ReactNode {
 					onPress={() => setEditing(true)}
 				/>
 				<PhotoRow />
+				<OtherSchemesRow />
 			</Card>
 			{editing && <DetailsSheet onClose={() => setEditing(false)} />}
 		</>

@@ -1,3 +1,5 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check'
+import Link2 from 'lucide-react-native/icons/link-2'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Store from 'lucide-react-native/icons/store'
 
@@ -10,6 +12,7 @@ import type {
 	ScreenParams
 } from '@/navigation/navigation.types'
 import type { Glyph } from '@/types/icon.types'
+import { counted } from '@/utils/words'
 
 /** The screens that need only a scheme to open. */
 export type SchemeScreen = {
@@ -39,6 +42,26 @@ export const SETTINGS_GROUPS: Record<string, SettingsRow[]> = {
 			icon: Store,
 			title: 'Premises',
 			preview: 'The businesses in the scheme, and who works at each.'
+		}
+	],
+	'Other schemes': [
+		{
+			screen: 'Verification',
+			icon: BadgeCheck,
+			title: 'Verification and directory',
+			preview: ({ verified }) =>
+				verified
+					? 'Verified. Choose whether people can find this scheme.'
+					: 'Not verified yet. See how to get verified.'
+		},
+		{
+			screen: 'Links',
+			icon: Link2,
+			title: 'Linked schemes',
+			preview: ({ linkedSchemeIds: { length } }) =>
+				length > 0
+					? `Linked with ${counted(length, 'scheme')}.`
+					: 'Share posts with a neighbouring scheme.'
 		}
 	]
 }

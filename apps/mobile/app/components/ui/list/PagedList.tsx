@@ -8,6 +8,7 @@ import type { List } from '@/hooks/useList'
 import { cn } from '@/utils/cn'
 
 import { EmptyState, type EmptyStateProps } from '../EmptyState'
+import { Heading } from '../Heading'
 import { LoadFailure } from '../LoadFailure'
 import { Notice } from '../Notice'
 import { Spinner } from '../Spinner'
@@ -28,6 +29,8 @@ interface Props<Item> {
 	footer?: ReactNode
 	/** `rows` join into one card, `cards` stand apart, and a number makes a grid. */
 	layout?: 'rows' | 'cards' | number
+	/** Heads each run of rows for which it gives the same title. */
+	sectionOf?: (item: Item) => string
 }
 
 const GRID_GAP = 12
@@ -40,7 +43,8 @@ export function PagedList<Item>({
 	empty,
 	header,
 	footer,
-	layout = 'rows'
+	layout = 'rows',
+	sectionOf
 }: Props<Item>): ReactNode {
 	const { items, error } = list
 	const [pulled, setPulled] = useState(false)
@@ -53,14 +57,24 @@ export function PagedList<Item>({
 		setPulled(false)
 	}
 
+	/** Whether a run of rows ends just before this index. */
+	function breaksAt(index: number): boolean {
+		const [before, after] = [items[index - 1], items[index]]
+		return (
+			before === undefined ||
+			after === undefined ||
+			sectionOf?.(before) !== sectionOf?.(after)
+		)
+	}
+
 	const frame = (index: number): string =>
 		layout === 'rows'
 			? cn(
 					'overflow-hidden bg-card',
-					index === 0 ? 'rounded-t-lg' : 'border-t border-rule',
-					index === items.length - 1 && 'rounded-b-lg'
+					breaksAt(index) ? 'rounded-t-lg' : 'border-t border-rule',
+					breaksAt(index + 1) && 'rounded-b-lg'
 				)
-			: 'pb-3'
+			: cn('pb-3', grid && 'grow')
 
 	return (
 		<FlashList
@@ -68,12 +82,23 @@ export function PagedList<Item>({
 			keyExtractor={keyOf}
 			numColumns={grid ? layout : 1}
 			renderItem={({ item, index }) => (
-				<View
-					className={frame(index)}
-					style={{ marginHorizontal: inset }}
-				>
-					{renderItem(item)}
-				</View>
+				<>
+					{sectionOf && breaksAt(index) && (
+						<Heading
+							variant='label'
+							tone='quiet'
+							className={cn('pb-2', index > 0 && 'pt-5')}
+						>
+							{sectionOf(item)}
+						</Heading>
+					)}
+					<View
+						className={frame(index)}
+						style={{ marginHorizontal: inset }}
+					>
+						{renderItem(item)}
+					</View>
+				</>
 			)}
 			// New items belong in view at the top, not above the fold.
 			maintainVisibleContentPosition={{ disabled: true }}

@@ -6,6 +6,8 @@ import {
 	useSafeAreaInsets
 } from 'react-native-safe-area-context'
 
+import { SchemeReminder } from '@/components/layout/SchemeReminder'
+
 import { Heading } from '../Heading'
 import { IconButton } from '../button/IconButton'
 import { Overlay } from './Overlay'
@@ -58,7 +60,10 @@ export function Sheet({
 						}}
 					>
 						<View className='flex-row items-center gap-2 py-2 pl-gutter pr-1'>
-							<Heading className='flex-1'>{title}</Heading>
+							<View className='flex-1'>
+								<SchemeReminder />
+								<Heading>{title}</Heading>
+							</View>
 							<IconButton
 								icon={X}
 								label='Close'

@@ -1,0 +1,45 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { type ReactNode, useState } from 'react'
+
+import type { ListedArea } from '@crime-watch/contract/directory'
+
+import { Notice } from '@/components/ui/Notice'
+
+import { counted } from '@/utils/words'
+
+import { AskAsOfficer } from './AskAsOfficer'
+
+/** Lets an officer ask every listed scheme in the area on show. */
+export function AreaOffer({ area }: { area?: ListedArea }): ReactNode {
+	const [asking, setAsking] = useState(false)
+	if (!area)
+		return (
+			<Notice icon={ShieldCheck}>
+				Choose a force area to ask all its schemes for access at once.
+			</Notice>
+		)
+	return (
+		<>
+			{area.unasked > 1 && (
+				<Notice
+					icon={ShieldCheck}
+					title='Do you cover this area?'
+					action={{
+						label: `Ask all ${area.unasked}`,
+						onPress: () => setAsking(true)
+					}}
+				>
+					Ask {counted(area.unasked, 'scheme')} for access in one go.
+					Each decides for itself.
+				</Notice>
+			)}
+			{asking && (
+				<AskAsOfficer
+					title={`Ask every listed scheme in ${area.name}`}
+					which={{ forceArea: area.id }}
+					onClose={() => setAsking(false)}
+				/>
+			)}
+		</>
+	)
+}

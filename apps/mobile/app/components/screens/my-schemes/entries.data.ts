@@ -1,0 +1,44 @@
+import Compass from 'lucide-react-native/icons/compass'
+import Plus from 'lucide-react-native/icons/plus'
+import Ticket from 'lucide-react-native/icons/ticket'
+import type { ComponentType } from 'react'
+
+import type { ScreenName, ScreenParams } from '@/navigation/navigation.types'
+import type { Glyph } from '@/types/icon.types'
+
+export interface Entry {
+	screen: {
+		[Name in ScreenName]: undefined extends ScreenParams[Name]
+			? Name
+			: never
+	}[ScreenName]
+	icon: Glyph
+	title: string
+	preview: string
+	/** Hides it from someone in fewer schemes than this. */
+	fromSchemes?: number
+	/** Draws how many things wait there. */
+	Waiting?: ComponentType
+}
+
+/** The screens that belong to no one scheme. */
+export const ENTRIES: Entry[] = [
+	{
+		screen: 'EnterCode',
+		icon: Ticket,
+		title: 'Enter a code',
+		preview: 'Join a scheme that has invited you.'
+	},
+	{
+		screen: 'Directory',
+		icon: Compass,
+		title: 'Directory',
+		preview: 'Find a scheme near you, and ask to join.'
+	},
+	{
+		screen: 'CreateScheme',
+		icon: Plus,
+		title: 'Create a scheme',
+		preview: 'Start a pub, shop, town or hotel watch.'
+	}
+]

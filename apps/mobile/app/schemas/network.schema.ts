@@ -1,0 +1,31 @@
+import { z } from 'zod'
+
+import { accessNote } from '@crime-watch/contract/directory'
+import { askToLink } from '@crime-watch/contract/links'
+import { slug } from '@crime-watch/contract/schemes'
+
+const JOIN_LINK = /\/join\/ask\//
+
+function lastPart(address: string): string {
+	return (
+		address
+			.trim()
+			.replace(/\/*([?#].*)?$/, '')
+			.split('/')
+			.at(-1) ?? ''
+	)
+}
+
+/** A scheme's slug, typed alone or pasted as the address of its public page. */
+const webAddress = z.string().transform(lastPart).pipe(slug)
+
+export const linkForm = askToLink.body.extend({ slug: webAddress })
+
+export const accessForm = z.object({ note: accessNote })
+
+export const unlistedForm = accessForm
+	.extend({ slug: z.string().trim().min(1) })
+	.transform(({ slug: address, note }) => ({
+		note,
+		[JOIN_LINK.test(address) ? 'token' : 'slug']: lastPart(address)
+	}))
