@@ -49,7 +49,7 @@ export const colleague = z.object({
 export type Colleague = z.infer<typeof colleague>
 
 export const coveredScheme = schemeLabel.extend({
-	/** Each with their role. Nobody means a gap. */
+	/** Those with access now. Nobody means a gap. */
 	holders: z.array(z.object({ person, endsAt: instant.nullable() })),
 	/** The names of the business's confirmed premises. */
 	premises: z.array(z.string()),
@@ -117,7 +117,7 @@ export const listColleagues = route({
 	path: '/organisations/:organisationId/people',
 	summary:
 		'For an administrator: its people and the schemes that they hold for it',
-	query: pageQuery.extend({ q: search.optional() }),
+	query: pageQuery.extend({ q: search.optional(), userId: id.optional() }),
 	reply: pageOf(colleague).extend({
 		invitations: z.array(
 			z.object({ id, email: z.string(), expiresAt: instant })

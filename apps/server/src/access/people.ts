@@ -50,3 +50,17 @@ export function loadUser(db: Db, userId: string, now: string): Promise<User> {
 		.where('id', '=', userId)
 		.executeTakeFirstOrThrow()
 }
+
+/** The account that has verified an address. An unverified one could be anyone's. */
+export async function verifiedUserId(
+	db: Db,
+	email: string
+): Promise<string | undefined> {
+	const user = await db
+		.selectFrom('users')
+		.select('id')
+		.where('email', '=', email)
+		.where('emailVerifiedAt', 'is not', null)
+		.executeTakeFirst()
+	return user?.id
+}
