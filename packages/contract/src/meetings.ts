@@ -84,11 +84,13 @@ export const meetingFields = times
 		agenda: prose(MEETING_LIMITS.agenda).default(''),
 		reminderMinutes: z
 			.array(z.int().min(1).max(MEETING_LIMITS.reminderMinutes))
-			.max(
-				MEETING_LIMITS.reminders,
+			// A plain maximum would stop the parse before the end time is checked.
+			.refine(
+				offsets => offsets.length <= MEETING_LIMITS.reminders,
 				`Choose no more than ${MEETING_LIMITS.reminders} reminders.`
 			)
 			.overwrite(offsets => [...new Set(offsets)].sort((a, b) => b - a))
+			.meta({ maxItems: MEETING_LIMITS.reminders })
 			.default([...DEFAULT_REMINDERS]),
 		/** For an edit: the version that it was made from. */
 		version: version.optional()

@@ -16,12 +16,12 @@ export const ACTIVITY_TYPES = {
 	file: 'File library',
 	upload: 'Uploads',
 	member: 'Members',
-	invite: 'Invitations and joining',
+	invite: 'Invitations',
 	premises: 'Premises',
-	link: 'Links to other schemes',
+	link: 'Linked schemes',
 	homepage: 'Homepage',
 	report: 'Reports',
-	scheme: 'Settings and rules'
+	scheme: 'Scheme settings'
 } as const
 
 export type ActivityType = keyof typeof ACTIVITY_TYPES

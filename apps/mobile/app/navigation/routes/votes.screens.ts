@@ -1,1 +1,3 @@
+export { VoteDetail } from '@/components/screens/votes/VoteDetail'
+export { VoteForm } from '@/components/screens/votes/VoteForm'
 export { Votes } from '@/components/screens/votes/Votes'

@@ -57,9 +57,13 @@ test.each([
 	['a negative offset', { reminderMinutes: [-5] }, ['reminderMinutes.0']],
 	['no start', { startAt: null }, ['startAt']],
 	[
-		'two faults',
-		{ title: undefined, endAt: '2030-01-01T09:00:00Z' },
-		['title', 'endAt']
+		'each of several faults',
+		{
+			title: undefined,
+			endAt: '2030-01-01T09:00:00Z',
+			reminderMinutes: [5, 6, 7, 8]
+		},
+		['title', 'reminderMinutes', 'endAt']
 	]
 ])('%s is refused at its field', async (_, fault, fields) => {
 	const { coordinator, params } = await castOf(t)

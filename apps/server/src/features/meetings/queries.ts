@@ -117,8 +117,14 @@ export async function loadMeeting(
 	)
 	const replies = await db
 		.selectFrom('rsvps')
+		.innerJoin('meetings', 'meetings.id', 'rsvps.meetingId')
 		.innerJoin('users', 'users.id', 'rsvps.userId')
-		.select(['rsvp', personAt('rsvps.userId', scope.now).as('person')])
+		.select([
+			'rsvp',
+			personAt('rsvps.userId', scope.now, 'meetings.schemeId').as(
+				'person'
+			)
+		])
 		.where('meetingId', '=', meetingId)
 		.orderBy('nameKey')
 		.execute()

@@ -6,7 +6,8 @@ import {
 } from '@crime-watch/contract/meetings'
 import type { Page } from '@crime-watch/contract/paging'
 
-import { type Endpoint, answers } from '#access/http/endpoint'
+import { type Endpoint, answers, writes } from '#access/http/endpoint'
+import { markRead } from '#access/notify'
 import { paginate } from '#access/paging'
 
 import {
@@ -42,7 +43,9 @@ export const reads: Endpoint[] = [
 		)
 	),
 
-	answers(getMeeting, ({ db, scope, params }) =>
-		loadMeeting(db, scope, params.meetingId)
-	)
+	writes(getMeeting, async (change, { scope, params }) => {
+		const meeting = await loadMeeting(change.trx, scope, params.meetingId)
+		await markRead(change, 'meeting', meeting.id)
+		return meeting
+	})
 ]

@@ -19,7 +19,10 @@ import { meetingAt } from './examples.ts'
 const t = await startTestServer()
 const inMinutes = minutes => meetingAt(shift(t.clock.now(), { minutes }))
 
-afterEach(() => vi.unstubAllEnvs())
+afterEach(() => {
+	vi.unstubAllEnvs()
+	vi.restoreAllMocks()
+})
 
 async function scheduled(body) {
 	const cast = await castOf(t)
@@ -105,7 +108,6 @@ test.each(['UTC', 'America/Los_Angeles', 'Asia/Tokyo'])(
 			await runSweeps(t.server, 'everyMinute')
 			sent.push((await reminders()).length)
 		}
-		vi.mocked(t.clock.now).mockRestore()
 		expect(sent).toEqual([0, 1, 1, 2])
 		expect(meeting.reminders).toMatchObject(await reminders())
 	}

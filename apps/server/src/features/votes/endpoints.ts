@@ -30,9 +30,11 @@ export const endpoints: Endpoint[] = [
 		)
 	}),
 
-	answers(getVote, ({ db, scope, params }) =>
-		loadVote(db, scope, params.voteId)
-	),
+	writes(getVote, async (change, { scope, params }) => {
+		const vote = await loadVote(change.trx, scope, params.voteId)
+		await markRead(change, 'vote', vote.id)
+		return vote
+	}),
 
 	writes(createVote, async (change, { scope, params, body }) => {
 		const { schemeId } = params

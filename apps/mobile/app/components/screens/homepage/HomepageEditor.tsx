@@ -1,8 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye'
-import Plus from 'lucide-react-native/icons/plus'
-import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
-import { useWatch } from 'react-hook-form'
 
 import { attachmentIds } from '@crime-watch/contract/attachments'
 import {
@@ -14,10 +11,10 @@ import {
 import { Page } from '@/components/layout/Page'
 import { Notice } from '@/components/ui/Notice'
 import { Button } from '@/components/ui/button/Button'
-import { IconButton } from '@/components/ui/button/IconButton'
 import { AttachmentsField } from '@/components/ui/field/AttachmentsField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
+import { TextListField } from '@/components/ui/field/TextListField'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useEditVersion } from '@/hooks/useEditVersion'
@@ -61,9 +58,6 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 			stack.goBack()
 		}
 	})
-	const notices = useWatch({ control: form.control, name: 'notices' }) ?? []
-	const setNotices = (next: string[]): void =>
-		form.setValue('notices', next, { shouldDirty: true })
 
 	return (
 		<Page
@@ -109,36 +103,15 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 				label='Contact line'
 				hint='Such as an email address or a phone number for the scheme.'
 			/>
-			{notices.map((_, index) => (
-				<TextField
-					key={index}
-					form={form}
-					name={`notices.${index}`}
-					label={`Notice ${index + 1}`}
-					kind='prose'
-					className='min-h-24'
-					trailing={
-						<IconButton
-							icon={Trash}
-							label={`Remove notice ${index + 1}`}
-							tone='quiet'
-							onPress={() =>
-								setNotices(
-									notices.filter((_, at) => at !== index)
-								)
-							}
-						/>
-					}
-				/>
-			))}
-			{notices.length < MOST_NOTICES && (
-				<Button
-					label='Add a public notice'
-					variant='outline'
-					icon={Plus}
-					onPress={() => setNotices([...notices, ''])}
-				/>
-			)}
+			<TextListField
+				form={form}
+				name='notices'
+				label='Notice'
+				add='Add a public notice'
+				most={MOST_NOTICES}
+				kind='prose'
+				className='min-h-24'
+			/>
 			{previewing && (
 				<Sheet title='Preview' onClose={() => setPreviewing(false)}>
 					<HomepagePreview
