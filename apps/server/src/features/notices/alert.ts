@@ -44,7 +44,9 @@ export const sendAlertMail = job(ALERT_MAIL, async ({ db, mailer }, key) => {
 			to: alert.email,
 			subject: alert.text,
 			heading: alert.text,
-			paragraphs: ['Open Crime Watch and go to Profile to see it.']
+			paragraphs: [
+				`Open Crime Watch and go to ${key.type === 'handover' ? 'Handovers' : 'Organisations'}.`
+			]
 		})
 		.catch((error: unknown) => {
 			if (!(error instanceof MailError && error.permanent)) throw error

@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/navigation/navigation.types'
 
 import { useMemberActions } from '../member-edit/useMemberActions'
 import { MemberPremises } from '../premises/MemberPremises'
+import { MemberAffiliation } from '../scheme-organisations/MemberAffiliation'
 import { HandOverButton } from '../succession/HandOverButton'
 import { AccessNotice } from './AccessNotice'
 import { LeaveButton } from './LeaveButton'
@@ -93,6 +94,7 @@ export function MemberDetail({
 								/>
 							</>
 						)}
+						<MemberAffiliation member={member} />
 						<MemberPremises member={member} />
 						<Section title='About'>
 							<MemberFacts member={member} />

@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import Eye from 'lucide-react-native/icons/eye'
@@ -18,6 +19,7 @@ import type { Glyph } from '@/types/icon.types'
 import { DeletionsWaiting } from '../deletions/DeletionsWaiting'
 import { RequestCount } from '../join-requests/RequestCount'
 import { LinksWaiting } from '../links/LinksWaiting'
+import { WaitingCount } from '../scheme-organisations/WaitingCount'
 import type { SchemeScreen } from '../scheme-settings/settings-rows.data'
 import { ReviewDue } from './ReviewDue'
 
@@ -48,6 +50,15 @@ export const HUB_GROUPS: Record<string, HubRow[]> = {
 			preview: 'Approve or decline people who have asked.',
 			needs: 'manageMembers',
 			Waiting: RequestCount
+		},
+		{
+			screen: 'SchemeOrganisations',
+			icon: ArrowRightLeft,
+			title: 'Handovers and claims',
+			preview:
+				'Successors to approve, and businesses’ claims to premises.',
+			needs: 'runScheme',
+			Waiting: WaitingCount
 		},
 		{
 			screen: 'JoinLink',

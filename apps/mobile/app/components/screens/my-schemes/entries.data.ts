@@ -1,3 +1,5 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left'
+import Building2 from 'lucide-react-native/icons/building-2'
 import Compass from 'lucide-react-native/icons/compass'
 import Plus from 'lucide-react-native/icons/plus'
 import Ticket from 'lucide-react-native/icons/ticket'
@@ -5,6 +7,9 @@ import type { ComponentType } from 'react'
 
 import type { ScreenName, ScreenParams } from '@/navigation/navigation.types'
 import type { Glyph } from '@/types/icon.types'
+
+import { OffersWaiting } from '../handovers/OffersWaiting'
+import { InvitationsWaiting } from '../organisations/InvitationsWaiting'
 
 export interface Entry {
 	screen: {
@@ -40,5 +45,19 @@ export const ENTRIES: Entry[] = [
 		icon: Plus,
 		title: 'Create a scheme',
 		preview: 'Start a pub, shop, town or hotel watch.'
+	},
+	{
+		screen: 'Organisations',
+		icon: Building2,
+		title: 'Organisations',
+		preview: 'Your badge, and your force, council or business.',
+		Waiting: InvitationsWaiting
+	},
+	{
+		screen: 'Handovers',
+		icon: ArrowRightLeft,
+		title: 'Handovers',
+		preview: 'Name a successor, or arrange cover.',
+		Waiting: OffersWaiting
 	}
 ]

@@ -16,6 +16,7 @@ import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
+import { PremisesOwner } from '../scheme-organisations/PremisesOwner'
 import { PremisesMenu } from './PremisesMenu'
 import { PremisesStaff } from './PremisesStaff'
 import { dialLink, fullAddress } from './describe-premises'
@@ -85,6 +86,7 @@ export function PremisesDetail({
 								premises={premises}
 								staff={premises.staff}
 							/>
+							<PremisesOwner premisesId={premisesId} />
 						</>
 					)
 				}}

@@ -1,0 +1,5 @@
+export { HandoverForm } from '@/components/screens/handovers/HandoverForm'
+export { Handovers } from '@/components/screens/handovers/Handovers'
+export { Organisation } from '@/components/screens/organisation/Organisation'
+export { Organisations } from '@/components/screens/organisations/Organisations'
+export { SchemeOrganisations } from '@/components/screens/scheme-organisations/SchemeOrganisations'
