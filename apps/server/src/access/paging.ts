@@ -6,7 +6,7 @@ import { packedRows } from '#platform/database/prepared'
 import type { Db, Tables } from '#platform/database/tables'
 
 import { type Refusal, badField } from './refusal.ts'
-import type { Standing } from './standing.ts'
+import type { Scope, Standing } from './standing.ts'
 import { errorCode } from './write.ts'
 
 /** A query of what a viewer may see, which a caller can narrow, count or page. */
@@ -84,6 +84,45 @@ export function paginate<Schema, From extends keyof Schema, Row extends object>(
 	return readPage(page, order, after =>
 		bounded(query, order, page.limit, after).execute()
 	)
+}
+
+/**
+ * As `paginate`, over any number of schemes. It merges one page of keys from
+ * each scheme's index, where a plain join would sort every row of them all.
+ * The order must end with the id.
+ */
+export function paginateAcross<From extends keyof Tables, Row extends object>(
+	{ db, scope }: { db: Db; scope: Scope },
+	visible: (scope: Scope) => Selection<From, Row>,
+	page: PageQuery,
+	order: Order
+): Promise<Page<Row>> {
+	const { by, descending } = order
+	const inOne = visible({
+		...scope,
+		mine: sql<Standing>`(select held.*)`.as('mine')
+	})
+	const keys = inOne
+		.clearSelect()
+		.select(by.map((column, at) => sql.ref(column).as(`key${at}`)))
+	const sorted = sql.raw(
+		by.map((_, at) => `key${at} ${descending ? 'desc' : 'asc'}`).join()
+	)
+	const whole = inOne.where(
+		sql<boolean>`${sql.ref(by.at(-1) ?? '')} = held.${sql.raw(`key${by.length - 1}`)}`
+	)
+	return readPage(page, order, async after => {
+		// `offset 0` keeps each row a look-up by its id.
+		const { rows } = await sql<Row>`
+			select item.* from (
+				select * from (select * from ${scope.mine}) as held,
+					lateral ${bounded(keys, order, page.limit, after)} as best
+				order by ${sorted} limit ${sql.lit(page.limit + 1)}
+			) as held, lateral ${whole.offset(sql.lit(0))} as item
+			order by ${sorted}
+		`.execute(db)
+		return rows
+	})
 }
 
 /**

@@ -12,6 +12,7 @@ import { FORMER_MEMBER } from '@crime-watch/contract/people'
 import { createPost, listPosts } from '@crime-watch/contract/posts'
 
 import { PASSWORD, castOf, emailedCode } from '#test/cast'
+import { addEntry, addIncident } from '#test/gallery'
 import { startTestServer } from '#test/server'
 import { aPhoto, isStored, upload } from '#test/uploads'
 
@@ -89,6 +90,8 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 		params,
 		body: { title: 'Radio check', body: 'At ten.' }
 	})
+	const entry = await addEntry(t, zeph, params.schemeId)
+	await addIncident(t, zeph, params.schemeId, { galleryEntryId: entry.id })
 	await t.call(coordinator, updateMember, {
 		params: hers,
 		body: { status: 'suspended', reason: `${NAME} is away.` }

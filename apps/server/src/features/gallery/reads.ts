@@ -9,7 +9,7 @@ import { shift } from '@crime-watch/contract/london'
 import type { Change } from '#access/change'
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { markRead } from '#access/notify'
-import { paginate } from '#access/paging'
+import { paginateAcross } from '#access/paging'
 import { personAt } from '#access/people'
 import type { Standing } from '#access/standing'
 import { attachmentsOf, withThumbnail } from '#features/attachments'
@@ -46,8 +46,9 @@ async function logOpening(
 
 export const reads: Endpoint[] = [
 	answers(listGallery, async call => {
-		const { items, next } = await paginate(
-			visibleEntries(call.db, call.scope, call.query),
+		const { items, next } = await paginateAcross(
+			call,
+			scope => visibleEntries(call.db, scope, call.query),
 			call.query,
 			ENTRY_ORDER
 		)

@@ -6,7 +6,7 @@ import {
 
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { markRead } from '#access/notify'
-import { paginate } from '#access/paging'
+import { paginateAcross } from '#access/paging'
 
 import { changeIncident } from './manage.ts'
 import {
@@ -19,8 +19,9 @@ import { report } from './report.ts'
 
 export const endpoints: Endpoint[] = [
 	answers(listIncidents, async call => {
-		const { items, next } = await paginate(
-			visibleIncidents(call.db, call.scope, call.query),
+		const { items, next } = await paginateAcross(
+			call,
+			scope => visibleIncidents(call.db, scope, call.query),
 			call.query,
 			INCIDENT_ORDER
 		)

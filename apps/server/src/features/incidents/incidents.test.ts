@@ -12,6 +12,7 @@ import { shift } from '@crime-watch/contract/london'
 import { FORMER_MEMBER } from '@crime-watch/contract/people'
 import { createPremises, deletePremises } from '@crime-watch/contract/premises'
 
+import { everyRow, paginateAcross } from '#access/paging'
 import { scopeOf } from '#access/standing'
 import { write } from '#access/write'
 import { PASSWORD, castOf, enrol, newPerson } from '#test/cast'
@@ -19,7 +20,7 @@ import { A_THEFT, addEntry, addIncident } from '#test/gallery'
 import { startTestServer } from '#test/server'
 import { aPhoto, canOpen, isStored, upload } from '#test/uploads'
 
-import { changeIncident } from './index.ts'
+import { INCIDENT_ORDER, changeIncident, visibleIncidents } from './index.ts'
 
 const t = await startTestServer()
 
@@ -231,6 +232,38 @@ test('pages run by when each happened, and filter by status', async () => {
 	expect(await listed(member, params, { status: 'closed' })).toEqual([
 		first.id
 	])
+})
+
+test('pages over several schemes hold each visible incident once, in order', async () => {
+	const casts = [await castOf(t), await castOf(t), await castOf(t)]
+	const officer = casts[0].authority
+	await enrol(t, casts[1].schemeId, officer)
+	for (const [at, day] of [9, 2, 9, 8, 5, 1, 7, 5, 3, 5, 4].entries()) {
+		const { member, schemeId } = casts[at % casts.length]
+		await addIncident(t, member, schemeId, {
+			occurredAt: `2020-01-0${day}T12:00:00Z`
+		})
+	}
+	const scope = scopeOf(officer.id, t.clock.now().toISOString())
+	const visible = within => visibleIncidents(t.db, within)
+	const whole = await visible(scope)
+		.orderBy('occurredAt', 'desc')
+		.orderBy('id', 'desc')
+		.execute()
+	expect(whole).toHaveLength(8)
+	for (const limit of [1, 2, 3, 8])
+		expect(
+			await Array.fromAsync(
+				everyRow(cursor =>
+					paginateAcross(
+						{ db: t.db, scope },
+						visible,
+						{ cursor, limit },
+						INCIDENT_ORDER
+					)
+				)
+			)
+		).toEqual(whole)
 })
 
 test('an erased reporter’s text stays under “Former member”, and the gallery keeps its photos', async () => {

@@ -37,6 +37,9 @@ export function EntryBody({ entry }: { entry: OpenedEntry }): ReactNode {
 				<AttachmentList
 					attachments={entry.photos}
 					title={name}
+					photoSize={
+						entry.photos.length === 1 ? 'h-64 w-56' : 'h-44 w-36'
+					}
 					noSaving
 					keepOffline
 				/>

@@ -7,6 +7,7 @@ import { Chips } from '@/components/ui/Chips'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Select } from '@/components/ui/field/Select'
 
+import { useLargeText } from '@/hooks/useLargeText'
 import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 import type { Option } from '@/types/option.types'
@@ -24,6 +25,7 @@ interface Props {
 
 export function EntryFilters({ filters, onChange }: Props): ReactNode {
 	const { schemeId, counts } = useScheme()
+	const stacked = useLargeText()
 	const venues = useRead(listGalleryVenues, { params: { schemeId } })
 	const names = venues.data?.items ?? []
 	const statuses: Option<Filters['status']>[] = [
@@ -37,14 +39,14 @@ export function EntryFilters({ filters, onChange }: Props): ReactNode {
 	]
 	return (
 		<>
-			<View className='flex-row flex-wrap gap-2'>
-				<View className='grow-[2] basis-44'>
+			<View className={stacked ? 'gap-2' : 'flex-row gap-2'}>
+				<View className={stacked ? 'w-full' : 'flex-[4]'}>
 					<SearchBox
 						label='Name or alias'
 						onSearch={q => onChange({ q })}
 					/>
 				</View>
-				<View className='grow basis-36'>
+				<View className={stacked ? 'w-full' : 'flex-[3]'}>
 					<Select
 						label='Banned from'
 						options={[

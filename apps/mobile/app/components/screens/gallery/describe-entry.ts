@@ -17,7 +17,7 @@ export type Dated = Pick<
 	'kind' | 'status' | 'banStart' | 'banEnd'
 >
 
-const today = (): string => londonDay(new Date())
+const today = (): string => londonDay(new Date(Date.now()))
 
 /** A saved copy can outlast the ban that it shows. */
 export function statusToday({ status, banEnd }: Dated): EntryStatus {

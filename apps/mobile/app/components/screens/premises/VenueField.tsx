@@ -39,7 +39,9 @@ export function VenueField<Values extends FieldValues, Parsed>(
 	const suggested =
 		typing && typed
 			? items
-					.filter(({ name }) => matches(typed, name))
+					.filter(
+						({ name }) => name !== typed && matches(typed, name)
+					)
 					.slice(0, MOST_SUGGESTED)
 			: []
 

@@ -3,6 +3,8 @@ import { Pressable, View } from 'react-native'
 
 import { type Attachment, isImage } from '@crime-watch/contract/attachments'
 
+import { cn } from '@/utils/cn'
+
 import { Card } from '../Card'
 import { AttachmentRow } from './AttachmentRow'
 import { ImageViewer, type ViewerOptions } from './ImageViewer'
@@ -12,18 +14,22 @@ interface Props extends ViewerOptions {
 	attachments: readonly Attachment[]
 	/** Names the photos in place of their file names. */
 	title?: string
+	/** The size of each photo, where the usual would crop it badly. */
+	photoSize?: string
 }
 
 /** An item's photos as tiles and its documents as rows. */
 export function AttachmentList({
 	attachments,
 	title,
+	photoSize,
 	...options
 }: Props): ReactNode {
 	const [viewingId, setViewingId] = useState<string | null>(null)
 	if (attachments.length === 0) return null
 	const images = attachments.filter(isImage)
 	const documents = attachments.filter(file => !isImage(file))
+	const usualSize = images.length === 1 ? 'h-48 w-56' : 'h-28 w-28'
 	const viewing = images.find(image => image.id === viewingId)
 	return (
 		<View className='gap-2'>
@@ -44,11 +50,10 @@ export function AttachmentList({
 							<RemoteImage
 								image={image}
 								keepOffline={options.keepOffline}
-								className={
-									images.length === 1
-										? 'h-48 w-56 rounded-lg'
-										: 'h-28 w-28 rounded-lg'
-								}
+								className={cn(
+									'rounded-lg',
+									photoSize ?? usualSize
+								)}
 							/>
 						</Pressable>
 					))}
