@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 
 import type { Barrier } from '@crime-watch/contract/membership'
-import type { MyScheme, TileCounts } from '@crime-watch/contract/my-schemes'
+import type { MyScheme } from '@crime-watch/contract/my-schemes'
 
 import type { Feature, Server } from '#access/feature'
 import { type Standing, standings } from '#access/standing'
@@ -10,7 +10,7 @@ import { toScheme } from '#features/schemes'
 import { preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
-import { countsBy } from './counts.ts'
+import { readTally, talliesBy } from './counts.ts'
 
 interface Viewer {
 	userId: string
@@ -23,7 +23,7 @@ type Row = SchemeRow &
 		membershipVersion: number
 		barrier: Barrier | null
 		forceName: string | null
-		counts: Partial<TileCounts & { urgent: number }> | null
+		tally: string | null
 	}
 
 type Read = (db: Db, viewer: Viewer) => Promise<Row[]>
@@ -36,19 +36,23 @@ function prepare(features: readonly Feature[]): Read {
 			with enrolled as materialized (
 				select * from ${standings(now)} as standing
 				where "userId" = ${userId} and coalesce(barrier not in ('removed', 'ended'), true)
-			), held as materialized (select * from enrolled where barrier is null)
+			), held as materialized (
+				select * from enrolled where barrier is null
+				-- Adds no rows. Expecting one scheme, the planner picks joins whose cost grows as the square of the number.
+				union all select enrolled.* from enrolled, generate_series(1, 20) where (select false)
+			)
 			select s.id, s.name, s.type, s.town, s.slug, s."forceArea", s."advisersOnly", s."requireTwoStep",
 				s."verifiedAt", s."linkedSchemeIds", s."closedAt", s.version, s."createdAt",
 				m.id as "membershipId", m.role, m.permissions, m.status, m."joinedAt", m."endsAt",
 				m."suspendedUntil", m.favourite, m.muted, m.version as "membershipVersion",
 				-- Whoever holds a reclaimed account may not be the person that the reason was written for.
 				case when not m."awaitingApproval" then m."statusReason" end as "statusReason",
-				enrolled.barrier, forces.name as "forceName", waiting.counts
+				enrolled.barrier, forces.name as "forceName",
+				${talliesBy(features, db, { userId, now, mine })} ->> s.id as tally
 			from enrolled
 			join memberships m on m.id = enrolled."membershipId"
 			join schemes s on s.id = enrolled."schemeId"
 			left join forces on forces.id = s."forceArea"
-			left join ${countsBy(features, db, { userId, now, mine })} as waiting on waiting."schemeId" = s.id
 			order by s.name, s.id`
 	})
 }
@@ -56,15 +60,7 @@ function prepare(features: readonly Feature[]): Read {
 const reads = new WeakMap<Server, Read>()
 
 function present(row: Row, userId: string): MyScheme {
-	const {
-		noticeboard = 0,
-		chat = 0,
-		gallery = 0,
-		meetings = 0,
-		votes = 0,
-		members = 0,
-		urgent = 0
-	} = row.counts ?? {}
+	const counts = readTally(row.tally)
 	return {
 		scheme: toScheme(row),
 		membership: {
@@ -84,8 +80,8 @@ function present(row: Row, userId: string): MyScheme {
 		favourite: row.favourite,
 		muted: row.muted,
 		forceName: row.forceName,
-		counts: { noticeboard, chat, gallery, meetings, votes, members },
-		urgent
+		counts,
+		urgent: counts.urgent
 	}
 }
 
