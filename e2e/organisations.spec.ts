@@ -32,8 +32,7 @@ async function manage(page, screen) {
 test('an officer earns a badge, joins three schemes, posts to all, hands over and is locked out', async ({
 	cast,
 	server,
-	phoneOf,
-	newPhone
+	phoneOf
 }) => {
 	test.slow()
 	await server.admin(
@@ -66,20 +65,9 @@ test('an officer earns a badge, joins three schemes, posts to all, hands over an
 		email: 'leah.ostrow@fenmoor.police.uk'
 	})
 	const coordinator = await phoneOf(ann)
-	const officer = await newPhone()
+	const officer = await phoneOf(jo)
 
 	await test.step('badge', async () => {
-		await fillIn(officer, {
-			'Email address': jo.email,
-			Password: jo.password
-		})
-		await button(officer, 'Sign in').click()
-		await button(officer, 'Do this later')
-			.or(button(officer, 'Skip for now'))
-			.first()
-			.click()
-		if (await heading(officer, 'Choose a PIN').isVisible())
-			await button(officer, 'Skip for now').click()
 		await row(officer, 'Organisations').click()
 		await expect(
 			shown(officer, 'Your address can earn a police badge.')
@@ -111,6 +99,7 @@ test('an officer earns a badge, joins three schemes, posts to all, hands over an
 		await manage(coordinator, 'Requests to join')
 		await expect(shown(coordinator, 'Fenmoor Police')).toBeVisible()
 		await button(coordinator, 'Approve Jo Marsh').click()
+		await button(coordinator, 'Approve').click()
 		await expect(shown(coordinator, 'Nobody is waiting')).toBeVisible()
 		await goTo(coordinator, 'Home')
 		for (const { params } of schemes.slice(1)) {
@@ -285,10 +274,7 @@ test('a chain claims a premises, sees its coverage and removes a leaver', async 
 		'Who takes over': dana.email,
 		'The leaver’s access ends on': ''
 	})
-	await button(manager, 'Tick all')
-		.or(manager.getByRole('checkbox', { name: /^Mill Shops/ }))
-		.last()
-		.click()
+	await manager.getByRole('checkbox', { name: /^Mill Shops/ }).click()
 	await button(manager, 'Start the handover').click()
 	await expect(shown(manager, 'Enter a date.')).toBeVisible()
 	await button(manager, 'Back').click()
