@@ -3,7 +3,6 @@ alter table activity add column "actionType" text not null generated always as (
 	case split_part(action, '.', 1)
 		when 'post' then 'post'
 		when 'comment' then 'post'
-		when 'chat' then 'chat'
 		when 'thread' then 'chat'
 		when 'message' then 'chat'
 		when 'gallery' then 'gallery'

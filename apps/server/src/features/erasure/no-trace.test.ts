@@ -7,14 +7,24 @@ import { updateProfile } from '@crime-watch/contract/account'
 import { signUp, verifyEmail } from '@crime-watch/contract/auth'
 import { confirmDeletion, requestDeletion } from '@crime-watch/contract/erasure'
 import { createInvite, redeemInvite } from '@crime-watch/contract/invites'
+import {
+	answerMeeting,
+	createMeeting,
+	getMeeting
+} from '@crime-watch/contract/meetings'
 import { updateMember } from '@crime-watch/contract/members'
 import { FORMER_MEMBER } from '@crime-watch/contract/people'
 import { createPost, listPosts } from '@crime-watch/contract/posts'
+import { listActivity } from '@crime-watch/contract/reports'
+import { castBallot, createVote, getVote } from '@crime-watch/contract/votes'
 
 import { PASSWORD, castOf, emailedCode } from '#test/cast'
 import { addEntry, addIncident } from '#test/gallery'
 import { startTestServer } from '#test/server'
 import { aPhoto, isStored, upload } from '#test/uploads'
+
+import { meetingAt } from '../meetings/examples.ts'
+import { radioVote } from '../votes/examples.ts'
 
 const t = await startTestServer()
 
@@ -92,6 +102,19 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 	})
 	const entry = await addEntry(t, zeph, params.schemeId)
 	await addIncident(t, zeph, params.schemeId, { galleryEntryId: entry.id })
+	const meeting = await t.call(coordinator, createMeeting, {
+		params,
+		body: meetingAt('2999-01-01T10:00:00Z')
+	})
+	const vote = await t.call(coordinator, createVote, {
+		params,
+		body: radioVote(t)
+	})
+	const diary = {
+		params: { ...params, meetingId: meeting.id, voteId: vote.id }
+	}
+	await t.call(zeph, answerMeeting, { ...diary, body: { rsvp: 'yes' } })
+	await t.call(zeph, castBallot, { ...diary, body: { option: 1 } })
 	await t.call(coordinator, updateMember, {
 		params: hers,
 		body: { status: 'suspended', reason: `${NAME} is away.` }
@@ -128,6 +151,13 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 			author: { displayName: FORMER_MEMBER, photoId: null }
 		}
 	])
+	expect((await t.call(coordinator, getMeeting, diary)).rsvps).toEqual({})
+	expect((await t.call(coordinator, getVote, diary)).tally).toEqual([0, 1, 0])
+	expect(await tablesWith(zeph.user.id)).not.toContain('ballots')
+	const query = { type: 'meeting', userId: zeph.user.id }
+	expect(
+		(await t.call(coordinator, listActivity, { params, query })).items
+	).toMatchObject([{ actorName: FORMER_MEMBER }])
 	const again = await t.call(null, signUp, {
 		body: { email: EMAIL, displayName: NAME, password: PASSWORD }
 	})

@@ -15,6 +15,7 @@ import { castBallot, createVote } from '@crime-watch/contract/votes'
 import { knownActivities } from '#access/activity'
 import { newId } from '#access/ids'
 import { castOf } from '#test/cast'
+import { say, startChat } from '#test/chat'
 import { startTestServer } from '#test/server'
 
 import { radioVote } from '../../features/votes/examples.ts'
@@ -184,6 +185,26 @@ test('a ballot is shown only to its voter, and to others only in the scheme’s 
 		expect(await monthsFor(coordinator, params, query)).toMatchObject([
 			{ count: 0 }
 		])
+})
+
+test('a chat’s rows are shown only to whoever made each, even within the chat', async () => {
+	const { params, schemeId, coordinator, authority, member } = await castOf(t)
+	const thread = await startChat(t, schemeId, 'direct', member, coordinator)
+	await say(t, member, thread, 'Are you in today?')
+	await say(t, coordinator, thread, 'From noon.')
+	const type = 'chat'
+
+	for (const query of [{}, { type }]) {
+		const chatIn = lines => lines.filter(line => /chat/i.test(line))
+		expect(chatIn(await textsFor(coordinator, params, query))).toEqual([
+			'Cora Dunn sent a chat message'
+		])
+		expect(chatIn(await textsFor(authority, params, query))).toEqual([])
+		expect(chatIn(await linesFor(authority, params, query))).toEqual([])
+	}
+	expect(await monthsFor(authority, params, { type })).toMatchObject([
+		{ count: 3 }
+	])
 })
 
 describe('days and months are London’s', async () => {
