@@ -13,11 +13,17 @@ export function callsFrom(mine: MyScheme): number {
 		: waitingIn(mine)
 }
 
+const postsFrom = ({ muted, urgent, counts }: MyScheme): number =>
+	muted ? urgent : counts.noticeboard
+
+/** One post can wait in thirty schemes, so posts count for no more than are unread in all. */
 export function waitingElsewhere(
 	schemes: MyScheme[],
-	here: MyScheme | null
+	here: MyScheme | null,
+	unreadPosts: number = Infinity
 ): number {
-	return schemes
-		.filter(({ scheme }) => scheme.id !== here?.scheme.id)
-		.reduce((sum, mine) => sum + callsFrom(mine), 0)
+	const others = schemes.filter(({ scheme }) => scheme.id !== here?.scheme.id)
+	const total = (count: (mine: MyScheme) => number): number =>
+		others.reduce((sum, mine) => sum + count(mine), 0)
+	return total(callsFrom) - Math.max(0, total(postsFrom) - unreadPosts)
 }

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest'
 
 import { updateProfile } from '@crime-watch/contract/account'
 import { signUp, verifyEmail } from '@crime-watch/contract/auth'
+import { askListedScheme, setListing } from '@crime-watch/contract/directory'
 import { confirmDeletion, requestDeletion } from '@crime-watch/contract/erasure'
 import { createInvite, redeemInvite } from '@crime-watch/contract/invites'
 import {
@@ -100,6 +101,14 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 		params,
 		body: { title: 'Radio check', body: 'At ten.' }
 	})
+	await t.call(other.coordinator, setListing, {
+		params: other.params,
+		body: { listed: true }
+	})
+	await t.call(zeph, askListedScheme, {
+		params: other.params,
+		body: { premises: 'Quillfeather Books' }
+	})
 	const entry = await addEntry(t, zeph, params.schemeId)
 	await addIncident(t, zeph, params.schemeId, { galleryEntryId: entry.id })
 	const meeting = await t.call(coordinator, createMeeting, {
@@ -126,6 +135,7 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 			'users',
 			'sessions',
 			'invites',
+			'joinRequests',
 			'memberships',
 			'notices',
 			'attachments'

@@ -5,7 +5,7 @@ import type { Directions } from '@crime-watch/contract/links'
 import type { Change } from '#access/change'
 import { notify, withdrawNotifications } from '#access/notify'
 
-import { ACCEPTED, DIRECTED, record } from './record.ts'
+import { ACCEPTED, DIRECTED, record, recordForOwn } from './record.ts'
 import type { LinkSide } from './tables.ts'
 
 // Every action here expects both schemes to be locked.
@@ -87,7 +87,9 @@ export async function direct(
 	side: LinkSide,
 	directions: Partial<Directions>
 ): Promise<void> {
-	record(change, DIRECTED, await choose(change, side, directions))
+	// Until the other scheme has agreed to a link, this one may not fill its log.
+	const log = side.acceptedAt ? record : recordForOwn
+	log(change, DIRECTED, await choose(change, side, directions))
 	await stopSharing(change, side, directions)
 }
 

@@ -102,6 +102,8 @@ test('nothing flows until the asked Coordinator accepts', async () => {
 test('each direction needs both sides, and switching one off withdraws only that one', async () => {
 	const [a, b] = await pair()
 	const { body: link } = await ask(a, b, { receives: false })
+	await act(a, directLink, link.id, { sends: true })
+	expect(await logOf(b)).toHaveLength(1)
 	await act(b, acceptLink, link.id)
 	expect([await reach(a), await reach(b)]).toEqual([[b.schemeId], []])
 

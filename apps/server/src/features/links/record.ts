@@ -67,8 +67,12 @@ export function recordForOther(
 	change.announce(otherId, ['links', 'schemes'])
 }
 
-/** Logs it in both schemes and tells their open apps. */
-export function record(change: Change, what: Happening, side: LinkSide): void {
+/** Logs it in this scheme alone, and tells its open apps. */
+export function recordForOwn(
+	change: Change,
+	what: Happening,
+	side: LinkSide
+): void {
 	const { id: targetId, schemeId, otherId, sends, receives } = side
 	change.log(what[0], {
 		schemeId,
@@ -76,5 +80,9 @@ export function record(change: Change, what: Happening, side: LinkSide): void {
 		detail: { otherId, sends, receives }
 	})
 	change.announce(schemeId, ['links', 'schemes'])
+}
+
+export function record(change: Change, what: Happening, side: LinkSide): void {
+	recordForOwn(change, what, side)
 	recordForOther(change, what, side)
 }

@@ -1,6 +1,7 @@
 import { arrangeScheme } from '@crime-watch/contract/my-schemes'
 
 import { activity } from '#access/activity'
+import { on } from '#access/events'
 import type { Feature } from '#access/feature'
 import { writes } from '#access/http/endpoint'
 
@@ -25,5 +26,27 @@ export const feature: Feature = {
 				.execute()
 			change.log(ARRANGED, { schemeId, targetId: schemeId, detail: body })
 		})
-	]
+	],
+	reactions: [
+		// Someone let back in years later should not find the scheme silent.
+		on(
+			'membershipEnded',
+			({ trx }, { membership: { id, favourite, muted } }) =>
+				favourite || muted
+					? trx
+							.updateTable('memberships')
+							.set({ favourite: false, muted: false })
+							.where('id', '=', id)
+							.execute()
+					: undefined
+		)
+	],
+	exportUser: async (db, userId) => ({
+		schemeChoices: await db
+			.selectFrom('memberships')
+			.select(['schemeId', 'favourite', 'muted'])
+			.where('userId', '=', userId)
+			.where(eb => eb.or({ favourite: true, muted: true }))
+			.execute()
+	})
 }

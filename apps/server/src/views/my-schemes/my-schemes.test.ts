@@ -46,6 +46,12 @@ test('favourites and muting follow the person to each device, and are theirs alo
 	expect(await schemesOf(coordinator)).toMatchObject([
 		{ favourite: false, muted: false }
 	])
+
+	await editMembership(t, params.schemeId, member, { status: 'removed' })
+	await enrol(t, params.schemeId, member)
+	expect(await schemesOf(member)).toMatchObject([
+		{ favourite: false, muted: false }
+	])
 })
 
 test('a muted scheme raises only urgent posts, which are counted apart', async () => {

@@ -1,20 +1,20 @@
 import { countAlerts } from '@crime-watch/contract/posts'
 
 import { useChosenScheme } from '@/hooks/useChosenScheme'
-import { useMySchemes } from '@/hooks/useMySchemes'
 import { useRead } from '@/hooks/useRead'
-import { waitingElsewhere, waitingIn } from '@/utils/waiting'
+import { useWaitingElsewhere } from '@/hooks/useWaitingElsewhere'
+import { waitingIn } from '@/utils/waiting'
 
 import type { Destination } from './destinations.data'
 
 /** My schemes counts only the others, so it stays quiet for someone with one. */
 export function useBarCounts(): Partial<Record<Destination['name'], number>> {
-	const { schemes } = useMySchemes()
+	const elsewhere = useWaitingElsewhere()
 	const { chosen } = useChosenScheme()
 	const alerts = useRead(countAlerts).data
 	return {
 		Home: chosen ? waitingIn(chosen) : 0,
-		MySchemes: waitingElsewhere(schemes, chosen),
+		MySchemes: elsewhere,
 		Alerts: alerts?.unread
 	}
 }

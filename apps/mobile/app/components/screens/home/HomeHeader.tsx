@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/Text'
 import { useLargeText } from '@/hooks/useLargeText'
 import { useMe } from '@/hooks/useMe'
 import { useMySchemes } from '@/hooks/useMySchemes'
+import { useWaitingElsewhere } from '@/hooks/useWaitingElsewhere'
 import { cn } from '@/utils/cn'
-import { waitingElsewhere } from '@/utils/waiting'
 
 import { describeScheme } from '../my-schemes/describe-scheme'
 import { SchemeSwitcher } from './SchemeSwitcher'
@@ -22,7 +22,7 @@ import { greeting } from './greeting'
 export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
 	const me = useMe()
 	const { schemes } = useMySchemes()
-	const elsewhere = waitingElsewhere(schemes, chosen)
+	const elsewhere = useWaitingElsewhere()
 	const stacked = useLargeText()
 	const [switching, setSwitching] = useState(false)
 	return (

@@ -58,3 +58,10 @@ test('what waits elsewhere leaves out this scheme and what is muted', () => {
 	expect(waitingElsewhere(schemes, schemes[4])).toBe(2)
 	expect(waitingElsewhere(schemes, schemes[0])).toBe(6)
 })
+
+test('a post that waits in several schemes is not counted several times', () => {
+	const shared = ['Abbey', 'Bridge', 'Castle'].map(name =>
+		mine(name, { posts: 1 })
+	)
+	expect(waitingElsewhere([...shared, schemes[3]], null, 1)).toBe(2)
+})
