@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream'
 import type { WebSocket } from 'ws'
 
 import {
@@ -18,17 +19,21 @@ export type Delivery =
 
 export interface Connection extends Bearer {
 	socket: WebSocket
+	/** What the socket writes to. */
+	stream: Writable
 	/** False until the sign-in has been checked against the database. */
 	ready: boolean
 }
+
+const AS_TEXT = { binary: false }
 
 /** A socket that does not read must not fill the server's memory. */
 export function dropIfBehind(socket: WebSocket): void {
 	if (socket.bufferedAmount > SOCKET_LIMITS.unreadBytes) socket.terminate()
 }
 
-export function sendText(socket: WebSocket, text: string): void {
-	socket.send(text)
+export function sendText(socket: WebSocket, text: string | Buffer): void {
+	socket.send(text, AS_TEXT)
 	dropIfBehind(socket)
 }
 
@@ -36,6 +41,7 @@ export function sendText(socket: WebSocket, text: string): void {
 export class Hub {
 	readonly #server: Server
 	readonly #byUser = new Map<string, Set<Connection>>()
+	readonly #corked = new Set<Writable>()
 
 	constructor(server: Server) {
 		this.#server = server
@@ -44,6 +50,7 @@ export class Hub {
 				for (const delivery of (message as { deliveries: Delivery[] })
 					.deliveries)
 					this.#deliver(delivery)
+				this.#flush()
 			},
 			missed: () => {
 				for (const { socket } of this.#connections())
@@ -84,10 +91,21 @@ export class Hub {
 	}
 
 	#send(userIds: string[], frame: ServerFrame): void {
-		let text: string | undefined
+		let text: Buffer | undefined
 		for (const userId of userIds)
-			for (const { socket, ready } of this.#byUser.get(userId) ?? [])
-				if (ready) sendText(socket, (text ??= JSON.stringify(frame)))
+			for (const { socket, stream, ready } of this.#byUser.get(userId) ??
+				[]) {
+				if (!ready) continue
+				if (!this.#corked.has(stream)) stream.cork()
+				this.#corked.add(stream)
+				sendText(socket, (text ??= Buffer.from(JSON.stringify(frame))))
+			}
+	}
+
+	// A write to the network costs more than all the rest, so one change's frames share one.
+	#flush(): void {
+		for (const stream of this.#corked) stream.uncork()
+		this.#corked.clear()
 	}
 
 	// Sockets hold no subscriptions: access is asked afresh for each frame.
@@ -103,5 +121,6 @@ export class Hub {
 			members.map(member => member.userId),
 			frame
 		)
+		this.#flush()
 	}
 }

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket'
 import type { FastifyInstance } from 'fastify'
+import type { Writable } from 'node:stream'
 import type { WebSocket } from 'ws'
 
 import {
@@ -30,7 +31,12 @@ function readFrame(data: Buffer): ClientFrame {
 	return checked(clientFrame, json)
 }
 
-function attend(server: Server, hub: Hub, socket: WebSocket): void {
+function attend(
+	server: Server,
+	hub: Hub,
+	socket: WebSocket,
+	stream: Writable
+): void {
 	let connection: Connection | undefined
 	let answered = true
 	const send = (frame: ServerFrame): void => {
@@ -57,7 +63,7 @@ function attend(server: Server, hub: Hub, socket: WebSocket): void {
 			return
 		}
 		// Listed before it is checked, so that a sign-out in between still finds it.
-		connection = { ...bearer, socket, ready: false }
+		connection = { ...bearer, socket, stream, ready: false }
 		hub.add(connection)
 		await identify(server.db, bearer, server.clock.now().toISOString())
 		clearTimeout(deadline)
@@ -109,8 +115,8 @@ export async function serveSockets(
 	http.get(
 		SOCKET_PATH,
 		{ websocket: true, schema: { hide: true } },
-		socket => {
-			attend(server, hub, socket)
+		(socket, request) => {
+			attend(server, hub, socket, request.socket)
 		}
 	)
 }

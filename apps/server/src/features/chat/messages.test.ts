@@ -11,7 +11,9 @@ import {
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
 
 import { scopeOf } from '#access/standing'
-import { castOf, enrol } from '#test/cast'
+import { OPERATOR, write } from '#access/write'
+import { endSessions } from '#features/identity'
+import { castOf, editMembership, enrol } from '#test/cast'
 import { say, startChat, transcript } from '#test/chat'
 import { startTestServer } from '#test/server'
 import { openSocket } from '#test/socket'
@@ -124,6 +126,68 @@ test('someone who follows by `since` while many send at once misses nothing', as
 		(await sent).map(m => m.id).sort()
 	)
 	expect(followed.map(m => m.position)).toEqual(followed.map((_, n) => n + 1))
+})
+
+test('messages that come together each keep their own sender, thread and outcome', async () => {
+	const groups = [await aGroup(), await aGroup(), await aGroup()]
+	const text = n => `{"${n}",NULL} \\ ’ 🚨`
+	const replies = await Promise.all(
+		groups.flatMap(({ params, member, authority, coordinator }, n) => [
+			t.send(coordinator, sendMessage, {
+				params,
+				body: { text: 'Not in it' }
+			}),
+			t.send(authority, sendMessage, {
+				params,
+				body: { attachmentId: 'gone' }
+			}),
+			t.send(member, sendMessage, { params, body: { text: text(n) } })
+		])
+	)
+	expect(replies.map(reply => reply.status)).toEqual(
+		groups.flatMap(() => [404, 404, 200])
+	)
+	for (const [
+		n,
+		{ params, schemeId, member, authority }
+	] of groups.entries()) {
+		expect(await transcript(t, authority, params)).toEqual([text(n)])
+		const rowsOf = table =>
+			t.db.selectFrom(table).selectAll().where('schemeId', '=', schemeId)
+		expect(
+			await rowsOf('activity')
+				.where('action', '=', 'message.sent')
+				.execute()
+		).toMatchObject([{ actorKind: 'user', actorId: member.id }])
+		expect(
+			await rowsOf('notifications')
+				.where('type', '=', 'message')
+				.execute()
+		).toMatchObject([{ userId: authority.id }])
+	}
+})
+
+test('a sender who is signed out or kept out is refused, and an idle one is recorded as seen', async () => {
+	const { params, schemeId, member, authority } = await aGroup()
+	const statusOf = async who =>
+		(await t.send(who, sendMessage, { params, body: { text: 'Hello' } }))
+			.status
+	await t.advance({ days: 2 })
+	const { createdAt } = await say(t, member, params, 'Back')
+	const sessions = t.db
+		.selectFrom('sessions')
+		.select(['id', 'lastSeenAt'])
+		.where('userId', '=', member.id)
+	const session = await sessions.executeTakeFirstOrThrow()
+	expect(session.lastSeenAt >= createdAt).toBe(true)
+	await write(t.server, OPERATOR, change => endSessions(change, [session.id]))
+	expect(await statusOf(member)).toBe(401)
+
+	await t.call(authority, listThreads, { params })
+	await editMembership(t, schemeId, authority, { status: 'suspended' })
+	expect(await statusOf(authority)).toBe(403)
+	await editMembership(t, schemeId, authority, { status: 'active' })
+	expect(await transcript(t, authority, params)).toEqual(['Back'])
 })
 
 test('times still rise when the clock goes back', async () => {

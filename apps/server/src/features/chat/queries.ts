@@ -11,8 +11,7 @@ import {
 	type Message,
 	type Seat,
 	type Thread,
-	type ThreadDetail,
-	type ThreadParams
+	type ThreadDetail
 } from '@crime-watch/contract/chat'
 import type { Person } from '@crime-watch/contract/people'
 
@@ -158,7 +157,8 @@ export function messageRows(
 
 /** Who is in a thread and has access to its scheme now. Frames go to nobody else. */
 export function listeners(
-	{ schemeId, threadId }: ThreadParams,
+	schemeId: string | Expression<unknown>,
+	threadId: string | Expression<unknown>,
 	now: string
 ): RawBuilder<{ userId: string }> {
 	return sql`(

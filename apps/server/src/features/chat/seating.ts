@@ -5,25 +5,28 @@ import type { ThreadParams } from '@crime-watch/contract/chat'
 import type { Change } from '#access/change'
 import { withdrawNotifications } from '#access/notify'
 import { eraseAttachments } from '#features/attachments'
-import { prepared, preparedRows, sendAhead } from '#platform/database/prepared'
+import {
+	anyValue,
+	prepared,
+	preparedRows,
+	sendAhead
+} from '#platform/database/prepared'
 
 import { listeners } from './queries.ts'
 
 const lock = prepared(
-	({ schemeId, threadId }: ThreadParams) =>
-		sql`select from threads where id = ${threadId} and "schemeId" = ${schemeId} for no key update`
+	({ ids }: { ids: string[] }) =>
+		sql`select from threads where id = any(${anyValue(ids, 'text[]')}) order by id for no key update`
 )
 
-/** Takes turns with a thread's other messages and changes. It is the next statement that waits. */
-export function lockThread(
-	{ trx }: Change,
-	place: ThreadParams
-): Promise<void> {
-	return sendAhead(trx, lock(trx, place))
+/** Takes turns with these threads' other messages and changes. It is the next statement that waits. */
+export function lockThreads({ trx }: Change, ids: string[]): Promise<void> {
+	return sendAhead(trx, lock(trx, { ids }))
 }
 
-const findListeners = preparedRows((at: ThreadParams & { now: string }) =>
-	listeners(at, at.now)
+const findListeners = preparedRows(
+	({ schemeId, threadId, now }: ThreadParams & { now: string }) =>
+		listeners(schemeId, threadId, now)
 )
 
 export async function listenersOf(

@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import type { FastifyRequest } from 'fastify'
 
 import {
 	type Message,
@@ -6,153 +6,118 @@ import {
 	sendMessage
 } from '@crime-watch/contract/chat'
 import { shift } from '@crime-watch/contract/london'
-import { NOTIFICATION_LIMITS } from '@crime-watch/contract/notifications'
-import type { Person } from '@crime-watch/contract/people'
+import type { Body } from '@crime-watch/contract/route'
 
-import type { Change } from '#access/change'
-import { type Endpoint, writes } from '#access/http/endpoint'
+import type { Bearer } from '#access/access-tokens'
+import { lapseCutoff } from '#access/caller'
+import type { Server } from '#access/feature'
+import { type Endpoint, answers, bearerOf } from '#access/http/endpoint'
+import { assertStorable } from '#access/http/validation'
 import { newId } from '#access/ids'
-import { justTold, notify } from '#access/notify'
-import { personAt } from '#access/people'
 import { found } from '#access/refusal'
-import { claimAttachments } from '#features/attachments'
-import { preparedRows } from '#platform/database/prepared'
+import type { Scope } from '#access/standing'
+import type { Db } from '#platform/database/tables'
 
-import { SENT } from './activities.ts'
+import { inBatches } from './batches.ts'
 import { present } from './messages.ts'
-import { type MessageRow, listeners, messageRows } from './queries.ts'
-import { lockThread } from './seating.ts'
+import { type MessageRow, loadOwn, messageRows, ownThreads } from './queries.ts'
+import { type Draft, storeMessages } from './store.ts'
 
-type Draft = Pick<
-	Message,
-	'id' | 'senderId' | 'clientId' | 'text' | 'attachmentId'
-> &
-	ThreadParams
+type Store = (draft: Draft) => Promise<Message | undefined>
 
-interface Stored extends Pick<Message, 'position' | 'createdAt'> {
-	sender: Person
-	others: string[]
-	/** Those of them with no fresh, unread notification of this thread. */
-	untold: string[]
+const IN_USE_MINUTES = 5
+
+const stores = new WeakMap<Server, Store>()
+
+/** Most of a send's cost is its transaction, so messages that come together share one. */
+async function store(server: Server, draft: Draft): ReturnType<Store> {
+	// A file can be refused, and that must undo nobody else's message.
+	if (draft.attachmentId) return (await storeMessages(server, [draft]))[0]
+	const shared =
+		stores.get(server) ??
+		inBatches(
+			({ threadId }: Draft) => threadId,
+			drafts => storeMessages(server, drafts)
+		)
+	stores.set(server, shared)
+	return await shared(draft)
 }
 
-/**
- * The whole of a send in one statement. It gives no row if the sender is not
- * in the thread, or has sent this before.
- */
-const store = preparedRows(
-	(draft: Draft & { now: string; quietSince: string }) => sql<Stored>`
-		with moved as (
-			update threads set "lastPosition" = "lastPosition" + 1,
-				"lastMessageAt" = greatest(${draft.now}, "lastMessageAt" + interval '1 millisecond')
-			where id = ${draft.threadId} and "schemeId" = ${draft.schemeId}
-				and exists (select from seats where "threadId" = ${draft.threadId} and "userId" = ${draft.senderId})
-				and not exists (
-					select from messages
-					where "senderId" = ${draft.senderId} and "clientId" = ${draft.clientId} and "threadId" = ${draft.threadId}
-				)
-			returning id, "lastPosition", "lastMessageAt"
-		), stored as (
-			insert into messages (id, "threadId", "senderId", "clientId", text, "attachmentId", position, "createdAt")
-			select ${draft.id}, id, ${draft.senderId}, ${draft.clientId}, ${draft.text}, ${draft.attachmentId},
-				"lastPosition", "lastMessageAt"
-			from moved
-			returning ${draft.schemeId}::text as "schemeId", "senderId", position, "createdAt"
-		)
-		select position, "createdAt", ${personAt('stored.senderId', draft.now, 'stored.schemeId')} as sender, others, untold
-		from stored, (
-			select coalesce(json_agg("userId"), '[]') as others,
-				coalesce(json_agg("userId") filter (where "userId" not in ${justTold({ type: 'message', targetId: draft.threadId, quietSince: draft.quietSince })}), '[]') as untold
-			from ${listeners(draft, draft.now)} as listening
-			where "userId" <> ${draft.senderId}
-		) as audience`
-)
-
-/** The first copy of a message that has been sent again, if its sender may still see it. */
-function findEarlier(
-	{ trx, now }: Change,
+/** A draft that was not stored is either a resend or not the sender's to send. */
+async function firstCopyOf(
+	db: Db,
+	scope: Scope,
 	draft: Draft
-): Promise<MessageRow | undefined> {
-	return messageRows(trx, now)
+): Promise<MessageRow> {
+	const { seesAfter } = await loadOwn(
+		ownThreads(db, scope).select('seesAfter'),
+		draft.threadId
+	)
+	const first = await messageRows(db, scope.now)
 		.where('senderId', '=', draft.senderId)
 		.where('clientId', '=', draft.clientId)
 		.where('threadId', '=', draft.threadId)
-		.where('schemeId', '=', draft.schemeId)
-		.where(
-			sql<boolean>`exists (
-				select from seats
-				where "threadId" = threads.id and "userId" = "senderId" and "seesAfter" < "createdAt"
-			)`
-		)
+		.where('createdAt', '>', seesAfter)
 		.executeTakeFirst()
+	return found(first, 'message')
 }
 
-async function deliver(
-	change: Change,
-	schemeId: string,
-	message: Message,
-	{ others, untold }: Stored
-): Promise<void> {
-	change.send(others, {
-		type: 'message.new',
-		schemeId,
-		message: { ...message, clientId: null }
-	})
-	change.send([message.senderId], { type: 'message.new', schemeId, message })
-	// Notifying sends the rest their badge.
-	const notified = new Set(untold)
-	change.send(
-		others.filter(id => !notified.has(id)),
-		{ type: 'badge.update', schemeId }
-	)
-	if (untold.length > 0)
-		await notify(change, {
-			type: 'message',
-			targetId: message.threadId,
-			text: 'New message',
-			repeats: true,
-			to: { schemeIds: [schemeId], userIds: untold }
-		})
-}
-
-export const send: Endpoint = writes(sendMessage, async (change, call) => {
-	const { trx, now } = change
-	const { schemeId, threadId } = call.params
-	const fields = {
+function draftOf(
+	{ userId, sessionId }: Bearer,
+	{ schemeId, threadId }: ThreadParams,
+	body: Body<typeof sendMessage>,
+	seenSince: string
+): Draft {
+	return {
 		id: newId(),
+		schemeId,
 		threadId,
-		senderId: call.caller.userId,
-		clientId: call.body.clientId ?? null,
-		text: call.body.text || null,
-		attachmentId: call.body.attachmentId ?? null
+		senderId: userId,
+		clientId: body.clientId ?? null,
+		text: body.text || null,
+		attachmentId: body.attachmentId ?? null,
+		sessionId,
+		seenSince
 	}
-	const draft = { ...fields, schemeId }
-	// Held to the commit, so that times rise in commit order and the statement sees every earlier change.
-	await lockThread(change, draft)
-	const [stored] = await store(trx, {
-		...draft,
-		now,
-		quietSince: shift(now, { minutes: -NOTIFICATION_LIMITS.repeatMinutes })
-	})
-	if (!stored)
-		return present(call, found(await findEarlier(change, draft), 'chat'))
+}
 
-	const [attachment = null] = await claimAttachments(
-		change,
-		{ itemType: 'message', itemId: draft.id, schemeId },
-		draft.attachmentId ? [draft.attachmentId] : [],
-		{ field: 'attachmentId' }
+const sendChecked = answers(sendMessage, async call => {
+	const { server, db, now, scope, caller, params, body } = call
+	const draft = draftOf(caller, params, body, lapseCutoff(now))
+	return present(
+		call,
+		(await store(server, draft)) ?? (await firstCopyOf(db, scope, draft))
 	)
-	const { sender, position, createdAt } = stored
-	const message = {
-		...fields,
-		sender,
-		attachment,
-		position,
-		createdAt,
-		readBy: {}
-	}
-	change.log(SENT, { schemeId, targetId: draft.id })
-	await deliver(change, schemeId, message, stored)
-	return present(call, message)
 })
+
+/** Text from someone who is using the app now, or undefined for any other request. */
+function usualDraft(
+	server: Server,
+	request: FastifyRequest
+): Draft | undefined {
+	const { data: body } = sendMessage.body.safeParse(request.body)
+	if (!body || body.attachmentId) return undefined
+	assertStorable(request.params)
+	assertStorable(body)
+	const seenSince = shift(server.clock.now(), { minutes: -IN_USE_MINUTES })
+	return draftOf(
+		bearerOf(server, request),
+		request.params as ThreadParams,
+		body,
+		seenSince
+	)
+}
+
+/**
+ * Storing checks the sign-in and access for itself, so the usual message skips
+ * the round trip that checks them first. Whatever is not stored goes the long
+ * way, which gives each refusal its reason and records the sign-in as seen.
+ */
+export const send: Endpoint = {
+	route: sendMessage,
+	async handle(server, request, reply) {
+		const draft = usualDraft(server, request)
+		const message = draft && (await store(server, draft))
+		return message ?? (await sendChecked.handle(server, request, reply))
+	}
+}

@@ -22,7 +22,7 @@ import { type Scope, type Standing, standings } from '#access/standing'
 
 import { ADDED, LEFT, STARTED } from './activities.ts'
 import { loadDetail, loadOwn, ownThreads, visibleThreads } from './queries.ts'
-import { lockThread, seat, tellOfChange, unseat } from './seating.ts'
+import { lockThreads, seat, tellOfChange, unseat } from './seating.ts'
 
 const NOT_HERE =
 	'Someone you chose cannot use this scheme at the moment, so cannot be in a chat.'
@@ -87,7 +87,7 @@ async function lockGroup(
 	place: ThreadParams,
 	refusal: string
 ): Promise<void> {
-	await lockThread(change, place)
+	await lockThreads(change, [place.threadId])
 	const { kind } = await loadOwn(
 		ownThreads(change.trx, scope).select('kind'),
 		place.threadId
