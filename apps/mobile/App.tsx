@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Navigation } from '@/navigation/Navigation'
 import { LookProvider } from '@/providers/LookProvider'
 import { OutboxProvider } from '@/providers/OutboxProvider'
+import { PushProvider } from '@/providers/PushProvider'
 import { SessionProvider } from '@/providers/SessionProvider'
 
 export function App(): ReactNode {
@@ -16,7 +17,9 @@ export function App(): ReactNode {
 					<SessionProvider>
 						<OutboxProvider>
 							<LookProvider>
-								<Navigation />
+								<PushProvider>
+									<Navigation />
+								</PushProvider>
 							</LookProvider>
 						</OutboxProvider>
 					</SessionProvider>

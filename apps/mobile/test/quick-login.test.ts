@@ -1,9 +1,9 @@
-import { openApp } from '../jest/app'
+import { appModule, openApp } from '../jest/app'
 import { disk } from '../jest/fakes/async-storage'
 import { sensor } from '../jest/fakes/local-authentication'
 import { network, setConnected } from '../jest/fakes/network'
 import { keychain } from '../jest/fakes/secure-store'
-import { fillSignIn, smallScheme, typePin } from '../jest/journeys'
+import { fillSignIn, openAppAs, smallScheme, typePin } from '../jest/journeys'
 
 const home = app => app.findByRole('heading', { name: 'Riverside Shops' })
 const everythingStored = () =>
@@ -23,6 +23,7 @@ test('a PIN opens Home after a restart, with no password and no signal', async (
 	await home(await signInAndSetPin(member))
 
 	expect(everythingStored()).not.toContain('"24680')
+	expect(keychain.items.has('offline-password')).toBe(false)
 	expect(JSON.parse(keychain.items.get('local-auth').value)).toEqual({
 		pinHash: expect.stringMatching(/^[0-9a-f]{64}$/),
 		salt: expect.stringMatching(/^(?!0+$)[0-9a-f]{32}$/),
@@ -36,6 +37,38 @@ test('a PIN opens Home after a restart, with no password and no signal', async (
 	expect(app.queryByText('Riverside Shops')).toBeNull()
 	await typePin(app, '24680')
 	await home(app)
+})
+
+test('with no PIN and no signal, the password opens what is saved, for five tries', async () => {
+	const { member } = await smallScheme()
+	await home(await openAppAs(member))
+	expect(everythingStored()).not.toContain(member.password)
+	setConnected(false)
+	const app = await openApp()
+	await app.fill('Password', member.password)
+	await app.press('Unlock')
+	await home(app)
+
+	const { checkPassword } = appModule('services/session/quick-login.service')
+	// A fixed salt, so that no wrong guess can pass by chance.
+	const { saltedHash } = appModule('services/session/local-auth.service')
+	keychain.items.get('offline-password').value = JSON.stringify({
+		salt: 'salt',
+		check: saltedHash(member.password, 'salt').slice(0, 4),
+		failedAttempts: 0
+	})
+	for (let tries = 0; tries < 5; tries++)
+		await expect(checkPassword('not it')).rejects.toMatchObject({
+			code: 'wrong_password'
+		})
+	await expect(checkPassword(member.password)).rejects.toMatchObject({
+		code: 'offline'
+	})
+
+	setConnected(true)
+	await checkPassword(member.password)
+	await appModule('services/session/session.service').signOut()
+	expect(keychain.items.has('offline-password')).toBe(false)
 })
 
 test('five wrong PINs wipe it and end the sign-in, and a restart does not reset the count', async () => {

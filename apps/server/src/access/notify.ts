@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely'
+import { type Expression, type RawBuilder, sql } from 'kysely'
 
 import { shift } from '@crime-watch/contract/london'
 import {
@@ -82,7 +82,9 @@ export function justTold({
 	type,
 	targetId,
 	quietSince
-}: Pick<Values, 'type' | 'targetId' | 'quietSince'>): RawBuilder<unknown> {
+}: Pick<Values, 'type' | 'quietSince'> & {
+	targetId: string | Expression<string>
+}): RawBuilder<unknown> {
 	return sql`(
 		select "userId" from notifications
 		where "targetId" = ${targetId} and type = ${type} and "readAt" is null and "createdAt" > ${quietSince}

@@ -2,10 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
 
+import { isRefusal } from '@/services/api/api-error'
+
 import { EmptyState } from './EmptyState'
 
 interface Props {
-	error: { message: string; offline: boolean }
+	error: { status: number; message: string; offline: boolean }
 	onRetry: () => unknown
 }
 
@@ -19,11 +21,15 @@ export function LoadFailure({ error, onRetry }: Props): ReactNode {
 					? 'This is not saved on your device yet. Check your signal and try again.'
 					: error.message
 			}
-			action={{
-				label: 'Try again',
-				variant: 'outline',
-				onPress: onRetry
-			}}
+			action={
+				isRefusal(error)
+					? undefined
+					: {
+							label: 'Try again',
+							variant: 'outline',
+							onPress: onRetry
+						}
+			}
 		/>
 	)
 }

@@ -9,6 +9,7 @@ import { schemeChosen } from '@/store/saved/saved.slice'
 import { store } from '@/store/store'
 
 import { deviceProofFor } from './device-proof.service'
+import { keepOfflinePassword } from './offline-password.service'
 import { beginSession } from './session.service'
 
 export async function enterWithPassword(
@@ -17,6 +18,7 @@ export async function enterWithPassword(
 	const deviceProof = await deviceProofFor(given.email)
 	const body = { ...given, deviceName: DEVICE_NAME, deviceProof }
 	await beginSession(await callApi(signIn, { body }))
+	await keepOfflinePassword(given.password)
 }
 
 export async function enterWithNewAccount(
@@ -27,6 +29,7 @@ export async function enterWithNewAccount(
 		'verifyEmail',
 		'quickLogin'
 	])
+	await keepOfflinePassword(given.password)
 }
 
 /** Joins a scheme, as the signed-in person or else with a new account. */
@@ -35,6 +38,9 @@ export async function enterWithCode(
 ): Promise<void> {
 	const body = { ...given, deviceName: DEVICE_NAME }
 	const reply = await callApi(redeemInvite, { body })
-	if (reply.accessToken) await beginSession(signedIn.parse(reply))
+	if (reply.accessToken) {
+		await beginSession(signedIn.parse(reply))
+		if (given.password) await keepOfflinePassword(given.password)
+	}
 	store.dispatch(schemeChosen(reply.membership.schemeId))
 }

@@ -25,6 +25,7 @@ export interface QuickLoginState {
 }
 
 const LOCAL_AUTH = 'local-auth'
+export const OFFLINE_PASSWORD = 'offline-password'
 
 const NOTHING_SET: LocalAuth = {
 	pinHash: null,
@@ -37,8 +38,12 @@ const NOTHING_SET: LocalAuth = {
 // store and the limit on tries do that, so the cost is kept low enough to be quick.
 const ROUNDS = 1000
 
-function hash(pin: string, salt: string): string {
-	return bytesToHex(pbkdf2(sha256, pin, salt, { c: ROUNDS, dkLen: 32 }))
+export function saltedHash(secret: string, salt: string): string {
+	return bytesToHex(pbkdf2(sha256, secret, salt, { c: ROUNDS, dkLen: 32 }))
+}
+
+export function newSalt(): string {
+	return bytesToHex(getRandomValues(new Uint8Array(16)))
 }
 
 async function read(): Promise<LocalAuth> {
@@ -61,8 +66,8 @@ export async function readQuickLogin(): Promise<QuickLoginState> {
 }
 
 export function storePin(pin: string): Promise<void> {
-	const salt = bytesToHex(getRandomValues(new Uint8Array(16)))
-	const pinHash = hash(pinSchema.parse(pin), salt)
+	const salt = newSalt()
+	const pinHash = saltedHash(pinSchema.parse(pin), salt)
 	return change({ pinHash, salt, failedAttempts: 0 })
 }
 
@@ -79,7 +84,10 @@ export function resetPinTries(): Promise<void> {
 }
 
 export function eraseLocalAuth(): Promise<void> {
-	return exclusively(LOCAL_AUTH, () => deleteSecret(LOCAL_AUTH))
+	return exclusively(LOCAL_AUTH, async () => {
+		await deleteSecret(OFFLINE_PASSWORD)
+		await deleteSecret(LOCAL_AUTH)
+	})
 }
 
 /** Counts the try before checking it, so closing the app cannot undo one. */
@@ -90,7 +98,7 @@ export function tryPin(pin: string): Promise<'right' | 'wrong' | 'lockedOut'> {
 			return 'lockedOut'
 		const failedAttempts = kept.failedAttempts + 1
 		await writeSecret(LOCAL_AUTH, { ...kept, failedAttempts })
-		if (hash(pin, kept.salt) !== kept.pinHash)
+		if (saltedHash(pin, kept.salt) !== kept.pinHash)
 			return failedAttempts < PIN_TRIES ? 'wrong' : 'lockedOut'
 		await writeSecret(LOCAL_AUTH, { ...kept, failedAttempts: 0 })
 		return 'right'

@@ -1,5 +1,6 @@
 import { confirmPassword } from '@crime-watch/contract/auth'
 
+import { ApiError, asApiError } from '@/services/api/api-error'
 import { callApi } from '@/services/api/call-api.service'
 import { passesSensor } from '@/services/device/biometrics.service'
 import { store } from '@/store/store'
@@ -11,12 +12,19 @@ import {
 	storePin,
 	tryPin
 } from './local-auth.service'
+import {
+	dropOfflinePassword,
+	keepOfflinePassword,
+	tryOfflinePassword
+} from './offline-password.service'
 import { endSession, rereadQuickLogin } from './session.service'
 
+const WRONG_PASSWORD = 'That is not your password.'
 const SENSOR_PROMPT = 'Confirm that it is you'
 
 export async function setPin(pin: string): Promise<void> {
 	await storePin(pin)
+	await dropOfflinePassword()
 	await rereadQuickLogin()
 }
 
@@ -56,8 +64,28 @@ export async function checkSensor(): Promise<boolean> {
 	return passed
 }
 
-/** Throws the server's refusal for a wrong password. */
+async function checkWithoutServer(
+	password: string,
+	error: unknown
+): Promise<void> {
+	const { status } = asApiError(error)
+	const unreachable = status === 0 || status >= 500
+	const outcome = unreachable ? await tryOfflinePassword(password) : 'unknown'
+	if (outcome === 'unknown') throw error
+	if (outcome === 'wrong')
+		throw new ApiError({
+			status: 401,
+			code: 'wrong_password',
+			message: WRONG_PASSWORD,
+			fields: { password: WRONG_PASSWORD }
+		})
+}
+
+/** Throws for a wrong password. The server is asked if it can be reached. */
 export async function checkPassword(password: string): Promise<void> {
-	await callApi(confirmPassword, { body: { password } })
+	await callApi(confirmPassword, { body: { password } }).then(
+		() => keepOfflinePassword(password),
+		(error: unknown) => checkWithoutServer(password, error)
+	)
 	await forgiveWrongPins()
 }

@@ -10,6 +10,7 @@ import { useMySchemes } from '@/hooks/useMySchemes'
 
 import { WaitingInvitations } from '../enter-code/WaitingInvitations'
 import { UnreadNotices } from '../notices/UnreadNotices'
+import { PushOffer } from '../profile/PushOffer'
 import { Barred } from './Barred'
 import { HomeHeader } from './HomeHeader'
 import { NoScheme } from './NoScheme'
@@ -47,6 +48,7 @@ export function Home(): ReactNode {
 					<VerifyPrompt />
 					<UnreadNotices />
 					<WaitingInvitations />
+					{chosen && <PushOffer />}
 					<Loaded read={read}>{content}</Loaded>
 				</View>
 			</ScrollView>

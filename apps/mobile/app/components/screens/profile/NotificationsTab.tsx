@@ -13,6 +13,8 @@ import { useRead } from '@/hooks/useRead'
 import { useWrite } from '@/hooks/useWrite'
 import { optionsFrom } from '@/utils/options'
 
+import { PushDelivery } from './PushDelivery'
+
 const TYPES = optionsFrom(NOTIFICATION_TYPES)
 
 export function NotificationsTab(): ReactNode {
@@ -20,32 +22,38 @@ export function NotificationsTab(): ReactNode {
 	const [mute] = useWrite(muteType)
 	const offline = useNeedsConnection()
 	return (
-		<Section
-			title='Notify me about'
-			hint={offline ?? 'What you switch off still turns its tile red.'}
-		>
-			<Loaded read={read}>
-				{({ mutedTypes }) => (
-					<Card rows>
-						{TYPES.map(({ value: type, label }) => (
-							<SwitchRow
-								key={type}
-								label={label}
-								hint={
-									type === 'post'
-										? 'Includes urgent alerts.'
-										: undefined
-								}
-								value={!mutedTypes.includes(type)}
-								disabled={!!offline}
-								onChange={on =>
-									mute({ body: { type, muted: !on } })
-								}
-							/>
-						))}
-					</Card>
-				)}
-			</Loaded>
-		</Section>
+		<>
+			<PushDelivery />
+			<Section
+				title='Notify me about'
+				hint={
+					offline ??
+					'What you switch off still turns its tile red. To quieten one scheme but still get its urgent posts, mute it in My schemes.'
+				}
+			>
+				<Loaded read={read}>
+					{({ mutedTypes }) => (
+						<Card rows>
+							{TYPES.map(({ value: type, label }) => (
+								<SwitchRow
+									key={type}
+									label={label}
+									hint={
+										type === 'post'
+											? 'Includes urgent alerts.'
+											: undefined
+									}
+									value={!mutedTypes.includes(type)}
+									disabled={!!offline}
+									onChange={on =>
+										mute({ body: { type, muted: !on } })
+									}
+								/>
+							))}
+						</Card>
+					)}
+				</Loaded>
+			</Section>
+		</>
 	)
 }

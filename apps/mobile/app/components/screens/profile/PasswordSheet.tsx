@@ -10,6 +10,7 @@ import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
+import { keepOfflinePassword } from '@/services/session/offline-password.service'
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
 	const [change] = useWrite(changePassword)
@@ -18,6 +19,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
 		defaults: { password: '', newPassword: '' },
 		onSubmit: async body => {
 			await change({ body })
+			await keepOfflinePassword(body.newPassword)
 			toast.success('Your password is changed.')
 			onClose()
 		}
