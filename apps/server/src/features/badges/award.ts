@@ -99,3 +99,22 @@ export const relabelBadges = on('forcesChanged', async change => {
 		)
 	}
 })
+
+/** A leaver may have lost the mailbox, so their police or council badge needs fresh proof now. */
+export async function expireOfficialBadge(
+	change: Change,
+	userId: string
+): Promise<void> {
+	const { trx, now } = change
+	const expired = await trx
+		.updateTable('users')
+		.set({ badgeExpiresAt: now })
+		.where('id', '=', userId)
+		.where('badgeKind', '<>', 'business')
+		.where('badgeExpiresAt', '>', now)
+		.returning('id')
+		.executeTakeFirst()
+	if (!expired) return
+	await trx.deleteFrom('domainProofs').where('userId', '=', userId).execute()
+	await announceBadges(change, [userId])
+}

@@ -11,6 +11,7 @@ import {
 	getMyBadge,
 	setOfficerDetails
 } from '@crime-watch/contract/badges'
+import { requestDeletion } from '@crime-watch/contract/erasure'
 import { listMembers } from '@crime-watch/contract/members'
 
 import { OPERATOR, write } from '#access/write'
@@ -125,6 +126,20 @@ test('only an officer gives a rank, and it goes with the badge when the address 
 		expiresAt: null,
 		officer: null
 	})
+})
+
+test('erasing an officer erases their proof and their details', async () => {
+	const officer = await provenPerson(t, 'wexshire.police.uk')
+	await t.call(officer, setOfficerDetails, { body: DETAILS })
+	await t.call(officer, requestDeletion, { body: { password: PASSWORD } })
+	for (const table of ['domainProofs', 'officers'])
+		expect(
+			await t.db
+				.selectFrom(table)
+				.selectAll()
+				.where('userId', '=', officer.id)
+				.execute()
+		).toEqual([])
 })
 
 test('a badge is warned of once, lapses after 180 days and returns with fresh proof', async () => {

@@ -7,14 +7,13 @@ import {
 import { shift } from '@crime-watch/contract/london'
 
 import type { Change } from '#access/change'
-import { type Reaction, on } from '#access/events'
 import type { Sweep } from '#access/feature'
 import { type Endpoint, writes } from '#access/http/endpoint'
 import { changeMembership, findMembership } from '#access/membership'
 import { found } from '#access/refusal'
 import { JOB, write } from '#access/write'
 import { tellMembers } from '#features/notices'
-import { isLastCoordinator } from '#features/organisations'
+import { isLastCoordinator, keepingHolding } from '#features/organisations'
 
 import { CANCELLED, COVER_ENDED } from './activities.ts'
 import { undateLeaver } from './leaver.ts'
@@ -25,7 +24,7 @@ import {
 	moveTo,
 	refreshProgress
 } from './progress.ts'
-import { UNANSWERED, controlledBy, parts, stillOpen } from './queries.ts'
+import { controlledBy, parts, stillOpen } from './queries.ts'
 import type { Loan, Part } from './tables.ts'
 
 /** Takes back what cover lent, and leaves alone whatever the scheme has since decided for itself. */
@@ -64,7 +63,9 @@ async function endCover(
 				endsAt: sameEnd ? before.endsAt : own.endsAt
 			}
 		: { status: 'removed' as const }
-	await changeMembership(change, own, edit, COVER_ENDED)
+	await keepingHolding(change, own.id, () =>
+		changeMembership(change, own, edit, COVER_ENDED)
+	)
 	await tellMembers(change, {
 		schemeId: part.schemeId,
 		userIds: [own.userId],
@@ -72,7 +73,7 @@ async function endCover(
 	})
 }
 
-async function cancel(change: Change, part: Part): Promise<void> {
+export async function cancel(change: Change, part: Part): Promise<void> {
 	await moveTo(change, part, 'cancelled')
 	logPart(change, CANCELLED, part)
 }
@@ -100,70 +101,6 @@ export const cancelling: Endpoint = writes(
 		await callOff(change, open)
 	}
 )
-
-export const reactions: Reaction[] = [
-	// Someone whom the scheme shuts out has no place left to hand over.
-	on('membershipChanged', async (change, { before, after }) => {
-		if (after.status === 'active' || before?.status === after.status) return
-		const movedOn =
-			after.status === 'removed' &&
-			(change.actor.userId === after.userId ||
-				(!!after.endsAt && after.endsAt <= change.now))
-		const open = await parts(change.trx)
-			.where('membershipId', '=', after.id)
-			.where('state', 'in', UNANSWERED)
-			.execute()
-		const lapsed = open.filter(
-			part => part.kind === 'cover' || !(movedOn || part.outlivesLeaver)
-		)
-		for (const part of lapsed) await cancel(change, part)
-		await refreshProgress(change, lapsed)
-	}),
-
-	on('leavingOrganisation', ({ trx }, { membershipIds }) =>
-		membershipIds.length > 0
-			? trx
-					.updateTable('handoverParts')
-					.set({ outlivesLeaver: true })
-					.where('membershipId', 'in', membershipIds)
-					.execute()
-			: undefined
-	),
-
-	// The organisation no longer speaks for this membership, nor sees its handovers.
-	on('holdingChanged', async (change, { membershipId, organisationId }) => {
-		await callOff(
-			change,
-			await parts(change.trx)
-				.where('membershipId', '=', membershipId)
-				.whereRef('namedBy', '<>', 'leaverId')
-				.where('loan', 'is', null)
-				.where(stillOpen(change.now))
-				.execute()
-		)
-		await change.trx
-			.updateTable('handoverParts')
-			.set({ organisationId })
-			.where('membershipId', '=', membershipId)
-			.execute()
-	}),
-
-	on('userErased', async (change, { userId, email }) => {
-		const theirs = await lockParts(change, all =>
-			all
-				.where(eb =>
-					eb.or({ successorId: userId, successorEmail: email })
-				)
-				.where('state', 'in', UNANSWERED)
-		)
-		for (const part of theirs) await cancel(change, part)
-		await change.trx
-			.updateTable('handovers')
-			.set({ successorId: userId, successorEmail: '' })
-			.where(eb => eb.or({ successorId: userId, successorEmail: email }))
-			.execute()
-	})
-]
 
 export const endCoverOnDate: Sweep = async (server, now) => {
 	const due = await parts(server.db)

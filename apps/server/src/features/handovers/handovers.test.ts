@@ -332,3 +332,25 @@ test('a member who gives cover goes back to their own terms', async () => {
 		endsAt: null
 	})
 })
+
+test('a successor who leaves the force is no longer put forward, and loses what cover lent them', async () => {
+	const { cast, force, officer, successor } = await posting()
+	const home = await castOf(t, 'Home')
+	await enrol(t, home.schemeId, officer, 'authority')
+	await enrol(t, home.schemeId, successor)
+	await t.call(
+		officer,
+		startHandover,
+		plan(t, successor, [home], { kind: 'cover' })
+	)
+	await answer(home)
+	await t.call(officer, startHandover, plan(t, successor, [cast]))
+	await t.call(force.admin, removeColleague, {
+		params: { ...force.params, userId: successor.id }
+	})
+	expect([await progress(officer), await requestIn(t, cast)]).toEqual([
+		['refused'],
+		undefined
+	])
+	expect((await placeOf(successor, home)).role).toBe('member')
+})

@@ -9,18 +9,14 @@ import { paginate } from '#access/paging'
 import { scopeOf } from '#access/standing'
 
 import { answering } from './answer.ts'
-import {
-	cancelling,
-	endCoverOnDate,
-	eraseOldHandovers,
-	reactions
-} from './cancel.ts'
+import { cancelling, endCoverOnDate, eraseOldHandovers } from './cancel.ts'
 import {
 	handoverRequests,
 	parts,
 	visibleHandovers,
 	waitingHandovers
 } from './queries.ts'
+import { reactions } from './reactions.ts'
 import { starting } from './start.ts'
 
 export { handoverRequests, waitingHandovers }

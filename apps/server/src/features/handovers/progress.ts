@@ -10,10 +10,8 @@ import type { MembershipRow } from '#access/tables'
 import { administratorsOf } from '#features/organisations'
 import type { Tables } from '#platform/database/tables'
 
-import { parts } from './queries.ts'
+import { type Parts, parts } from './queries.ts'
 import type { Part } from './tables.ts'
-
-type Parts = ReturnType<typeof parts>
 
 /** Locks the schemes of some parts, then reads those parts afresh. */
 export async function lockParts(

@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely'
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 
 import type { Handover, HandoverRequest } from '@crime-watch/contract/handovers'
 
@@ -12,11 +12,19 @@ import {
 	organisationsOf,
 	schemeAt
 } from '#features/organisations'
-import type { Db } from '#platform/database/tables'
+import type { Db, Tables } from '#platform/database/tables'
+
+import type { Part } from './tables.ts'
 
 export const UNANSWERED = ['offered', 'waiting'] as const
 
-export function parts(db: Db) {
+export type Parts = SelectQueryBuilder<
+	Tables,
+	'handoverParts' | 'handovers',
+	Part
+>
+
+export function parts(db: Db): Parts {
 	return db
 		.selectFrom('handoverParts')
 		.innerJoin('handovers', 'handovers.id', 'handoverId')
@@ -139,7 +147,10 @@ export function waitingHandovers(
 }
 
 /** The same, with all that a Coordinator needs in order to decide. */
-export function handoverRequests(db: Db, scope: Scope) {
+export function handoverRequests(
+	db: Db,
+	scope: Scope
+): Selection<'handoverParts' | 'handovers', HandoverRequest> {
 	const { now } = scope
 	return awaiting(db, scope)
 		.innerJoin('handovers', 'handovers.id', 'handoverId')

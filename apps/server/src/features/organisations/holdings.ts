@@ -38,6 +38,25 @@ export async function hold(
 		.execute()
 }
 
+/** Ends a borrowed role without leaving the membership held on account of it. */
+export async function keepingHolding(
+	{ trx }: Change,
+	membershipId: string,
+	changeRole: () => Promise<unknown>
+): Promise<void> {
+	const chosen = await trx
+		.selectFrom('holdings')
+		.select('membershipId')
+		.where('membershipId', '=', membershipId)
+		.executeTakeFirst()
+	await changeRole()
+	if (!chosen)
+		await trx
+			.deleteFrom('holdings')
+			.where('membershipId', '=', membershipId)
+			.execute()
+}
+
 async function loadAffiliation(
 	db: Db,
 	viewer: Standing,

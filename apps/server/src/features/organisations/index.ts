@@ -21,7 +21,7 @@ export {
 	waitingClaims
 } from './claim-queries.ts'
 export { isLastCoordinator } from './last-coordinator.ts'
-export { hold } from './holdings.ts'
+export { hold, keepingHolding } from './holdings.ts'
 export {
 	administratorsOf,
 	heldFor,

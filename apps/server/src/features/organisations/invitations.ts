@@ -1,3 +1,5 @@
+import type { SelectQueryBuilder } from 'kysely'
+
 import { shift } from '@crime-watch/contract/london'
 import {
 	ORGANISATION_LIMITS,
@@ -16,7 +18,7 @@ import { verifiedUserId } from '#access/people'
 import { conflict, found } from '#access/refusal'
 import { spend } from '#access/throttle'
 import { alertPerson } from '#features/notices'
-import type { Db } from '#platform/database/tables'
+import type { Db, Tables } from '#platform/database/tables'
 
 import { DECLINED, INVITED, JOINED, UNINVITED } from './activities.ts'
 import { enlist } from './join.ts'
@@ -26,7 +28,13 @@ import {
 	refreshOrganisation
 } from './queries.ts'
 
-export function openInvitations(db: Db, now: string) {
+type Invitations = SelectQueryBuilder<
+	Tables,
+	'organisationInvitations',
+	{ id: string }
+>
+
+export function openInvitations(db: Db, now: string): Invitations {
 	return db
 		.selectFrom('organisationInvitations')
 		.select('id')
@@ -35,7 +43,11 @@ export function openInvitations(db: Db, now: string) {
 }
 
 /** An address that is not verified could be anyone's, so it is shown none. */
-export function invitationsTo(db: Db, caller: Caller, now: string) {
+export function invitationsTo(
+	db: Db,
+	caller: Caller,
+	now: string
+): Invitations {
 	return openInvitations(db, now).where(
 		'email',
 		'=',

@@ -9,6 +9,7 @@ import { type Endpoint, writes } from '#access/http/endpoint'
 import { changeMembership } from '#access/membership'
 import { notify } from '#access/notify'
 import type { MembershipRow } from '#access/tables'
+import { expireOfficialBadge } from '#features/badges'
 import { forEachLocked } from '#features/members'
 import { alertPerson, tellMembers } from '#features/notices'
 
@@ -99,7 +100,7 @@ export async function strikeOff(
 		.where('organisationId', '=', organisationId)
 		.where('invitedBy', '=', userId)
 		.execute()
-	if (kind !== 'business') return
+	if (kind !== 'business') return await expireOfficialBadge(change, userId)
 	const senior = await trx
 		.selectFrom('organisationPeople')
 		.select('userId')
@@ -133,15 +134,14 @@ async function depart(
 	await change.lock(
 		(await held.select('schemeId').execute()).map(row => row.schemeId)
 	)
+	await change.emit('leavingOrganisation', { organisationId, userId })
 	const rows = await held
 		.selectAll('memberships')
 		.select(schemeAt('memberships.schemeId').as('scheme'))
 		.orderBy('schemeId')
 		.execute()
+	// They may have joined another scheme while the first locks were awaited.
 	await change.lock(rows.map(row => row.schemeId))
-	await change.emit('leavingOrganisation', {
-		membershipIds: rows.map(row => row.id)
-	})
 
 	const departure: Departure = { ended: [], needCoordinator: [] }
 	for (const { scheme, ...membership } of rows) {

@@ -139,6 +139,19 @@ test('a business’s badge shows only the domain that each of its people has pro
 	expect(await badgeOf(later)).toBeNull()
 })
 
+test('a force’s leaver needs fresh proof of their badge', async () => {
+	const officer = await provenPerson(t, 'wexshire.police.uk')
+	const { admin, params } = await newForce(t, officer)
+	await t.call(admin, removeColleague, {
+		params: { ...params, userId: officer.id }
+	})
+	expect([await badgeOf(officer), await vouches(officer)]).toEqual([
+		null,
+		false
+	])
+	expect((await proveAddress(t, officer)).badge.kind).toBe('police')
+})
+
 test('a business cannot pass for the police', async () => {
 	const imitator = await provenPerson(t, 'wexshire-police.example.com')
 	expect(

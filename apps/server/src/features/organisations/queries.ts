@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely'
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 
 import type {
 	Organisation,
@@ -7,7 +7,7 @@ import type {
 
 import type { Change } from '#access/change'
 import { forbidden, found } from '#access/refusal'
-import type { Db } from '#platform/database/tables'
+import type { Db, Tables } from '#platform/database/tables'
 
 /** The organisation whose id is in a column. Null if the column is. */
 export function organisationAt(
@@ -51,7 +51,15 @@ export function heldFor(alias: string): RawBuilder<string | null> {
 }
 
 /** Every membership that is held for an organisation and has not ended. */
-export function heldMemberships(db: Db, organisationId: string, now: string) {
+export function heldMemberships(
+	db: Db,
+	organisationId: string,
+	now: string
+): SelectQueryBuilder<
+	Tables & { holder: Tables['organisationPeople'] },
+	'holder' | 'memberships',
+	object
+> {
 	return db
 		.selectFrom('organisationPeople as holder')
 		.innerJoin('memberships', 'memberships.userId', 'holder.userId')

@@ -46,6 +46,6 @@ declare module '#access/events' {
 	interface Events {
 		holdingChanged: { membershipId: string; organisationId: string | null }
 		/** Raised before the memberships held for the organisation end. */
-		leavingOrganisation: { membershipIds: string[] }
+		leavingOrganisation: { organisationId: string; userId: string }
 	}
 }

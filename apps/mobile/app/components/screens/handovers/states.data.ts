@@ -5,7 +5,7 @@ import type { Wash } from '@/components/ui/wash.data'
 export const STATE_TAGS: Record<HandoverState, { label: string; tone: Wash }> =
 	{
 		offered: { label: 'Not yet accepted', tone: 'info' },
-		refused: { label: 'They said no', tone: 'danger' },
+		refused: { label: 'Not taking over', tone: 'danger' },
 		waiting: { label: 'With the Coordinator', tone: 'warning' },
 		approved: { label: 'Approved', tone: 'success' },
 		trusted: { label: 'Approved on trust', tone: 'success' },

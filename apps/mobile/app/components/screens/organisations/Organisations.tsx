@@ -26,6 +26,12 @@ export function Organisations({
 }: ScreenProps<'Organisations'>): ReactNode {
 	const read = useRead(listMyOrganisations)
 	const [creating, setCreating] = useState(false)
+	const belongs = !!read.data?.items.length
+	const badge = (
+		<Section title='Your badge'>
+			<BadgeCard />
+		</Section>
+	)
 	return (
 		<Page
 			title='Organisations'
@@ -41,9 +47,7 @@ export function Organisations({
 				<InvitationCard key={invitation.id} invitation={invitation} />
 			))}
 			<WaitingClaims />
-			<Section title='Your badge'>
-				<BadgeCard />
-			</Section>
+			{!belongs && badge}
 			<Section title='Your organisations'>
 				<Loaded read={read}>
 					{({ items }) =>
@@ -82,6 +86,7 @@ export function Organisations({
 					}
 				</Loaded>
 			</Section>
+			{belongs && badge}
 			{creating && <BusinessSheet onClose={() => setCreating(false)} />}
 		</Page>
 	)

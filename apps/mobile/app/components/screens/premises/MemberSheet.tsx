@@ -53,6 +53,7 @@ export function MemberSheet({
 							avatar={<PersonAvatar person={member} />}
 							title={member.displayName}
 							badge={member.badge}
+							personRole={member.role}
 							preview={refusal ?? ROLE_LABELS[member.role]}
 							onPress={
 								refusal ? undefined : () => onChoose(member)

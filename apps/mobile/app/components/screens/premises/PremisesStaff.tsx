@@ -52,6 +52,7 @@ export function PremisesStaff({ premises, staff }: Props): ReactNode {
 			avatar={<PersonAvatar person={one.person} />}
 			title={one.person.displayName}
 			badge={one.person.badge}
+			personRole={one.role}
 			preview={[
 				ROLE_LABELS[one.role],
 				one.worksElsewhere && 'Also works elsewhere'
