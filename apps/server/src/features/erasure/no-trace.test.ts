@@ -7,6 +7,7 @@ import { updateProfile } from '@crime-watch/contract/account'
 import { signUp, verifyEmail } from '@crime-watch/contract/auth'
 import { askListedScheme, setListing } from '@crime-watch/contract/directory'
 import { confirmDeletion, requestDeletion } from '@crime-watch/contract/erasure'
+import { startHandover } from '@crime-watch/contract/handovers'
 import { createInvite, redeemInvite } from '@crime-watch/contract/invites'
 import {
 	answerMeeting,
@@ -21,6 +22,7 @@ import { castBallot, createVote, getVote } from '@crime-watch/contract/votes'
 
 import { PASSWORD, castOf, emailedCode } from '#test/cast'
 import { addEntry, addIncident } from '#test/gallery'
+import { inviteTo, newBusiness, plan } from '#test/organisations'
 import { startTestServer } from '#test/server'
 import { aPhoto, isStored, upload } from '#test/uploads'
 
@@ -124,6 +126,15 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 	}
 	await t.call(zeph, answerMeeting, { ...diary, body: { rsvp: 'yes' } })
 	await t.call(zeph, castBallot, { ...diary, body: { option: 1 } })
+	await inviteTo(t, await newBusiness(t, coordinator), {
+		...zeph,
+		email: EMAIL
+	})
+	await t.call(
+		other.member,
+		startHandover,
+		plan(t, { email: EMAIL }, [other])
+	)
 	await t.call(coordinator, updateMember, {
 		params: hers,
 		body: { status: 'suspended', reason: `${NAME} is away.` }
@@ -138,6 +149,8 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 			'joinRequests',
 			'memberships',
 			'notices',
+			'handovers',
+			'organisationInvitations',
 			'attachments'
 		])
 	)
