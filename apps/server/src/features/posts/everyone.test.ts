@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 
 import { getReach } from '@crime-watch/contract/post-sharing'
@@ -23,10 +24,18 @@ const ALL = { audience: 'all' }
 const toAll = (who, { params }) =>
 	t.send(who, createPost, { params, body: { ...WORDS, ...ALL } })
 
-async function manySchemes() {
-	const casts = []
-	while (casts.length <= TOLD_AT_ONCE) casts.push(await castOf(t))
-	return casts
+/** From here on, a post to all is for too many people to tell at once. */
+async function addCrowd() {
+	const { schemeId } = await castOf(t)
+	await sql`
+		with people as (
+			insert into users (id, "displayName", "nameKey", "createdAt")
+			select ${schemeId} || n, 'Person', 'person', now() from generate_series(1, ${TOLD_AT_ONCE}::int) as n
+			returning id
+		)
+		insert into memberships (id, "schemeId", "userId", role, permissions, status, "joinedAt")
+		select id, ${schemeId}, id, 'member', '{}', 'active', now() from people
+	`.execute(t.db)
 }
 
 test('two new schemes on a private server exchange posts to all, with the permission', async () => {
@@ -64,11 +73,12 @@ test('the daily cap counts recalled posts, holds against a burst, and lifts the 
 })
 
 test('through five schemes it shows once, notifies once, and is read everywhere', async () => {
-	const [origin, ...others] = await manySchemes()
-	const five = others.slice(0, 5)
+	await addCrowd()
+	const [origin, five] = [await castOf(t), []]
+	while (five.length < 5) five.push(await castOf(t))
 	const reader = await newPerson(t)
 	for (const { schemeId } of five) await enrol(t, schemeId, reader)
-	const away = others[6].member
+	const away = five[0].member
 	await t.db
 		.updateTable('users')
 		.set({ lastSeenAt: null })
@@ -95,13 +105,27 @@ test('through five schemes it shows once, notifies once, and is read everywhere'
 	expect(await unread(reader, ...five)).toEqual([0, 0, 0, 0, 0])
 })
 
-test('a fan-out that runs late tells nobody who has read it, and nobody of a recalled post', async () => {
+test('a late fan-out skips a reader, a recalled post and a scheme verified since', async () => {
+	await addCrowd()
 	const [origin, other] = [await castOf(t), await castOf(t)]
 	const [kept, recalled] = [await post(origin, ALL), await post(origin, ALL)]
-	await t.call(other.member, readPost, { params: kept.under(other) })
+	await t.call(origin.member, readPost, { params: kept.under() })
 	await t.call(origin.coordinator, removePost, { params: recalled.under() })
+	await t.advance({ seconds: 1 })
+	const newcomer = await castOf(t)
 	await t.drain()
-	expect(await unread(other.member, other)).toEqual([0])
-	expect(await unread(other.authority, other)).toEqual([1])
-	expect(await notificationsOf(other.authority, recalled.id)).toEqual([])
+	expect(await unread(origin.member, origin)).toEqual([0])
+	expect(await unread(other.member, other)).toEqual([1])
+	expect(await board(other)).toMatchObject([{ id: kept.id }])
+	expect(await notificationsOf(other.member, recalled.id)).toEqual([])
+	expect(await board(newcomer)).toEqual([])
+})
+
+test('a scheme that loses its verification before the fan-out reaches nobody', async () => {
+	await addCrowd()
+	const [origin, other] = [await castOf(t), await castOf(t)]
+	await post(origin, ALL)
+	await t.operate('unverify-scheme', origin.scheme.slug)
+	await t.drain()
+	expect(await board(other)).toEqual([])
 })

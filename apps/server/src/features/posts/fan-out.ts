@@ -1,72 +1,36 @@
 import { sql } from 'kysely'
 
-import { shift } from '@crime-watch/contract/london'
-
 import type { Change } from '#access/change'
 import { type Job, job } from '#access/feature'
 import { notify } from '#access/notify'
-import { standings } from '#access/standing'
 import { JOB, write } from '#access/write'
 import type { Db } from '#platform/database/tables'
 import type { Queue } from '#platform/jobs/jobs'
 
+import {
+	addBoards,
+	planForLongLists,
+	presentIn,
+	refreshBoards,
+	schemesShowing
+} from './boards.ts'
+import { receivers } from './reach.ts'
 import type { StoredPost } from './tables.ts'
 
-/** A post for more schemes than this is announced in the background. */
-export const TOLD_AT_ONCE = 10
+/** A post for more members than this goes out in the background. */
+export const TOLD_AT_ONCE = 500
 const PEOPLE_A_BATCH = 2500
-/** An open app renews its token, and so is seen, several times in this long. */
-const PRESENT_MINUTES = 60
 
 const FAN_OUT: Queue<{ postId: string }> = { name: 'fan-out-post' }
 
-type Announced = Pick<StoredPost, 'id' | 'authorId' | 'priority'>
-
-/** The people in these schemes who may have the app open, and so a socket to tell. */
-export async function presentIn(
-	db: Db,
-	schemeIds: readonly string[],
-	now: string
-): Promise<string[]> {
-	const { rows } = await sql<{ userId: string }>`
-		select distinct "userId"
-		from users join ${standings(now)} as standing on "userId" = users.id
-		where "lastSeenAt" > ${shift(now, { minutes: -PRESENT_MINUTES })}
-			and "schemeId" = any(${schemeIds}) and barrier is null
-	`.execute(db)
-	return rows.map(row => row.userId)
-}
-
-/** Has these schemes' open noticeboards fetched again. */
-export async function refreshBoards(
-	change: Change,
-	schemeIds: readonly string[]
-): Promise<void> {
-	if (schemeIds.length <= TOLD_AT_ONCE)
-		for (const schemeId of schemeIds) change.announce(schemeId, ['posts'])
-	else
-		change.refresh(await presentIn(change.trx, schemeIds, change.now), [
-			'posts'
-		])
-}
-
-/** Own schemes come first, so that a person is told through one where they can comment. */
-export async function schemesShowing(
-	db: Db,
-	postId: string
-): Promise<string[]> {
-	const boards = await db
-		.selectFrom('postBoards')
-		.select('schemeId')
-		.where('postId', '=', postId)
-		.orderBy('own', 'desc')
-		.execute()
-	return boards.map(board => board.schemeId)
-}
+export type Sent = Pick<
+	StoredPost,
+	'id' | 'schemeId' | 'authorId' | 'priority' | 'audience' | 'createdAt'
+>
 
 function tell(
 	change: Change,
-	post: Announced,
+	post: Sent,
 	to: { schemeIds: string[]; userIds?: string[] }
 ): Promise<void> {
 	const urgent = post.priority === 'urgent'
@@ -80,15 +44,51 @@ function tell(
 	})
 }
 
-export async function announcePost(
+async function isWide(db: Db, schemeIds: string[]): Promise<boolean> {
+	const { rows } = await sql`
+		select from memberships where "schemeId" = any(${schemeIds}) offset ${sql.lit(TOLD_AT_ONCE)} limit 1
+	`.execute(db)
+	return rows.length > 0
+}
+
+/** Puts a new post on its noticeboards and tells their members, now or by a job. */
+export async function sendOut(
 	change: Change,
-	post: Announced,
-	schemeIds: string[]
+	post: Sent,
+	ownIds: string[]
 ): Promise<void> {
-	if (schemeIds.length > TOLD_AT_ONCE)
-		return await change.enqueue(FAN_OUT, [{ postId: post.id }])
+	const schemeIds = [...ownIds, ...(await receivers(change.trx, post))]
+	const wide = await isWide(change.trx, schemeIds)
+	const later = wide && post.audience === 'all'
+	await addBoards(change, post, later ? ownIds : schemeIds, ownIds)
+	if (wide) return await change.enqueue(FAN_OUT, [{ postId: post.id }])
 	await tell(change, post, { schemeIds })
 	await refreshBoards(change, schemeIds)
+}
+
+function stillUp({ trx }: Change, postId: string) {
+	return trx
+		.selectFrom('posts')
+		.select([
+			'id',
+			'schemeId',
+			'authorId',
+			'priority',
+			'audience',
+			'createdAt'
+		])
+		.where('id', '=', postId)
+		.where('deletedAt', 'is', null)
+}
+
+async function reachEveryScheme(change: Change, postId: string): Promise<void> {
+	const toAll = stillUp(change, postId).where('audience', '=', 'all')
+	const post = await toAll.executeTakeFirst()
+	if (!post) return
+	// Takes turns with a mute or a loss of verification, and then with a recall.
+	await change.lock([post.schemeId])
+	if (await toAll.forShare().executeTakeFirst())
+		await addBoards(change, post, await receivers(change.trx, post))
 }
 
 /** Holds the post against a recall, and tells only those whose schemes still show it. */
@@ -97,21 +97,18 @@ async function tellBatch(
 	postId: string,
 	batch: string[]
 ): Promise<void> {
-	const post = await change.trx
-		.selectFrom('posts')
-		.select(['id', 'authorId', 'priority'])
-		.where('id', '=', postId)
-		.where('deletedAt', 'is', null)
-		.forShare()
-		.executeTakeFirst()
+	const post = await stillUp(change, postId).forShare().executeTakeFirst()
 	if (!post) return
-	const { rows } = await sql<{ userId: string }>`
-		select unnest(${batch}::text[]) as "userId"
-		except select "userId" from "postReads" where "postId" = ${postId}
-	`.execute(change.trx)
+	await planForLongLists(change)
+	const readers = await change.trx
+		.selectFrom('postReads')
+		.select('userId')
+		.where('postId', '=', postId)
+		.execute()
+	const haveRead = new Set(readers.map(reader => reader.userId))
 	await tell(change, post, {
 		schemeIds: await schemesShowing(change.trx, postId),
-		userIds: rows.map(row => row.userId)
+		userIds: batch.filter(userId => !haveRead.has(userId))
 	})
 }
 
@@ -124,9 +121,10 @@ function inBatches(userIds: string[]): string[][] {
 
 /** People with the app open are told first, so that their wait does not grow with the server. */
 export const fanOut: Job = job(FAN_OUT, async (server, { postId }) => {
-	const { db, clock } = server
-	const schemeIds = await schemesShowing(db, postId)
-	const present = await presentIn(db, schemeIds, clock.now().toISOString())
+	const present = await write(server, JOB, async change => {
+		await reachEveryScheme(change, postId)
+		return await presentIn(change, await schemesShowing(change.trx, postId))
+	})
 	for (const batch of inBatches(present))
 		await write(server, JOB, async change => {
 			await tellBatch(change, postId, batch)
@@ -134,10 +132,11 @@ export const fanOut: Job = job(FAN_OUT, async (server, { postId }) => {
 		})
 
 	const { rows } = await sql<{ userId: string }>`
-		select "userId" from memberships where "schemeId" = any(${schemeIds}) and status <> 'removed'
+		select "userId" from "postBoards" join memberships using ("schemeId")
+		where "postId" = ${postId} and status <> 'removed'
 		except select unnest(${present}::text[])
 		order by 1
-	`.execute(db)
+	`.execute(server.db)
 	for (const batch of inBatches(rows.map(row => row.userId)))
 		await write(server, JOB, change => tellBatch(change, postId, batch))
 })

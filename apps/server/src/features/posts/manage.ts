@@ -22,7 +22,7 @@ import {
 	TAKEN_DOWN,
 	UNPINNED
 } from './activities.ts'
-import { refreshBoards, schemesShowing } from './fan-out.ts'
+import { refreshBoards, schemesShowing } from './boards.ts'
 import { type PostRow, loadPost, present } from './queries.ts'
 import { withdraw } from './withdraw.ts'
 

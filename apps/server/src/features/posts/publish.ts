@@ -1,5 +1,3 @@
-import { sql } from 'kysely'
-
 import { BARRIER_MESSAGES } from '@crime-watch/contract/membership'
 import { whyNotPost } from '@crime-watch/contract/post-policy'
 import { createPost, postToSeveral } from '@crime-watch/contract/posts'
@@ -13,9 +11,10 @@ import { standings } from '#access/standing'
 import { claimAttachments } from '#features/attachments'
 
 import { POSTED } from './activities.ts'
-import { announcePost, schemesShowing } from './fan-out.ts'
+import { schemesShowing } from './boards.ts'
+import { sendOut } from './fan-out.ts'
 import { loadPost, present } from './queries.ts'
-import { assertMayReachAll, receivers } from './reach.ts'
+import { assertMayReachAll } from './reach.ts'
 
 type Draft = Body<typeof createPost> & { schemeId: string; authorId: string }
 
@@ -45,15 +44,6 @@ async function putUp(
 	ownIds: string[],
 	filesIn: string | null
 ): Promise<void> {
-	const { trx, now } = change
-	const schemeIds = [
-		...ownIds,
-		...(await receivers(trx, post.schemeId, post.audience))
-	]
-	await sql`
-		insert into "postBoards" ("postId", "schemeId", own, "createdAt")
-		select ${post.id}, id, id = any(${ownIds}), ${now} from unnest(${schemeIds}::text[]) as id
-	`.execute(trx)
 	await claimAttachments(
 		change,
 		{ itemType: 'post', itemId: post.id, schemeId: filesIn },
@@ -61,7 +51,7 @@ async function putUp(
 	)
 	for (const schemeId of ownIds)
 		change.log(POSTED[post.audience], { schemeId, targetId: post.id })
-	await announcePost(change, post, schemeIds)
+	await sendOut(change, { ...post, createdAt: change.now }, ownIds)
 }
 
 const toOne = writes(createPost, async (change, call) => {

@@ -14,17 +14,19 @@ import { Refusal, forbidden } from '#access/refusal'
 import { FLOWS } from '#features/links'
 import type { Db } from '#platform/database/tables'
 
-/** The other schemes that a post would reach now. */
+/** The other schemes that a post reaches. One verified since it was written gets nothing of it. */
 export async function receivers(
 	db: Db,
-	schemeId: string,
-	audience: Post['audience']
+	post: Pick<Post, 'schemeId' | 'audience' | 'createdAt'>
 ): Promise<string[]> {
+	const { schemeId, audience, createdAt } = post
 	if (audience === 'scheme') return []
 	const open =
 		audience === 'linked'
 			? sql`select "toId" as id from ${FLOWS} as flow where "fromId" = ${schemeId}`
-			: sql`select id from schemes where "verifiedAt" is not null and "closedAt" is null and id <> ${schemeId}`
+			: sql`select id from schemes
+				where "verifiedAt" <= ${createdAt} and "closedAt" is null and id <> ${schemeId}
+					and exists (select from schemes where id = ${schemeId} and "verifiedAt" is not null)`
 	const { rows } = await sql<{ id: string }>`
 		${open} except select "schemeId" from "mutedSources" where "sourceId" = ${schemeId}
 	`.execute(db)
@@ -63,10 +65,12 @@ export async function assertMayReachAll(
 export const reach: Endpoint = answers(
 	getReach,
 	async ({ db, now, params: { schemeId } }) => {
-		const { verified, sentToday } = await allowanceOf(db, schemeId, now)
+		const { sentToday } = await allowanceOf(db, schemeId, now)
+		const count = async (audience: Post['audience']): Promise<number> =>
+			(await receivers(db, { schemeId, audience, createdAt: now })).length
 		return {
-			linked: (await receivers(db, schemeId, 'linked')).length,
-			all: verified ? (await receivers(db, schemeId, 'all')).length : 0,
+			linked: await count('linked'),
+			all: await count('all'),
 			leftToday: Math.max(0, POST_LIMITS.toAllEachDay - sentToday)
 		}
 	}

@@ -4,7 +4,7 @@ import type { Change } from '#access/change'
 import { standings } from '#access/standing'
 import { eraseAttachments } from '#features/attachments'
 
-import { presentIn } from './fan-out.ts'
+import { planForLongLists, presentIn } from './boards.ts'
 
 /** Blanks the posts that no scheme shows as its own any more, and gives their ids. */
 async function blankOrphans(
@@ -18,9 +18,10 @@ async function blankOrphans(
 	`.execute(change.trx)
 	const orphans = rows.map(row => row.id)
 	await eraseAttachments(change, 'post', orphans)
-	await sql`delete from "postReads" where "postId" = any(${orphans})`.execute(
-		change.trx
-	)
+	await sql`
+		with marks as (delete from "postReads" where "postId" = any(${orphans}))
+		delete from notifications where type = 'post' and "targetId" = any(${orphans})
+	`.execute(change.trx)
 	return orphans
 }
 
@@ -30,14 +31,22 @@ async function settleNotifications(
 	postIds: string[],
 	schemeIds: string[]
 ): Promise<void> {
-	const stranded = sql`n.type = 'post' and n."targetId" = any(${postIds}) and n."schemeId" = any(${schemeIds})
-		and not exists (select from "postBoards" where "postId" = n."targetId" and "schemeId" = n."schemeId")`
+	if (postIds.length === 0) return
+	// Subqueries for each row, since the planner knows nothing yet of a recent post's size.
+	const ofThese = sql`n.type = 'post' and n."targetId" = any(${postIds})`
 	await sql`
-		update notifications as n set "schemeId" = board."schemeId"
-		from "postBoards" as board join ${standings(now)} as standing using ("schemeId")
-		where ${stranded} and board."postId" = n."targetId" and standing."userId" = n."userId" and barrier is null
+		update notifications as n set "schemeId" = (
+			select "schemeId" from ${standings(now)} as standing
+			where "userId" = n."userId" and barrier is null and exists (
+				select from "postBoards" where "postId" = n."targetId" and "schemeId" = standing."schemeId" offset 0
+			)
+			order by "schemeId" = n."schemeId" desc limit 1
+		)
+		where ${ofThese} and n."schemeId" = any(${schemeIds})
 	`.execute(trx)
-	await sql`delete from notifications as n where ${stranded}`.execute(trx)
+	await sql`delete from notifications as n where ${ofThese} and n."schemeId" is null`.execute(
+		trx
+	)
 }
 
 /**
@@ -48,7 +57,7 @@ export async function withdraw(
 	change: Change,
 	which: RawBuilder<boolean>
 ): Promise<void> {
-	const { trx, now } = change
+	const { trx } = change
 	// Waits for a batch of notifications on its way, so that none is left behind.
 	const { rows: held } = await sql<{ id: string }>`
 		select id from posts
@@ -57,6 +66,7 @@ export async function withdraw(
 	`.execute(trx)
 	const postIds = held.map(row => row.id)
 	if (postIds.length === 0) return
+	await planForLongLists(change)
 
 	async function takeOff(condition: RawBuilder<boolean>): Promise<string[]> {
 		const { rows } = await sql<{ schemeId: string }>`
@@ -70,9 +80,10 @@ export async function withdraw(
 	const orphans = await blankOrphans(change, postIds)
 	const received = await takeOff(sql`posts.id = any(${orphans})`)
 	const schemeIds = [...new Set([...chosen, ...received])]
-	await settleNotifications(change, postIds, schemeIds)
+	const survivors = postIds.filter(id => !orphans.includes(id))
+	await settleNotifications(change, survivors, schemeIds)
 
-	const present = await presentIn(trx, schemeIds, now)
+	const present = await presentIn(change, schemeIds)
 	change.send(present, { type: 'posts.withdrawn' })
 	change.send(present, { type: 'badge.update', schemeId: null })
 	change.refresh(present, ['posts'])
