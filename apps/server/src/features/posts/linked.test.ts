@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 
+import { confirmDeletion, requestDeletion } from '@crime-watch/contract/erasure'
 import { endLink } from '@crime-watch/contract/links'
 import {
 	findGonePosts,
@@ -19,7 +20,7 @@ import {
 	removePost
 } from '@crime-watch/contract/posts'
 
-import { castOf, enrol, newPerson } from '#test/cast'
+import { PASSWORD, castOf, enrol, newPerson } from '#test/cast'
 import { linkSchemes } from '#test/links'
 import { WORDS, postHelpers } from '#test/posts'
 import { startTestServer } from '#test/server'
@@ -233,4 +234,24 @@ test('the operator reads a report as it was made, and takes the post down or dis
 	await report()
 	await t.operate('take-down-post', shared.id)
 	expect([await board(shops), await board(pubs)]).toEqual([[], []])
+})
+
+test('an erased person’s reports and read marks go with them', async () => {
+	const { pubs, shared } = await scene()
+	const leaver = await enrol(
+		t,
+		pubs.schemeId,
+		await newPerson(t),
+		'coordinator'
+	)
+	const params = shared.under(pubs)
+	await t.call(leaver, readPost, { params })
+	await t.call(leaver, reportPost, { params, body: { reason: 'Names me.' } })
+	await t.call(leaver, requestDeletion, { body: { password: PASSWORD } })
+	await t.call(pubs.coordinator, confirmDeletion, {
+		params: { ...pubs.params, membershipId: leaver.membershipId }
+	})
+	expect(await t.operate('list-reports')).not.toContain('Names me.')
+	const marks = t.db.selectFrom('postReads').where('userId', '=', leaver.id)
+	expect(await marks.selectAll().execute()).toEqual([])
 })

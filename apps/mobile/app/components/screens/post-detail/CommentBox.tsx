@@ -1,4 +1,4 @@
-import Send from 'lucide-react-native/icons/send'
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
 import type { ReactNode } from 'react'
 import { useController, useFormState } from 'react-hook-form'
 import { View } from 'react-native'
@@ -36,7 +36,7 @@ export function CommentBox({ params }: Props): ReactNode {
 						multiline
 						aria-label='Comment'
 						placeholder='Add a comment'
-						className='max-h-40'
+						className='max-h-32 web:[field-sizing:content]'
 						invalid={!!problem}
 						value={value}
 						onChangeText={onChange}
@@ -44,7 +44,7 @@ export function CommentBox({ params }: Props): ReactNode {
 				</View>
 				<IconButton
 					filled
-					icon={Send}
+					icon={SendHorizontal}
 					label='Send comment'
 					disabled={!value.trim()}
 					onPress={form.submit}
