@@ -1,5 +1,7 @@
 import { muteType } from '@crime-watch/contract/account'
 import { createThread, sendMessage } from '@crime-watch/contract/chat'
+import { revokeInvite } from '@crime-watch/contract/invite-follow-up'
+import { createInvite } from '@crime-watch/contract/invites'
 import { cancelMeeting, createMeeting } from '@crime-watch/contract/meetings'
 import { updateMember } from '@crime-watch/contract/members'
 import { NOTIFICATION_TYPES } from '@crime-watch/contract/notifications'
@@ -172,6 +174,26 @@ test('a tap on something that has gone says so', async () => {
 	await coordinator.call(removePost, { params: { ...params, postId } })
 	tap()
 	await app.findByText(/no longer there/)
+})
+
+test('a tap on an invitation that has been withdrawn says so', async () => {
+	const { cast, member, app } = await scene('check')
+	// On Home an invitation shows in place, and raises nothing.
+	await app.press('Profile', 'link')
+	await app.findByText('Lock now')
+	const other = await cast.scheme(
+		await cast.person('Dev Shah'),
+		'Harbour Pubs'
+	)
+	const { params, coordinator } = other
+	const { id: inviteId } = await coordinator.call(createInvite, {
+		params,
+		body: { email: member.email, role: 'member' }
+	})
+	await until(() => expect(phone.tray.size).toBe(1))
+	await coordinator.call(revokeInvite, { params: { ...params, inviteId } })
+	tap()
+	await app.findByText(/That invitation has been answered, withdrawn/)
 })
 
 test('A signs out offline and B signs in: nothing of A’s is shown, pushed or opened', async () => {

@@ -25,12 +25,7 @@ export const notificationType = z.enum(
 )
 
 /** These reach a person whether or not they have access to the scheme that is named. */
-export const PERSONAL_TYPES: readonly NotificationType[] = [
-	'invite',
-	'notice',
-	'handover',
-	'organisation'
-]
+export const PERSONAL_TYPES: readonly NotificationType[] = ['notice']
 
 export const NOTIFICATION_LIMITS = {
 	/** A busy conversation raises no more than one in this time, until it is read. */

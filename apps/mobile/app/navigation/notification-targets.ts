@@ -1,3 +1,5 @@
+import { listHandoverRequests } from '@crime-watch/contract/handovers'
+import { listWaitingClaims } from '@crime-watch/contract/holdings'
 import { listMyInvites } from '@crime-watch/contract/invite-replies'
 import { listJoinRequests } from '@crime-watch/contract/joining'
 import { listLinks } from '@crime-watch/contract/links'
@@ -47,7 +49,11 @@ const SCREENS: Record<
 	link: schemeId => ({ name: 'Links', params: { schemeId } }),
 	invite: () => ({ name: 'Home' }),
 	handover: () => ({ name: 'Handovers' }),
-	organisation: () => ({ name: 'Organisations' }),
+	// With a scheme, it is a claim for that scheme's Coordinators to answer.
+	organisation: schemeId =>
+		schemeId
+			? { name: 'SchemeOrganisations', params: { schemeId } }
+			: { name: 'Organisations' },
 	notice: () => ({ name: 'Notices' })
 }
 
@@ -71,6 +77,14 @@ const IN_LISTS: Partial<Record<NotificationType, Listed>> = {
 	link: {
 		read: params => callApi(listLinks, { params }),
 		gone: 'That link has been declined or ended.'
+	},
+	handover: {
+		read: query => callApi(listHandoverRequests, { query }),
+		gone: 'That handover no longer needs your answer.'
+	},
+	organisation: {
+		read: query => callApi(listWaitingClaims, { query }),
+		gone: 'That claim has already been answered or withdrawn.'
 	}
 }
 
@@ -85,7 +99,8 @@ export function isOnScreen(item: Item): boolean {
 /** A sentence, if the list that a tap opens no longer holds its item. */
 export async function whyGone(item: Item): Promise<string | null> {
 	const listed = IN_LISTS[item.type]
-	if (!listed) return null
+	// News of a person's own handover or organisation has no item that could go.
+	if (!listed || (!item.schemeId && item.type !== 'invite')) return null
 	const { items, next } = await listed.read({ schemeId: item.schemeId ?? '' })
 	return next || items.some(({ id }) => id === item.targetId)
 		? null

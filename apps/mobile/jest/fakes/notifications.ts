@@ -1,10 +1,10 @@
 import { hardware } from '../hardware'
 
-type Listener = (event: any) => unknown
+type Listener = (event: object) => unknown
 
 interface Request {
 	identifier: string
-	content: { title: string; body: string; data?: any; dataString?: string }
+	content: { title: string; body: string; data?: object; dataString?: string }
 	trigger: { type?: string; timestamp?: number; channelId?: string } | null
 }
 
@@ -23,7 +23,7 @@ export const phone = hardware('notifications', () => ({
 	lastResponse: null as object | null,
 	tasks: new Map<string, object>(),
 	listeners: new Map<string, Set<Listener>>(),
-	awaited: new Map<string, (answer: any) => void>()
+	awaited: new Map<string, (answer: unknown) => void>()
 }))
 
 const native = () => require('react-native')
@@ -67,7 +67,7 @@ async function present(request: Request) {
 }
 
 /** What Apple or Google, and then the native module, make of a push from the relay. */
-export async function deliver({ title, message, collapse_id, data }: any) {
+export async function deliver({ title, message, collapse_id, data }) {
 	if (!phone.registered) return
 	await present({
 		identifier: isAndroid() ? data.tag : collapse_id,

@@ -17,6 +17,7 @@ import {
 import { updateMember } from '@crime-watch/contract/members'
 import { FORMER_MEMBER } from '@crime-watch/contract/people'
 import { createPost, listPosts } from '@crime-watch/contract/posts'
+import { saveDeviceToken } from '@crime-watch/contract/push'
 import { listActivity } from '@crime-watch/contract/reports'
 import { castBallot, createVote, getVote } from '@crime-watch/contract/votes'
 
@@ -96,6 +97,9 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 	const { membership } = await t.call(zeph, redeemInvite, { body: { code } })
 	const hers = { ...params, membershipId: membership.id }
 	const photo = await upload(t, zeph, null, await aPhoto('Zephyrine.jpg'))
+	await t.call(zeph, saveDeviceToken, {
+		body: { token: 'zephyrine-phone-token', platform: 'ios' }
+	})
 	await t.call(zeph, updateProfile, {
 		body: { photoId: photo.id, premises: 'Quillfeather Books' }
 	})

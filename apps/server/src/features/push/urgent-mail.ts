@@ -16,20 +16,21 @@ export async function queueUrgentMail(
 	{ id, type, targetId, urgent, userIds }: Events['notified']
 ): Promise<void> {
 	if (type !== 'post' || !urgent) return
+	// Apart, because a join is planned badly while a wide post's rows are pouring in.
+	const boards = await change.trx
+		.selectFrom('postBoards')
+		.select('schemeId')
+		.where('postId', '=', targetId)
+		.where('own', '=', true)
+		.execute()
+	const schemeIds = boards.map(board => board.schemeId)
 	const readers = await change.trx
 		.selectFrom('notifications')
-		.innerJoin('postBoards', join =>
-			join
-				.onRef('postBoards.postId', '=', 'notifications.targetId')
-				.onRef('postBoards.schemeId', '=', 'notifications.schemeId')
-		)
-		.select(['notifications.userId', 'postBoards.postId'])
-		.where('notifications.targetId', '=', targetId)
-		.where('notifications.id', '=', id)
-		.where('postBoards.own', '=', true)
-		.where(eb =>
-			eb('notifications.userId', '=', eb.fn.any(eb.val(userIds)))
-		)
+		.select(['userId', 'targetId as postId'])
+		.where('targetId', '=', targetId)
+		.where('id', '=', id)
+		.where(eb => eb('userId', '=', eb.fn.any(eb.val(userIds))))
+		.where(eb => eb('schemeId', '=', eb.fn.any(eb.val(schemeIds))))
 		.execute()
 	await change.enqueue(URGENT_MAIL, readers)
 }
