@@ -24,7 +24,8 @@ create index on seats ("userId");
 create table messages (
 	id text primary key,
 	"threadId" text not null references threads on delete cascade,
-	"senderId" text not null references users,
+	-- Users are blanked, never deleted, so a reference would only slow each send.
+	"senderId" text not null,
 	"clientId" text,
 	text text,
 	"attachmentId" text,

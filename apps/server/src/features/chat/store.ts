@@ -6,7 +6,7 @@ import { NOTIFICATION_LIMITS } from '@crime-watch/contract/notifications'
 
 import type { Change } from '#access/change'
 import type { Server } from '#access/feature'
-import { notify } from '#access/notify'
+import { justTold, notify } from '#access/notify'
 import { personAt } from '#access/people'
 import { VISITOR, write } from '#access/write'
 import { claimAttachments } from '#features/attachments'
@@ -36,23 +36,14 @@ interface Stored extends Pick<
 	told: string[]
 }
 
-const FIELDS = [
-	'id',
-	'schemeId',
-	'threadId',
-	'senderId',
-	'clientId',
-	'text',
-	'attachmentId',
-	'sessionId',
-	'seenSince'
-] as const
-
-type Columns = Record<(typeof FIELDS)[number], (string | null)[]>
-
 /** Skips a resend, and a draft whose sender is signed out, has no access or is not in the thread. */
 const insert = preparedRows(
-	(given: Columns & { now: string; quietSince: string }) => sql<Stored>`
+	(given: {
+		drafts: string
+		threadIds: string[]
+		now: string
+		quietSince: string
+	}) => sql<Stored>`
 		with drafts as materialized (
 			select draft.*,
 				array${listeners(sql.ref('draft.schemeId'), sql.ref('draft.threadId'), given.now)} as audience,
@@ -60,14 +51,16 @@ const insert = preparedRows(
 					select id from messages
 					where "senderId" = draft."senderId" and "clientId" = draft."clientId" and "threadId" = draft."threadId"
 				) as "firstCopy",
-				(select "lastSeenAt" from sessions where id = draft."sessionId") > "seenSince"::timestamptz as "signedIn"
-			from unnest(${sql.join(FIELDS.map(field => anyValue(given[field], 'text[]')))})
-				as draft (${sql.join(FIELDS.map(field => sql.id(field)))})
+				(select "lastSeenAt" from sessions where id = draft."sessionId") > "seenSince" as "signedIn"
+			from json_to_recordset(${given.drafts}) as draft (
+				id text, "schemeId" text, "threadId" text, "senderId" text, "clientId" text,
+				text text, "attachmentId" text, "sessionId" text, "seenSince" timestamptz
+			)
 		), placed as (
 			update threads set "lastPosition" = "lastPosition" + 1,
 				"lastMessageAt" = greatest(${given.now}, "lastMessageAt" + interval '1 millisecond')
 			from drafts
-			where threads.id = any(${anyValue(given.threadId, 'text[]')})
+			where threads.id = any(${anyValue(given.threadIds, 'text[]')})
 				and threads.id = drafts."threadId" and threads."schemeId" = drafts."schemeId"
 				and "signedIn" and "senderId" = any(audience) and "firstCopy" is null
 			returning drafts.*, "lastPosition" as position, "lastMessageAt" as "createdAt"
@@ -77,10 +70,7 @@ const insert = preparedRows(
 		)
 		select id, position, "createdAt", ${personAt('placed.senderId', given.now, 'placed.schemeId')} as sender,
 			to_json(audience) as audience,
-			to_json(array(
-				select "userId" from notifications
-				where "targetId" = placed."threadId" and type = 'message' and "readAt" is null and "createdAt" > ${given.quietSince}
-			)) as told
+			to_json(array${justTold({ type: 'message', targetId: sql.ref<string>('placed.threadId'), quietSince: given.quietSince })}) as told
 		from placed`
 )
 
@@ -141,18 +131,14 @@ export function storeMessages(
 	server: Server,
 	drafts: Draft[]
 ): Promise<(Message | undefined)[]> {
-	const columns = Object.fromEntries(
-		FIELDS.map(field => [field, drafts.map(draft => draft[field])])
-	) as Columns
+	const threadIds = drafts.map(draft => draft.threadId)
 	return write(server, VISITOR, async change => {
 		const { trx, now } = change
 		// Held to the commit, so that times rise in commit order and the insert sees every earlier change.
-		await lockThreads(
-			change,
-			drafts.map(draft => draft.threadId)
-		)
+		await lockThreads(change, threadIds)
 		const rows = await insert(trx, {
-			...columns,
+			drafts: JSON.stringify(drafts),
+			threadIds,
 			now,
 			quietSince: shift(now, {
 				minutes: -NOTIFICATION_LIMITS.repeatMinutes

@@ -11,10 +11,11 @@ import {
 	listThreads,
 	sendMessage
 } from '@crime-watch/contract/chat'
+import { confirmDeletion, requestDeletion } from '@crime-watch/contract/erasure'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
 
 import { OPERATOR, write } from '#access/write'
-import { castOf, editMembership, enrol, newPerson } from '#test/cast'
+import { PASSWORD, castOf, editMembership, enrol, newPerson } from '#test/cast'
 import { say, startChat, transcript } from '#test/chat'
 import { startTestServer } from '#test/server'
 import { openSocket } from '#test/socket'
@@ -246,4 +247,35 @@ test('whoever reclaims an account gets none of its chats, by any route', async (
 	expect((await t.send(member, sendMessage, input)).status).toBe(404)
 	expect(await download()).toEqual([])
 	expect(await transcript(t, authority, params)).toEqual(['Private', null])
+})
+
+test('an erased person’s messages and files go from every thread, even one that they had left', async () => {
+	const {
+		params: inScheme,
+		schemeId,
+		member,
+		authority,
+		coordinator
+	} = await castOf(t)
+	const direct = await startChat(t, schemeId, 'direct', member, authority)
+	const left = await startChat(t, schemeId, 'group', member, authority)
+	await say(t, authority, direct, 'Hello')
+	await say(t, member, direct, 'My address is 4 Quay Street')
+	const fileId = await sendFile(member, left)
+	await t.call(member, leaveThread, { params: left })
+	await t.call(member, requestDeletion, { body: { password: PASSWORD } })
+	await t.call(coordinator, confirmDeletion, {
+		params: { ...inScheme, membershipId: member.membershipId }
+	})
+
+	expect(await transcript(t, authority, direct)).toEqual(['Hello'])
+	expect(await isStored(t, fileId)).toBe(false)
+	expect(await threadsOf(authority, inScheme)).toMatchObject([
+		{ lastMessage: null, unread: 0 },
+		{
+			lastMessage: { text: 'Hello' },
+			unread: 0,
+			people: [{ id: authority.id }, { displayName: 'Former member' }]
+		}
+	])
 })
