@@ -22,6 +22,7 @@ import { listActivity } from '@crime-watch/contract/reports'
 import { castBallot, createVote, getVote } from '@crime-watch/contract/votes'
 
 import { PASSWORD, castOf, emailedCode } from '#test/cast'
+import { say, startChat } from '#test/chat'
 import { addEntry, addIncident } from '#test/gallery'
 import { inviteTo, newBusiness, plan } from '#test/organisations'
 import { startTestServer } from '#test/server'
@@ -139,6 +140,11 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 		startHandover,
 		plan(t, { email: EMAIL }, [other])
 	)
+	const chat = await startChat(t, params.schemeId, 'direct', coordinator, {
+		...zeph,
+		id: zeph.user.id
+	})
+	await say(t, zeph, chat, `This is ${NAME}.`)
 	await t.call(coordinator, updateMember, {
 		params: hers,
 		body: { status: 'suspended', reason: `${NAME} is away.` }
@@ -155,6 +161,7 @@ test('nothing of an erased person is left in any table, file or queued job', asy
 			'notices',
 			'handovers',
 			'organisationInvitations',
+			'messages',
 			'attachments'
 		])
 	)
