@@ -160,6 +160,20 @@ test('an officer asks an area and an unlisted scheme, and vouches; the scheme li
 		await button(coordinator, 'Ask to join').click()
 		await expect(coordinator.getByText('Awaiting an answer')).toBeVisible()
 	})
+
+	await test.step('a second scheme leaves Home where it was, and sheets then name their scheme', async () => {
+		await cast.scheme(ann, 'Abbey Inns')
+		await bar(coordinator, 'Home').click()
+		await expect(button(coordinator, 'Switch scheme')).toBeVisible()
+		await expect(heading(coordinator, mill.name)).toBeVisible()
+		await manage(coordinator)
+		await row(coordinator, 'Linked schemes').click()
+		await button(coordinator, 'Link with a scheme').click()
+		await button(coordinator, 'Enter a web address instead').click()
+		await expect(
+			coordinator.getByRole('dialog', { name: 'Ask to link' })
+		).toContainText(mill.name)
+	})
 })
 
 test('My schemes is live, shared between devices and readable offline, and nothing crosses a switch', async ({
