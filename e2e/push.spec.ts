@@ -64,6 +64,28 @@ test('a chat push tapped while the app is closed opens the conversation with no 
 		opened.getByTestId('transcript').getByText('He is back at the till')
 	).toBeVisible()
 
+	// Of two pushes that come now, only Ben's own is shown, and it opens its screen.
+	const held = await opened.evaluate(
+		async userIds => {
+			for (const userId of userIds)
+				await globalThis.scriptedPush.receive({
+					identifier: userId,
+					payload: {
+						id: userId,
+						userId,
+						schemeId: null,
+						type: 'notice',
+						targetId: 'any'
+					}
+				})
+			return [...globalThis.scriptedPush.held.keys()]
+		},
+		[ann.id, ben.id]
+	)
+	expect(held).toEqual([ben.id])
+	await opened.evaluate(id => globalThis.scriptedPush.tap(id), ben.id)
+	await expect(opened).toHaveURL(/notices$/)
+
 	// The same address, without a tap, meets Unlock.
 	await restart(await context.newPage(), opened.url())
 })

@@ -32,6 +32,11 @@ async function freshStart() {
 	require('../app/config/zod.config')
 }
 
+/** As index.ts does, before anything is drawn. */
+function defineTasks() {
+	appModule('services/push/background-check.service').defineBackgroundCheck()
+}
+
 async function finishWrites() {
 	await appModule('store/persistence').flushStore()
 	appModule('store/store').store.dispatch({
@@ -42,6 +47,7 @@ async function finishWrites() {
 /** A cold start of the whole app, or of `screen` alone under the session. */
 export async function openApp(screen?: () => React.ComponentType) {
 	await freshStart()
+	if (!screen) defineTasks()
 	const library: typeof Library = require('@testing-library/react-native/pure')
 	const { createElement } = require('react')
 	require('@testing-library/react-native/matchers')
@@ -99,7 +105,7 @@ export async function openSession() {
 /** Loads the app's code and starts nothing, as for a background task. */
 export async function openBundle() {
 	await freshStart()
-	require('../App')
+	defineTasks()
 	close = finishWrites
 }
 

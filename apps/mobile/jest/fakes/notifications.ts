@@ -214,8 +214,8 @@ for (const [file, make] of Object.entries(NATIVE_FILES))
 		default: make()
 	}))
 
-// The presets pose as Expo Go, where Android has no push. This is an installed build.
-jest.mock(
-	'../../../../node_modules/expo-notifications/build/warnOfExpoGoPushUsage',
-	() => ({ warnOfExpoGoPushUsage() {} })
-)
+// The presets pose as Expo Go, which lacks push and background tasks. This is an installed build.
+jest.mock('../../../../node_modules/expo/build/environment/ExpoGo', () => ({
+	isRunningInExpoGo: () => false,
+	getExpoGoProjectConfig: () => null
+}))
