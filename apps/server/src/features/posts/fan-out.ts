@@ -45,6 +45,8 @@ function tell(
 }
 
 async function isWide(db: Db, schemeIds: string[]): Promise<boolean> {
+	// Every scheme has a Coordinator.
+	if (schemeIds.length > TOLD_AT_ONCE) return true
 	const { rows } = await sql`
 		select from memberships where "schemeId" = any(${schemeIds}) offset ${sql.lit(TOLD_AT_ONCE)} limit 1
 	`.execute(db)
@@ -125,11 +127,16 @@ export const fanOut: Job = job(FAN_OUT, async (server, { postId }) => {
 		await reachEveryScheme(change, postId)
 		return await presentIn(change, await schemesShowing(change.trx, postId))
 	})
-	for (const batch of inBatches(present))
-		await write(server, JOB, async change => {
-			await tellBatch(change, postId, batch)
-			change.refresh(batch, ['posts'])
-		})
+	// Two lanes share the batches, so that one is stored while the other is sent.
+	const batches = inBatches(present).values()
+	async function lane(): Promise<void> {
+		for (const batch of batches)
+			await write(server, JOB, async change => {
+				await tellBatch(change, postId, batch)
+				change.refresh(batch, ['posts'])
+			})
+	}
+	await Promise.all([lane(), lane()])
 
 	const { rows } = await sql<{ userId: string }>`
 		select "userId" from "postBoards" join memberships using ("schemeId")
