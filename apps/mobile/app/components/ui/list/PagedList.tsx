@@ -18,7 +18,7 @@ type Source<Item> = Pick<List<Item>, 'isLoading' | 'error' | 'refresh'> &
 		items: readonly Item[]
 	}
 
-interface Props<Item> {
+export interface PagedListProps<Item> {
 	/** What `useList` returns, or a read with its `items`. */
 	list: Source<Item>
 	keyOf: (item: Item) => string
@@ -45,7 +45,7 @@ export function PagedList<Item>({
 	footer,
 	layout = 'rows',
 	sectionOf
-}: Props<Item>): ReactNode {
+}: PagedListProps<Item>): ReactNode {
 	const { items, error } = list
 	const [pulled, setPulled] = useState(false)
 	const grid = typeof layout === 'number'
