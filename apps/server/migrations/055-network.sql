@@ -6,6 +6,7 @@ create table links (
 	"askedById" text not null references users,
 	sends boolean not null,
 	receives boolean not null,
+	gallery boolean not null default false,
 	"createdAt" timestamptz not null,
 	"acceptedAt" timestamptz,
 	primary key ("schemeId", "otherId"),

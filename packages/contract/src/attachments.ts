@@ -84,7 +84,8 @@ export const attachment = z.object({
 	sizeBytes: z.number(),
 	width: z.number().nullable(),
 	height: z.number().nullable(),
-	uploadedBy: id,
+	/** Null where the uploader is another scheme's person. */
+	uploadedBy: id.nullable(),
 	/** A signed link for this viewer, which saves the app asking for one. */
 	thumbnailUrl: z.string().optional()
 })

@@ -43,7 +43,10 @@ export const galleryEntry = z.object({
 	photoIds: z.array(id),
 	/** The first photo, with a link, so that a grid need ask for none. */
 	cover: z.object({ id, thumbnailUrl: z.string() }).nullable(),
-	createdBy: id,
+	/** The linked scheme that shared it. `schemeId` is then the one that received it. */
+	source: z.object({ id, name: z.string() }).nullable(),
+	/** Null on a shared entry, which names none of its source's people. */
+	createdBy: id.nullable(),
 	approvedBy: id.nullable(),
 	createdAt: instant,
 	version
@@ -52,19 +55,23 @@ export type GalleryEntry = z.infer<typeof galleryEntry>
 
 export const openedEntry = galleryEntry.extend({
 	photos: z.array(attachment),
-	author: person,
+	author: person.nullable(),
 	approver: person.nullable()
 })
 export type OpenedEntry = z.infer<typeof openedEntry>
 
 type Viewer = Holder & { userId: string }
-type Owned = Pick<GalleryEntry, 'status' | 'createdBy'>
+type Owned = Pick<GalleryEntry, 'status' | 'createdBy' | 'source'>
+
+export const SHARED_IS_READ_ONLY =
+	'A linked scheme shared this entry, so it cannot be changed or passed on.'
 
 function isOwnProposal(viewer: Viewer, entry: Owned): boolean {
 	return entry.status === 'pending' && entry.createdBy === viewer.userId
 }
 
 export function whyNotEditEntry(viewer: Viewer, entry: Owned): string | null {
+	if (entry.source) return SHARED_IS_READ_ONLY
 	if (may(viewer, 'approveGallery')) return null
 	return whyNot(
 		viewer,
@@ -73,6 +80,7 @@ export function whyNotEditEntry(viewer: Viewer, entry: Owned): string | null {
 }
 
 export function whyNotRemoveEntry(viewer: Viewer, entry: Owned): string | null {
+	if (entry.source) return SHARED_IS_READ_ONLY
 	return isOwnProposal(viewer, entry)
 		? null
 		: whyNot(viewer, 'approveGallery')

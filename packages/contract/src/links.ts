@@ -18,8 +18,14 @@ export const LINK_LIMITS = {
 const directions = z.object({ sends: z.boolean(), receives: z.boolean() })
 export type Directions = z.infer<typeof directions>
 
+const choices = directions.extend({
+	/** Gallery entries can be shared only while both sides have this on. It starts off. */
+	gallery: z.boolean()
+})
+export type LinkChoices = z.infer<typeof choices>
+
 /** A link as one of its two schemes sees it. */
-export const link = directions.extend({
+export const link = choices.extend({
 	id,
 	schemeId: id,
 	/** `outgoing` awaits the other scheme's answer, and `incoming` this one's. */
@@ -34,7 +40,7 @@ export const link = directions.extend({
 	}),
 	otherClosed: z.boolean(),
 	/** The other scheme's choices. Shares pass where one side sends and the other receives. */
-	theirs: directions,
+	theirs: choices,
 	/** Given only while a request awaits this scheme's answer. */
 	askedBy: person.nullable(),
 	createdAt: instant,
@@ -83,11 +89,11 @@ export const directLink = route({
 	method: 'PATCH',
 	path: '/schemes/:schemeId/links/:linkId',
 	summary:
-		'Choose whether this scheme sends and receives. Switching a direction off withdraws what it carried',
+		'Choose whether this scheme sends, receives and shares gallery entries. Switching one off withdraws what it carried',
 	access: 'runScheme',
 	logs: true,
 	topics: ['links'],
-	body: directions.partial(),
+	body: choices.partial(),
 	reply: link
 })
 

@@ -11,6 +11,8 @@ export interface Events {
 	membershipEnded: { membership: MembershipRow }
 	/** Raised while the person's name and address are still stored. */
 	userErased: { userId: string; email: string }
+	/** A Coordinator may yet reopen it. */
+	schemeClosed: { schemeId: string }
 	/** Raised before the scheme's rows cascade away, so that files can follow. */
 	schemeErased: { schemeId: string }
 	/** `signedIn` means that the six digits were entered from inside the account. */

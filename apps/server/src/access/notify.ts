@@ -196,16 +196,16 @@ export async function markRead(
 		})
 }
 
-/** Takes back every notification of an item that has gone. */
+/** Takes back every notification of an item that has gone, or those of one occasion. */
 export async function withdrawNotifications(
 	change: Change,
 	type: NotificationType,
-	targetId: string
+	targetId: string,
+	occasion?: string
 ): Promise<void> {
 	const rows = await change.trx
 		.deleteFrom('notifications')
-		.where('targetId', '=', targetId)
-		.where('type', '=', type)
+		.where(eb => eb.and({ targetId, type, ...(occasion && { occasion }) }))
 		.returning(['userId', 'readAt'])
 		.execute()
 	change.send(

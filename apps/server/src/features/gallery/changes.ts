@@ -1,3 +1,5 @@
+import { sql } from 'kysely'
+
 import { fold } from '@crime-watch/contract/fold'
 import {
 	type EntryFields,
@@ -16,7 +18,6 @@ import { type Endpoint, writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
 import { withdrawNotifications } from '#access/notify'
 import { assertVersion, conflict, refuseIf } from '#access/refusal'
-import type { Scope } from '#access/standing'
 import { replaceAttachments } from '#features/attachments'
 
 import { ADDED, APPROVED, EDITED, PROPOSED, REMOVED } from './activities.ts'
@@ -26,9 +27,11 @@ import {
 	type EntryRow,
 	ITEM_TYPE,
 	entryById,
+	lockEntry,
 	oneEntry,
 	presentEntry
 } from './queries.ts'
+import { endShares } from './share-ends.ts'
 
 function columnsOf(fields: EntryFields) {
 	const { kind, name, alias, reason, banStart, banEnd } = fields
@@ -59,17 +62,29 @@ async function setPhotos(
 		photoIds,
 		{ field: 'photoIds', imagesOnly: true }
 	)
+	// A file's own name can say who is in it or who took it, and goes wherever the photo does.
+	await change.trx
+		.updateTable('attachments')
+		.set({ name: sql`regexp_replace(name, '^.*[.]', 'Photo.')` })
+		.where('itemId', '=', id)
+		.execute()
 }
 
-/** Locked, so that an edit cannot slip in behind an approval. */
-function lockEntry(
+/** Those it is shared with see an edit at once. Renewing an expired entry does not share it again. */
+async function passOnEdit(
 	change: Change,
-	scope: Scope,
-	entryId: string
-): Promise<EntryRow> {
-	return oneEntry(
-		entryById(change.trx, scope, entryId).forNoKeyUpdate('galleryEntries')
-	)
+	before: EntryRow,
+	after: EntryRow
+): Promise<void> {
+	if (before.status === 'expired' || after.status === 'expired')
+		await endShares(change, 'expired', sql`"entryId" = ${after.id}`)
+	const shares = await change.trx
+		.selectFrom('galleryShares')
+		.select('toId')
+		.where('entryId', '=', after.id)
+		.where('ending', 'is', null)
+		.execute()
+	for (const { toId } of shares) change.announce(toId, ['gallery'])
 }
 
 export const changes: Endpoint[] = [
@@ -117,10 +132,9 @@ export const changes: Endpoint[] = [
 		await setPhotos(change, before, body.photoIds)
 		change.log(EDITED, { schemeId, targetId: id })
 		await refreshViewers(change, before)
-		return presentEntry(
-			call,
-			await oneEntry(entryById(change.trx, scope, id))
-		)
+		const after = await oneEntry(entryById(change.trx, scope, id))
+		await passOnEdit(change, before, after)
+		return presentEntry(call, after)
 	}),
 
 	writes(approveEntry, async (change, call) => {

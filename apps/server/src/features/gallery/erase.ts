@@ -1,3 +1,5 @@
+import { sql } from 'kysely'
+
 import type { Activity } from '#access/activity'
 import type { Change } from '#access/change'
 import { withdrawNotifications } from '#access/notify'
@@ -5,6 +7,7 @@ import { eraseAttachments } from '#features/attachments'
 
 import { type EntryRef, refreshViewers, tellAuthor } from './news.ts'
 import { ITEM_TYPE } from './queries.ts'
+import { endShares } from './share-ends.ts'
 
 /** Erases everything that says who an entry was about. Lock its row first. */
 export async function eraseEntry(
@@ -24,6 +27,12 @@ export async function eraseEntry(
 			venueKeys: []
 		})
 		.where('id', '=', entry.id)
+		.execute()
+	await endShares(change, 'removed', sql`"entryId" = ${entry.id}`)
+	await change.trx
+		.updateTable('galleryShares')
+		.set({ reason: '' })
+		.where('entryId', '=', entry.id)
 		.execute()
 	await eraseAttachments(change, ITEM_TYPE, [entry.id])
 	await withdrawNotifications(change, 'gallery', entry.id)

@@ -7,15 +7,30 @@ import {
 	openEntry,
 	removeEntry
 } from '@crime-watch/contract/gallery'
+import {
+	recheckEntries,
+	searchGalleries
+} from '@crime-watch/contract/gallery-search'
+import {
+	listShares,
+	shareEntry,
+	withdrawShare
+} from '@crime-watch/contract/gallery-sharing'
 
-import type { Cast } from '#test/cast'
+import { type Cast, castOf } from '#test/cast'
 import { example } from '#test/example'
-import { A_BAN, addEntry } from '#test/gallery'
+import { A_BAN, addEntry, linkGalleries, share } from '#test/gallery'
 import type { TestServer } from '#test/server'
 
 async function aProposal(t: TestServer, { schemeId, member }: Cast) {
 	const { params } = await addEntry(t, member, schemeId)
 	return { params }
+}
+
+async function aShareable(t: TestServer, cast: Cast) {
+	const other = await castOf(t, 'Wharf Pubs')
+	await linkGalleries(t, cast, other)
+	return { other, entry: await addEntry(t, cast.coordinator, cast.schemeId) }
 }
 
 export const examples = [
@@ -31,5 +46,22 @@ export const examples = [
 		...(await aProposal(t, cast)),
 		body: {}
 	})),
-	example(removeEntry, aProposal)
+	example(removeEntry, aProposal),
+	example(searchGalleries, async (t, cast) => {
+		await aProposal(t, cast)
+		return { query: { q: A_BAN.name } }
+	}),
+	example(recheckEntries, () => ({ body: { entries: [] } })),
+	example(listShares, aProposal),
+	example(shareEntry, async (t, cast) => {
+		const { entry, other } = await aShareable(t, cast)
+		return {
+			params: entry.params,
+			body: { schemeIds: [other.schemeId], reason: 'Seen nearby.' }
+		}
+	}),
+	example(withdrawShare, async (t, cast) => {
+		const { entry, other } = await aShareable(t, cast)
+		return { params: await share(t, cast.coordinator, entry, other) }
+	})
 ]

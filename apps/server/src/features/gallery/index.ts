@@ -3,20 +3,27 @@ import type { Feature } from '#access/feature'
 import { changes } from './changes.ts'
 import { ITEM_TYPE, entryById, pendingApprovals } from './queries.ts'
 import { reads } from './reads.ts'
+import { search } from './search.ts'
+import { reactions } from './share-ends.ts'
+import { sharing } from './sharing.ts'
 import { daily } from './sweeps.ts'
 
 export {
 	ENTRY_ORDER,
 	type EntryRow,
 	SEES_ENTRY,
+	linkableEntry,
 	pendingApprovals,
 	presentEntry,
+	shownEntries,
+	shownId,
 	statusOn,
 	visibleEntries
 } from './queries.ts'
 
 export const feature: Feature = {
-	endpoints: [...reads, ...changes],
+	endpoints: [...reads, ...changes, ...search, ...sharing],
+	reactions,
 	attachments: [
 		{ itemType: ITEM_TYPE, visible: entryById, outlivesUploader: true }
 	],
@@ -37,6 +44,12 @@ export const feature: Feature = {
 			.select(['id', 'schemeId', 'createdAt'])
 			.where('createdBy', '=', userId)
 			.orderBy('createdAt')
+			.execute(),
+		galleryShares: await db
+			.selectFrom('galleryShares')
+			.select(['entryId', 'fromId', 'toId', 'createdAt'])
+			.where('sharedBy', '=', userId)
+			.orderBy('id')
 			.execute()
 	})
 }

@@ -1,6 +1,8 @@
+import type { Activity, ActivityEntry } from '#access/activity'
 import type { Change } from '#access/change'
 import { notify } from '#access/notify'
 import { holds, standings } from '#access/standing'
+import { JOB } from '#access/write'
 
 import type { EntryRow } from './queries.ts'
 
@@ -9,13 +11,27 @@ export type EntryRef = Pick<
 	'id' | 'schemeId' | 'status' | 'createdBy'
 >
 
+/** An incident shows its link only while the entry can be seen. */
+export const ENTRY_TOPICS = ['gallery', 'incidents'] as const
+
+/** Logs with no actor, as one scheme's log must not name another's people. */
+export function logUnnamed(
+	change: Change,
+	kind: Activity,
+	entry: ActivityEntry
+): void {
+	const { actor } = change
+	change.actor = JOB
+	change.log(kind, entry)
+	change.actor = actor
+}
+
 /** Has those who can see the entry fetch again. Nobody else hears of a pending one. */
 export async function refreshViewers(
 	change: Change,
 	{ schemeId, status, createdBy }: EntryRef
 ): Promise<void> {
-	// An incident shows its link only while the entry can be seen.
-	const topics = ['gallery', 'incidents'] as const
+	const topics = ENTRY_TOPICS
 	if (status !== 'pending') return change.announce(schemeId, topics)
 	const viewers = await change.trx
 		.selectFrom(standings(change.now).as('mine'))
@@ -59,6 +75,6 @@ export function tellAuthor(
 		type: 'gallery',
 		targetId: id,
 		text,
-		to: { schemeIds: [schemeId], userIds: [createdBy] }
+		to: { schemeIds: [schemeId], userIds: createdBy ? [createdBy] : [] }
 	})
 }

@@ -17,19 +17,20 @@ import { attachmentsOf, withThumbnail } from '#features/attachments'
 import { OPENED } from './activities.ts'
 import {
 	ENTRY_ORDER,
+	type EntryRow,
 	ITEM_TYPE,
 	entryById,
 	oneEntry,
 	presentEntry,
-	venuesIn,
-	visibleEntries
+	shownEntries,
+	venuesIn
 } from './queries.ts'
 
 /** An entry on a screen is fetched again at each change to the gallery, which is no new opening. */
 async function logOpening(
 	change: Change,
 	{ schemeId, userId }: Standing,
-	entryId: string
+	{ id: entryId, source }: EntryRow
 ): Promise<void> {
 	const since = shift(change.now, { minutes: -GALLERY_LIMITS.openingMinutes })
 	const logged = await change.trx
@@ -41,14 +42,22 @@ async function logOpening(
 		.where('action', '=', OPENED.action)
 		.where('targetId', '=', entryId)
 		.executeTakeFirst()
-	if (!logged) change.log(OPENED, { schemeId, targetId: entryId })
+	if (logged) return
+	change.log(OPENED, { schemeId, targetId: entryId })
+	if (source)
+		await change.trx
+			.updateTable('galleryShares')
+			.set(eb => ({ opens: eb('opens', '+', 1) }))
+			.where(eb => eb.and({ entryId, toId: schemeId }))
+			.where('ending', 'is', null)
+			.execute()
 }
 
 export const reads: Endpoint[] = [
 	answers(listGallery, async call => {
 		const { items, next } = await paginateAcross(
 			call,
-			scope => visibleEntries(call.db, scope, call.query),
+			scope => shownEntries(call.db, scope, call.query),
 			call.query,
 			ENTRY_ORDER
 		)
@@ -76,11 +85,22 @@ export const reads: Endpoint[] = [
 				).as('approver')
 			])
 		)
-		await logOpening(change, call.standing, entry.id)
+		await logOpening(change, call.standing, entry)
 		await markRead(change, 'gallery', entry.id)
 		return {
 			...presentEntry(call, entry),
-			photos: entry.photos.map(photo => withThumbnail(call, photo))
+			photos: entry.photos.map(photo =>
+				withThumbnail(
+					call,
+					entry.source
+						? {
+								...photo,
+								schemeId: entry.schemeId,
+								uploadedBy: null
+							}
+						: photo
+				)
+			)
 		}
 	})
 ]

@@ -12,6 +12,7 @@ import { eraseAttachments } from '#features/attachments'
 import { EXPIRED, LAPSED, PHOTOS_DELETED } from './activities.ts'
 import { eraseEntry } from './erase.ts'
 import { ITEM_TYPE } from './queries.ts'
+import { endShares } from './share-ends.ts'
 
 function record(
 	change: Change,
@@ -34,6 +35,11 @@ const expireEntries: Sweep = (server, now) =>
 			.returning(['id', 'schemeId'])
 			.execute()
 		record(change, EXPIRED, expired)
+		await endShares(
+			change,
+			'expired',
+			sql`"entryId" = any(${expired.map(entry => entry.id)})`
+		)
 	})
 
 /** Counted from the last day, so that neither downtime nor a late entry keeps a photo longer. */

@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely'
 
 import type { EntryKind, EntryStatus } from '@crime-watch/contract/gallery'
+import type { ShareEnding } from '@crime-watch/contract/gallery-sharing'
 
 declare module '#platform/database/tables' {
 	interface Tables {
@@ -24,6 +25,19 @@ declare module '#platform/database/tables' {
 			createdBy: string
 			approvedBy: string | null
 			version: Generated<number>
+			createdAt: string
+		}
+		/** A share that has ended keeps its row, as the source's record. Read entries through `shownRows`. */
+		galleryShares: {
+			id: string
+			entryId: string
+			fromId: string
+			toId: string
+			/** For the source's approvers alone. */
+			reason: string
+			sharedBy: string
+			opens: Generated<number>
+			ending: ShareEnding | null
 			createdAt: string
 		}
 	}

@@ -1,3 +1,4 @@
+import { on } from '#access/events'
 import type { Feature } from '#access/feature'
 
 import { endpoints } from './endpoints.ts'
@@ -13,6 +14,16 @@ export {
 
 export const feature: Feature = {
 	endpoints,
+	reactions: [
+		on('shareEnded', ({ trx }, { entryId, toId }) =>
+			trx
+				.updateTable('incidents')
+				.set({ galleryEntryId: null })
+				.where('galleryEntryId', '=', entryId)
+				.where('schemeId', '=', toId)
+				.execute()
+		)
+	],
 	attachments: [{ itemType: ITEM_TYPE, visible: incidentById }],
 	exportUser: async (db, userId) => ({
 		incidents: await db

@@ -11,7 +11,7 @@ import {
 	attachmentsOf,
 	withThumbnail
 } from '#features/attachments'
-import { SEES_ENTRY } from '#features/gallery'
+import { shownId } from '#features/gallery'
 import type { Db } from '#platform/database/tables'
 
 export const ITEM_TYPE = 'incident'
@@ -24,15 +24,12 @@ export const INCIDENT_ORDER: Order = {
 	descending: true
 }
 
-const VISIBLE_LINK = sql<string | null>`(
-	select id from "galleryEntries" where id = incidents."galleryEntryId" and ${SEES_ENTRY}
-)`
-
 export function visibleIncidents(
 	db: Db,
 	scope: Scope,
 	{ status, galleryEntryId }: IncidentFilters = {}
 ): Incidents {
+	const visibleLink = shownId(scope.now, 'incidents.galleryEntryId')
 	let incidents = db
 		.selectFrom('incidents')
 		.innerJoin(scope.mine, 'mine.schemeId', 'incidents.schemeId')
@@ -53,7 +50,7 @@ export function visibleIncidents(
 			>`case when incidents."reporterId" = mine."userId" then incidents."clientId" end`.as(
 				'clientId'
 			),
-			VISIBLE_LINK.as('galleryEntryId'),
+			visibleLink.as('galleryEntryId'),
 			personAt(
 				'incidents.reporterId',
 				scope.now,
@@ -65,7 +62,7 @@ export function visibleIncidents(
 	if (galleryEntryId)
 		incidents = incidents
 			.where('incidents.galleryEntryId', '=', galleryEntryId)
-			.where(VISIBLE_LINK, 'is not', null)
+			.where(visibleLink, 'is not', null)
 	return incidents
 }
 

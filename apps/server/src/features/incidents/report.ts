@@ -9,11 +9,9 @@ import { activity } from '#access/activity'
 import { type Endpoint, writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
 import { notify } from '#access/notify'
-import { badField, found } from '#access/refusal'
-import type { Scope } from '#access/standing'
+import { badField } from '#access/refusal'
 import { claimAttachments } from '#features/attachments'
-import { SEES_ENTRY } from '#features/gallery'
-import type { Db } from '#platform/database/tables'
+import { linkableEntry } from '#features/gallery'
 
 import { ITEM_TYPE, loadIncident, presentIncident } from './queries.ts'
 
@@ -23,24 +21,6 @@ const REPORTED = activity(
 	'reported an incident'
 )
 
-/** A queued report is not lost because its entry was removed while it waited. */
-async function assertLinkable(
-	db: Db,
-	scope: Scope,
-	entryId: string
-): Promise<void> {
-	found(
-		await db
-			.selectFrom('galleryEntries')
-			.innerJoin(scope.mine, 'mine.schemeId', 'galleryEntries.schemeId')
-			.select('id')
-			.where('id', '=', entryId)
-			.where(eb => eb.or([SEES_ENTRY, eb('status', '=', 'removed')]))
-			.executeTakeFirst(),
-		'gallery entry'
-	)
-}
-
 export const report: Endpoint = writes(reportIncident, async (change, call) => {
 	const { trx, now } = change
 	const { scope, standing } = call
@@ -48,8 +28,9 @@ export const report: Endpoint = writes(reportIncident, async (change, call) => {
 	const { schemeId, userId } = standing
 	if (!hasHappened(body.occurredAt, now))
 		throw badField('occurredAt', IN_THE_FUTURE)
-	if (body.galleryEntryId)
-		await assertLinkable(trx, scope, body.galleryEntryId)
+	const galleryEntryId = body.galleryEntryId
+		? await linkableEntry(trx, scope, body.galleryEntryId)
+		: null
 
 	const offeredId = newId()
 	// A resend clashes on its clientId, and the no-op update returns the first report's id.
@@ -57,6 +38,7 @@ export const report: Endpoint = writes(reportIncident, async (change, call) => {
 		.insertInto('incidents')
 		.values({
 			...body,
+			galleryEntryId,
 			id: offeredId,
 			schemeId,
 			reporterId: userId,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 
-import type { Directions } from '@crime-watch/contract/links'
+import type { Directions, LinkChoices } from '@crime-watch/contract/links'
 
 import type { Change } from '#access/change'
 import { notify, withdrawNotifications } from '#access/notify'
@@ -29,11 +29,15 @@ async function relist(
 function choose(
 	{ trx }: Change,
 	side: LinkSide,
-	{ sends = side.sends, receives = side.receives }: Partial<Directions>
+	{
+		sends = side.sends,
+		receives = side.receives,
+		gallery = side.gallery
+	}: Partial<LinkChoices>
 ): Promise<LinkSide> {
 	return trx
 		.updateTable('links')
-		.set({ sends, receives })
+		.set({ sends, receives, gallery })
 		.where('id', '=', side.id)
 		.where('schemeId', '=', side.schemeId)
 		.returningAll()
@@ -44,13 +48,22 @@ function choose(
 async function stopSharing(
 	change: Change,
 	{ schemeId, otherId, acceptedAt }: LinkSide,
-	{ sends, receives }: Partial<Directions>
+	{ sends, receives, gallery }: Partial<LinkChoices>
 ): Promise<void> {
 	if (!acceptedAt) return
 	if (sends === false)
 		await change.emit('sharingStopped', { fromId: schemeId, toId: otherId })
 	if (receives === false)
 		await change.emit('sharingStopped', { fromId: otherId, toId: schemeId })
+	if (gallery !== false) return
+	await change.emit('gallerySharingStopped', {
+		fromId: schemeId,
+		toId: otherId
+	})
+	await change.emit('gallerySharingStopped', {
+		fromId: otherId,
+		toId: schemeId
+	})
 }
 
 export async function tellOtherSide(
@@ -85,12 +98,18 @@ export async function accept(
 export async function direct(
 	change: Change,
 	side: LinkSide,
-	directions: Partial<Directions>
+	choices: Partial<LinkChoices>
 ): Promise<void> {
 	// Until the other scheme has agreed to a link, this one may not fill its log.
 	const log = side.acceptedAt ? record : recordForOwn
-	log(change, DIRECTED, await choose(change, side, directions))
-	await stopSharing(change, side, directions)
+	log(change, DIRECTED, await choose(change, side, choices))
+	await stopSharing(change, side, choices)
+	if (side.acceptedAt && choices.gallery && !side.gallery)
+		await tellOtherSide(
+			change,
+			side,
+			'A linked scheme has switched on gallery sharing'
+		)
 }
 
 /** The caller records how it came to end. */

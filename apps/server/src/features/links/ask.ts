@@ -80,6 +80,7 @@ export const askToLinkEndpoint = writes(
 			askedById: userId,
 			sends,
 			receives,
+			gallery: false,
 			createdAt: now,
 			acceptedAt: null
 		}

@@ -25,6 +25,7 @@ export function visibleLinks(
 			'links.schemeId',
 			'links.sends',
 			'links.receives',
+			'links.gallery',
 			'links.createdAt',
 			'links.acceptedAt',
 			'schemes.name',
@@ -36,7 +37,7 @@ export function visibleLinks(
 			)`.as('other'),
 			sql<boolean>`schemes."closedAt" is not null`.as('otherClosed'),
 			sql<Link['theirs']>`(
-				select json_build_object('sends', sends, 'receives', receives) from links theirs
+				select json_build_object('sends', sends, 'receives', receives, 'gallery', gallery) from links theirs
 				where theirs."schemeId" = links."otherId" and theirs."otherId" = links."schemeId"
 			)`.as('theirs'),
 			sql<Link['askedBy']>`case when ${STATUS} = 'incoming'

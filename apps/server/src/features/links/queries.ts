@@ -9,11 +9,14 @@ export interface Flow {
 	linkId: string
 	fromId: string
 	toId: string
+	/** Whether both sides let gallery entries pass. */
+	gallery: boolean
 }
 
 /** Every direction that is open now: accepted, chosen by both sides, and between open schemes. */
 export const FLOWS: RawBuilder<Flow> = sql`(
-	select sender.id as "linkId", sender."schemeId" as "fromId", sender."otherId" as "toId"
+	select sender.id as "linkId", sender."schemeId" as "fromId", sender."otherId" as "toId",
+		sender.gallery and receiver.gallery as gallery
 	from links sender
 	join links receiver on receiver."schemeId" = sender."otherId" and receiver."otherId" = sender."schemeId"
 	where sender."acceptedAt" is not null and sender.sends and receiver.receives
@@ -21,6 +24,8 @@ export const FLOWS: RawBuilder<Flow> = sql`(
 			select from schemes where id in (sender."schemeId", sender."otherId") and "closedAt" is not null
 		)
 )`
+
+export const GALLERY_FLOWS: RawBuilder<Flow> = sql`(select * from ${FLOWS} as open where gallery)`
 
 /** The schemes that a share from this one would reach now. Lock it first, so that no link ends unseen. */
 export async function sharesFlowTo(

@@ -73,11 +73,11 @@ export function recordForOwn(
 	what: Happening,
 	side: LinkSide
 ): void {
-	const { id: targetId, schemeId, otherId, sends, receives } = side
+	const { id: targetId, schemeId, otherId, sends, receives, gallery } = side
 	change.log(what[0], {
 		schemeId,
 		targetId,
-		detail: { otherId, sends, receives }
+		detail: { otherId, sends, receives, gallery }
 	})
 	change.announce(schemeId, ['links', 'schemes'])
 }

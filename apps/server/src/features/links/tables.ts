@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
 
 import type { Tables } from '#platform/database/tables'
 
@@ -14,6 +14,7 @@ declare module '#platform/database/tables' {
 			askedById: string
 			sends: boolean
 			receives: boolean
+			gallery: Generated<boolean>
 			createdAt: string
 			acceptedAt: string | null
 		}
@@ -24,6 +25,8 @@ declare module '#access/events' {
 	interface Events {
 		/** A link ended or this direction was switched off, so what `fromId` shared must leave `toId`. Both are locked. */
 		sharingStopped: { fromId: string; toId: string }
+		/** As `sharingStopped`, for gallery entries alone. */
+		gallerySharingStopped: { fromId: string; toId: string }
 	}
 }
 

@@ -64,6 +64,7 @@ export const closure: Endpoint[] = [
 				closedAt: change.now
 			})
 			change.log(CLOSED, { schemeId, targetId: schemeId })
+			await change.emit('schemeClosed', { schemeId })
 			await tellMembers(change, {
 				schemeId,
 				userIds: everyone,

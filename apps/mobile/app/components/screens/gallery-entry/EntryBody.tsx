@@ -19,7 +19,8 @@ const { pendingDays, photoDays } = GALLERY_LIMITS
 
 /** Its words are given to Detail as parts, which cannot be selected and copied. */
 export function EntryBody({ entry }: { entry: OpenedEntry }): ReactNode {
-	const { name, alias, venues, banStart, banEnd, author, approver } = entry
+	const { name, alias, venues, banStart, banEnd, author, approver, source } =
+		entry
 	const status = statusToday(entry)
 	return (
 		<>
@@ -31,6 +32,11 @@ export function EntryBody({ entry }: { entry: OpenedEntry }): ReactNode {
 			{status === 'expired' && (
 				<Notice title='This entry has expired'>
 					{`It no longer applies. Photos are deleted ${photoDays} days after an entry expires.`}
+				</Notice>
+			)}
+			{source && (
+				<Notice title={`Shared by ${source.name}`}>
+					{`It is here to read only, since ${sayDay(entry.createdAt)}, and must not be passed on.${entry.kind === 'ban' ? ' The ban is theirs, and does not cover this scheme’s premises.' : ''}`}
 				</Notice>
 			)}
 			<Card>
@@ -58,7 +64,12 @@ export function EntryBody({ entry }: { entry: OpenedEntry }): ReactNode {
 					<Detail
 						label='Banned from'
 						value={
-							<Text>{venues.join('\n') || EVERY_PREMISES}</Text>
+							<Text>
+								{venues.join('\n') ||
+									(source
+										? `Every premises in ${source.name}`
+										: EVERY_PREMISES)}
+							</Text>
 						}
 					/>
 				)}
@@ -70,18 +81,22 @@ export function EntryBody({ entry }: { entry: OpenedEntry }): ReactNode {
 					/>
 				</View>
 			</Card>
-			<Card>
-				<Detail
-					label={`Added on ${sayDay(entry.createdAt)} by`}
-					value={<PersonName person={author} variant='body' />}
-				/>
-				{approver && approver.id !== author.id && (
+			{author && (
+				<Card>
 					<Detail
-						label='Approved by'
-						value={<PersonName person={approver} variant='body' />}
+						label={`Added on ${sayDay(entry.createdAt)} by`}
+						value={<PersonName person={author} variant='body' />}
 					/>
-				)}
-			</Card>
+					{approver && approver.id !== author.id && (
+						<Detail
+							label='Approved by'
+							value={
+								<PersonName person={approver} variant='body' />
+							}
+						/>
+					)}
+				</Card>
+			)}
 		</>
 	)
 }

@@ -14,7 +14,7 @@ export const EVERY_PREMISES = 'Every premises in the scheme'
 
 export type Dated = Pick<
 	GalleryEntry,
-	'kind' | 'status' | 'banStart' | 'banEnd'
+	'kind' | 'source' | 'status' | 'banStart' | 'banEnd'
 >
 
 const today = (): string => londonDay(new Date(Date.now()))

@@ -18,7 +18,7 @@ import { type FileFacts, describeFile, iconFor } from './describe-file'
 
 interface Props {
 	/** Just picked, waiting in the outbox, or attached already. */
-	file: PickedFile | (FileFacts & { uploadedBy?: string })
+	file: PickedFile | (FileFacts & { uploadedBy?: string | null })
 	onRemove?: () => void
 }
 
