@@ -4,6 +4,7 @@ import { endpoints } from './endpoints.ts'
 import { waitingLinks } from './queries.ts'
 import { endLinksOfErased, lapseOldRequests } from './tidy.ts'
 
+export { visibleLinks } from './present.ts'
 export { FLOWS, GALLERY_FLOWS, sharesFlowTo, waitingLinks } from './queries.ts'
 
 export const feature: Feature = {
