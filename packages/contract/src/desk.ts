@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { day, flag, id, line } from './fields.ts'
+import { day, daysInOrder, flag, id, line, search } from './fields.ts'
 import { incident, incidentCategory, incidentStatus } from './incidents.ts'
 import { PAGE_SIZE, pageOf, pageQuery } from './paging.ts'
 import { route } from './route.ts'
@@ -39,6 +39,35 @@ export const listMyIncidents = route({
 		'Incidents in all the caller’s schemes, the latest to happen first',
 	access: 'user',
 	topics: ['incidents'],
-	query: pageQuery.extend(deskFilters.shape),
+	query: pageQuery.extend(deskFilters.shape).check(daysInOrder),
 	reply: pageOf(incident)
+})
+
+export const setIncidentStatuses = route({
+	method: 'POST',
+	path: '/me/incidents/status',
+	summary:
+		'Give several incidents one status. Each scheme’s permission is checked, and a refusal stops no other',
+	access: 'user',
+	logs: true,
+	topics: ['incidents'],
+	body: z.object({
+		ids: z.array(id).min(1).max(DESK_LIMITS.incidentsAtOnce),
+		status: incidentStatus
+	}),
+	reply: z.object({
+		/** How many now have that status. */
+		done: z.number(),
+		refused: z.array(z.object({ id, reason: z.string() }))
+	})
+})
+
+export const listMyPremises = route({
+	method: 'GET',
+	path: '/me/premises',
+	summary: 'The premises of all the caller’s schemes, by name',
+	access: 'user',
+	topics: ['premises'],
+	query: pageQuery.extend({ q: search.optional() }),
+	reply: pageOf(z.object({ id, schemeId: id, name: z.string() }))
 })

@@ -78,6 +78,15 @@ export const day = z.iso
 	.date({ abort: true, error: 'Enter a date.' })
 	.regex(/^(19|2\d)/, 'Check the year.')
 
+/** For an object that holds a first and a last day. */
+export const daysInOrder = z.refine<{
+	from?: string | null
+	to?: string | null
+}>(({ from, to }) => !from || !to || from <= to, {
+	path: ['to'],
+	error: 'The last day cannot be before the first.'
+})
+
 /** A counter that a caller sends back so that an edit cannot overwrite another. */
 export const version = z.int32().min(0)
 

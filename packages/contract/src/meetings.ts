@@ -13,7 +13,8 @@ export const MEETING_LIMITS = {
 	reminders: 3,
 	reminderMinutes: 28 * 24 * 60,
 	/** An unanswered meeting turns the tile red this many days ahead. */
-	answerWithinDays: 7
+	answerWithinDays: 7,
+	clashesNamed: 5
 } as const
 
 export const DEFAULT_REMINDERS: readonly number[] = [1440, 60]
@@ -54,6 +55,22 @@ export const meetingDetail = meeting.extend({
 	respondents: z.array(person)
 })
 export type MeetingDetail = z.infer<typeof meetingDetail>
+
+export const diaryEntry = meeting.extend({
+	/** How many others overlap it. A meeting that the caller has declined clashes with none. */
+	clashCount: z.number(),
+	/** The earliest few of those. */
+	clashes: z.array(
+		meeting.pick({
+			id: true,
+			schemeId: true,
+			title: true,
+			startAt: true,
+			endAt: true
+		})
+	)
+})
+export type DiaryEntry = z.infer<typeof diaryEntry>
 
 interface Timed {
 	startAt: string
@@ -114,11 +131,12 @@ export const listMeetings = route({
 export const listMyMeetings = route({
 	method: 'GET',
 	path: '/me/meetings',
-	summary: 'Meetings to come in all the caller’s schemes, soonest first',
+	summary:
+		'Meetings to come in all the caller’s schemes, soonest first, with their clashes',
 	access: 'user',
 	topics: ['meetings'],
 	query: pageQuery,
-	reply: pageOf(meeting)
+	reply: pageOf(diaryEntry)
 })
 
 export const getMeeting = route({

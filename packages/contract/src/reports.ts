@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { day, id, instant } from './fields.ts'
+import { day, daysInOrder, id, instant } from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { route } from './route.ts'
 
@@ -46,10 +46,7 @@ export const activityFilter = z
 		from: day.optional(),
 		to: day.optional()
 	})
-	.refine(({ from, to }) => !from || !to || from <= to, {
-		path: ['to'],
-		error: 'The last day cannot be before the first.'
-	})
+	.check(daysInOrder)
 export type ActivityFilter = z.infer<typeof activityFilter>
 
 export const activityRow = z.object({

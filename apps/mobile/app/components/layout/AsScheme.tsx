@@ -19,7 +19,9 @@ export function AsScheme({ schemeId, children }: Props): ReactNode {
 		() => ({ ...route, params: { schemeId } }),
 		[route, schemeId]
 	)
-	if (!standing || standing.barrier) return null
+	// Rules are accepted from behind their barrier.
+	const barred = standing?.barrier && standing.barrier !== 'agreement'
+	if (!standing || barred) return null
 	return (
 		<NavigationRouteContext value={inScheme}>
 			{children}

@@ -1,3 +1,15 @@
-import type { ScreenRoute } from '../area'
+import { area } from '../area'
 
-export const deskRoutes: ScreenRoute[] = []
+declare module '../navigation.types' {
+	interface ScreenParams {
+		NeedsYou: undefined
+		AllIncidents: undefined
+		Diary: undefined
+	}
+}
+
+export const deskRoutes = area(() => import('./desk.screens'), {
+	NeedsYou: { path: 'needs-you' },
+	AllIncidents: { path: 'incidents' },
+	Diary: { path: 'diary' }
+})

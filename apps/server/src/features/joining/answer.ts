@@ -11,7 +11,6 @@ import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { admit } from '#access/membership'
 import { withdrawNotifications } from '#access/notify'
 import { paginate } from '#access/paging'
-import { badgeOf } from '#access/people'
 import { conflict } from '#access/refusal'
 import type { Standing } from '#access/standing'
 import { tellMembers } from '#features/notices'
@@ -20,8 +19,7 @@ import { attachToPremises, matchOrCreatePremises } from '#features/premises'
 import { APPROVED, DECLINED } from './activities.ts'
 import {
 	type WaitingRequest,
-	isFormerMember,
-	isNewPremises,
+	requestsInFull,
 	waitingRequests
 } from './queries.ts'
 
@@ -93,21 +91,11 @@ async function decline(
 const ANSWERS = { approve, decline }
 
 export const answering: Endpoint[] = [
-	answers(listJoinRequests, async ({ db, now, scope, query }) => {
+	answers(listJoinRequests, async ({ db, scope, query }) => {
 		const waiting = waitingRequests(db, scope)
-		const page = await paginate(
-			waiting.select([
-				'users.displayName',
-				sql<string>`users.email`.as('email'),
-				badgeOf('users', now).as('badge'),
-				isNewPremises.as('newPremises'),
-				isFormerMember.as('formerMember'),
-				'joinRequests.note',
-				'joinRequests.createdAt'
-			]),
-			query,
-			{ by: ['joinRequests.id'] }
-		)
+		const page = await paginate(requestsInFull(db, scope), query, {
+			by: ['joinRequests.id']
+		})
 		const { total } = await waiting
 			.clearSelect()
 			.select(eb => eb.fn.countAll<number>().as('total'))

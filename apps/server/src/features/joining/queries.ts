@@ -1,8 +1,13 @@
 import { type RawBuilder, sql } from 'kysely'
 
-import type { AskedRole, AskingState } from '@crime-watch/contract/joining'
+import type {
+	AskedRole,
+	AskingState,
+	JoinRequest
+} from '@crime-watch/contract/joining'
 
 import type { Selection } from '#access/paging'
+import { badgeOf } from '#access/people'
 import { type Scope, holds } from '#access/standing'
 import type { Db } from '#platform/database/tables'
 
@@ -39,13 +44,29 @@ export function waitingRequests(
 		)
 }
 
-export const isNewPremises = sql<boolean>`"joinRequests".role = 'member' and not exists (
+const isNewPremises = sql<boolean>`"joinRequests".role = 'member' and not exists (
 	select from premises p where p."schemeId" = "joinRequests"."schemeId" and p."nameKey" = "joinRequests"."premisesKey"
 )`
 
-export const isFormerMember = sql<boolean>`exists (
+const isFormerMember = sql<boolean>`exists (
 	select from memberships m where m."schemeId" = "joinRequests"."schemeId" and m."userId" = "joinRequests"."userId"
 )`
+
+/** The same, with all that a manager needs in order to decide. */
+export function requestsInFull(
+	db: Db,
+	scope: Scope
+): Selection<'joinRequests' | 'users', WaitingRequest & JoinRequest> {
+	return waitingRequests(db, scope).select([
+		'users.displayName',
+		sql<string>`users.email`.as('email'),
+		badgeOf('users', scope.now).as('badge'),
+		isNewPremises.as('newPremises'),
+		isFormerMember.as('formerMember'),
+		'joinRequests.note',
+		'joinRequests.createdAt'
+	])
+}
 
 /** Where a person stands with each row of `schemes`. */
 export function askingStateOf(

@@ -5,7 +5,6 @@ import {
 	createMeeting,
 	getMeeting,
 	listMeetings,
-	listMyMeetings,
 	updateMeeting
 } from '@crime-watch/contract/meetings'
 
@@ -33,7 +32,6 @@ async function aMeeting(t: TestServer, { params, coordinator }: Cast) {
 
 export const examples = [
 	example(listMeetings),
-	example(listMyMeetings),
 	example(createMeeting, (t, { params }) => ({ params, body: soon(t) })),
 	example(getMeeting, aMeeting),
 	example(cancelMeeting, aMeeting),

@@ -1,30 +1,15 @@
-import {
-	type Meeting,
-	getMeeting,
-	listMeetings,
-	listMyMeetings
-} from '@crime-watch/contract/meetings'
-import type { Page } from '@crime-watch/contract/paging'
+import { getMeeting, listMeetings } from '@crime-watch/contract/meetings'
 
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { markRead } from '#access/notify'
 import { paginate } from '#access/paging'
 
 import {
-	type MeetingRow,
 	SOONEST_FIRST,
 	loadMeeting,
-	meetingsToCome,
 	presentMeeting,
 	visibleMeetings
 } from './queries.ts'
-
-function present(
-	{ items, next }: Page<MeetingRow>,
-	now: string
-): Page<Meeting> {
-	return { items: items.map(row => presentMeeting(row, now)), next }
-}
 
 export const reads: Endpoint[] = [
 	answers(listMeetings, async ({ db, scope, query, now }) => {
@@ -33,15 +18,9 @@ export const reads: Endpoint[] = [
 			all.where('meetings.endAt', upcoming ? '>' : '<=', now)
 		)
 		const order = { ...SOONEST_FIRST, descending: !upcoming }
-		return present(await paginate(meetings, query, order), now)
+		const { items, next } = await paginate(meetings, query, order)
+		return { items: items.map(row => presentMeeting(row, now)), next }
 	}),
-
-	answers(listMyMeetings, async ({ db, scope, query, now }) =>
-		present(
-			await paginate(meetingsToCome(db, scope), query, SOONEST_FIRST),
-			now
-		)
-	),
 
 	writes(getMeeting, async (change, { scope, params }) => {
 		const meeting = await loadMeeting(change.trx, scope, params.meetingId)

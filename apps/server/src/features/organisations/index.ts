@@ -16,6 +16,7 @@ import { heldFor } from './queries.ts'
 import { trust } from './trust.ts'
 
 export {
+	AWAITS_VIEWER,
 	claimedPremises,
 	visibleClaims,
 	waitingClaims

@@ -12,6 +12,7 @@ export {
 	isPremisesManager,
 	loadPremises,
 	managedPremisesIds,
+	visiblePremises,
 	workplacesAt
 } from './queries.ts'
 

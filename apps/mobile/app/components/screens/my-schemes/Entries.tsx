@@ -8,8 +8,17 @@ import { Row } from '@/components/ui/list/Row'
 
 import { useEntries } from './useEntries'
 
-export function Entries({ onLeave }: { onLeave?: () => void }): ReactNode {
-	const entries = useEntries()
+interface Props {
+	/** Only those that go above the schemes, or only those beneath. */
+	place?: 'above' | 'beneath'
+	onLeave?: () => void
+}
+
+export function Entries({ place, onLeave }: Props): ReactNode {
+	const entries = useEntries().filter(
+		({ leads }) => !place || place === (leads ? 'above' : 'beneath')
+	)
+	if (entries.length === 0) return null
 	return (
 		<Card rows>
 			{entries.map(({ icon, title, preview, Waiting, open }) => (

@@ -26,7 +26,8 @@ export function MySchemes({ navigation }: ScreenProps<'MySchemes'>): ReactNode {
 		>
 			<SchemeList
 				onChosen={() => navigation.popToTop()}
-				footer={<Entries />}
+				header={<Entries place='above' />}
+				footer={<Entries place='beneath' />}
 			/>
 		</Page>
 	)

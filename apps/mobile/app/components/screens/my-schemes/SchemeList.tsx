@@ -28,10 +28,16 @@ interface Props {
 	brief?: boolean
 	/** Called once a scheme has become the one on Home. */
 	onChosen: () => void
+	header?: ReactNode
 	footer?: ReactNode
 }
 
-export function SchemeList({ brief, onChosen, footer }: Props): ReactNode {
+export function SchemeList({
+	brief,
+	onChosen,
+	header,
+	footer
+}: Props): ReactNode {
 	const read = useMySchemes()
 	const { chosen, choose } = useChosenScheme()
 	const { schemeGrouping, setSchemeGrouping } = usePreferences()
@@ -51,8 +57,9 @@ export function SchemeList({ brief, onChosen, footer }: Props): ReactNode {
 			keyOf={({ mine }) => mine.scheme.id}
 			sectionOf={grouped ? ({ section }) => section : undefined}
 			header={
-				(searchable || regroupable) && (
+				(header || searchable || regroupable) && (
 					<>
+						{header}
 						{searchable && (
 							<SearchBox
 								label='Search your schemes'

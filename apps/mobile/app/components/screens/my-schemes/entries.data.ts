@@ -1,13 +1,17 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left'
 import Building2 from 'lucide-react-native/icons/building-2'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Compass from 'lucide-react-native/icons/compass'
+import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
+import Siren from 'lucide-react-native/icons/siren'
 import Ticket from 'lucide-react-native/icons/ticket'
 import type { ComponentType } from 'react'
 
 import type { ScreenName, ScreenParams } from '@/navigation/navigation.types'
 import type { Glyph } from '@/types/icon.types'
 
+import { NeedsCount } from '../desk/NeedsCount'
 import { OffersWaiting } from '../handovers/OffersWaiting'
 import { InvitationsWaiting } from '../organisations/InvitationsWaiting'
 
@@ -22,12 +26,37 @@ export interface Entry {
 	preview: string
 	/** Hides it from someone in fewer schemes than this. */
 	fromSchemes?: number
+	/** Goes above the schemes, where the rest go beneath. */
+	leads?: true
 	/** Draws how many things wait there. */
 	Waiting?: ComponentType
 }
 
 /** The screens that belong to no one scheme. */
 export const ENTRIES: Entry[] = [
+	{
+		screen: 'NeedsYou',
+		icon: Inbox,
+		title: 'Needs you',
+		preview: 'All that waits on you, in one list.',
+		fromSchemes: 2,
+		leads: true,
+		Waiting: NeedsCount
+	},
+	{
+		screen: 'AllIncidents',
+		icon: Siren,
+		title: 'All incidents',
+		preview: 'Filter and update them across your schemes.',
+		fromSchemes: 1
+	},
+	{
+		screen: 'Diary',
+		icon: CalendarDays,
+		title: 'Diary',
+		preview: 'Every meeting to come, with clashes marked.',
+		fromSchemes: 2
+	},
 	{
 		screen: 'EnterCode',
 		icon: Ticket,

@@ -1,8 +1,8 @@
 import ListFilter from 'lucide-react-native/icons/list-filter'
-import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { AppliedFilters } from '@/components/ui/AppliedFilters'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 
@@ -34,22 +34,10 @@ export function FilterBar({ filters, onChange, onOpen }: Props): ReactNode {
 					onPress={onOpen}
 				/>
 			</View>
-			{applied.length > 0 && (
-				<View className='flex-row flex-wrap gap-2'>
-					{applied.map(({ name, label }) => (
-						<Button
-							key={name}
-							variant='outline'
-							icon={X}
-							label={label}
-							spoken={`Clear the filter: ${label}`}
-							onPress={() =>
-								onChange({ ...filters, [name]: undefined })
-							}
-						/>
-					))}
-				</View>
-			)}
+			<AppliedFilters
+				applied={applied}
+				onClear={name => onChange({ ...filters, [name]: undefined })}
+			/>
 		</>
 	)
 }

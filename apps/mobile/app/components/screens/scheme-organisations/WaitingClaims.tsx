@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { listWaitingClaims } from '@crime-watch/contract/holdings'
 
-import { Card } from '@/components/ui/Card'
-import { Detail } from '@/components/ui/Detail'
-import { PersonName } from '@/components/ui/PersonName'
 import { Section } from '@/components/ui/Section'
-import { Text } from '@/components/ui/Text'
 
 import { useRead } from '@/hooks/useRead'
 
-import { sayKind } from '../organisations/describe-organisation'
-import { ClaimButtons } from './ClaimButtons'
+import { ClaimCard } from './ClaimCard'
 
 /** In one scheme, or in all that the person runs. Later ones come into view as these are answered. */
 export function WaitingClaims({ schemeId }: { schemeId?: string }): ReactNode {
@@ -25,23 +19,7 @@ export function WaitingClaims({ schemeId }: { schemeId?: string }): ReactNode {
 			hint='Confirming gives nobody access to the scheme.'
 		>
 			{claims.map(claim => (
-				<Card key={claim.id}>
-					<View className='gap-0.5'>
-						<Text variant='heading'>{claim.premisesName}</Text>
-						<Text variant='small' tone='quiet'>
-							{claim.scheme.name}
-						</Text>
-					</View>
-					<Detail
-						label='Claimed for'
-						value={`${claim.organisation.name} (${sayKind(claim.organisation)})`}
-					/>
-					<Detail
-						label='By'
-						value={<PersonName person={claim.claimedBy} />}
-					/>
-					<ClaimButtons claim={claim} />
-				</Card>
+				<ClaimCard key={claim.id} claim={claim} />
 			))}
 		</Section>
 	)

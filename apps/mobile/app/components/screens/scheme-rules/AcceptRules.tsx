@@ -12,8 +12,14 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 
+interface Props {
+	version: number
+	/** Stays on this screen afterwards, where the default is to open the scheme. */
+	inPlace?: boolean
+}
+
 /** Sits beneath the text, so that it is reached by scrolling through the rules. */
-export function AcceptRules({ version }: { version: number }): ReactNode {
+export function AcceptRules({ version, inPlace }: Props): ReactNode {
 	const { schemeId, scheme } = useScheme()
 	const { choose } = useChosenScheme()
 	const stack = useStack()
@@ -24,6 +30,7 @@ export function AcceptRules({ version }: { version: number }): ReactNode {
 	async function enter(): Promise<void> {
 		await accept({ params: { schemeId }, body: { version } })
 		toast.success(`Thank you. You can now use ${scheme.name}.`)
+		if (inPlace) return
 		choose(schemeId)
 		stack.popToTop()
 	}

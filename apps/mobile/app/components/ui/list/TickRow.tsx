@@ -14,6 +14,8 @@ interface Props {
 	onChange: (checked: boolean) => void
 	/** One of a set from which only one is chosen. */
 	radio?: boolean
+	/** Draws only the box, as in a table. The label is for screen readers. */
+	bare?: boolean
 	avatar?: ReactNode
 	trailing?: ReactNode
 	/** Turns the row off, and says why. */
@@ -27,6 +29,7 @@ export function TickRow({
 	checked,
 	onChange,
 	radio,
+	bare,
 	avatar,
 	trailing,
 	whyNot,
@@ -38,6 +41,9 @@ export function TickRow({
 		<Pressable
 			ref={ref}
 			role={radio ? 'radio' : 'checkbox'}
+			aria-label={
+				bare ? [label, note].filter(Boolean).join('. ') : undefined
+			}
 			aria-checked={checked}
 			disabled={!!whyNot}
 			onPress={flip}
@@ -65,16 +71,21 @@ export function TickRow({
 					))}
 			</View>
 			{avatar}
-			<View className='flex-1 gap-0.5'>
-				<Text tone={whyNot ? 'quiet' : 'ink'} className='font-medium'>
-					{label}
-				</Text>
-				{!!note && (
-					<Text variant='small' tone='quiet'>
-						{note}
+			{!bare && (
+				<View className='flex-1 gap-0.5'>
+					<Text
+						tone={whyNot ? 'quiet' : 'ink'}
+						className='font-medium'
+					>
+						{label}
 					</Text>
-				)}
-			</View>
+					{!!note && (
+						<Text variant='small' tone='quiet'>
+							{note}
+						</Text>
+					)}
+				</View>
+			)}
 			{trailing}
 		</Pressable>
 	)
