@@ -1,12 +1,16 @@
-import { execFileSync } from 'node:child_process'
+import { execFile, spawnSync } from 'node:child_process'
 import { chownSync, mkdtempSync, realpathSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
+import { promisify } from 'node:util'
 
 import { freePort } from './free-port.ts'
 import { fromCondaForge, isRoot, onPath } from './programs.ts'
+import type { Service } from './service.ts'
 
 const NOBODY = 65534
+/** With no checkpoint, so that the next start has to recover. */
+const CRASH = ['pg_ctl', 'stop', '-m', 'immediate'] as const
 
 /** PostgreSQL refuses to run as root, and others may not see root's clone. */
 const ROOTS_TOOLS = '/usr/local/lib/crime-watch'
@@ -23,25 +27,26 @@ function programFolder(): string {
 }
 
 /**
- * Starts an empty PostgreSQL on loopback and gives its URL. It is stopped and
+ * Starts an empty PostgreSQL on loopback. It is stopped and
  * deleted when this process exits.
  */
 export async function startPostgres({
 	durable
 }: {
 	durable: boolean
-}): Promise<string> {
+}): Promise<Service & { url: string }> {
 	const programs = programFolder()
 	const folder = mkdtempSync(join(tmpdir(), 'crime-watch-postgres-'))
 	if (isRoot) chownSync(folder, NOBODY, NOBODY)
 
-	function run(program: string, ...args: string[]): void {
-		execFileSync(join(programs, program), ['-D', folder, ...args], {
-			cwd: folder,
-			stdio: ['ignore', 'ignore', 'inherit'],
-			...(isRoot && { uid: NOBODY, gid: NOBODY })
-		})
-	}
+	const command = (program: string, ...args: string[]) =>
+		[
+			join(programs, program),
+			['-D', folder, ...args],
+			{ cwd: folder, ...(isRoot && { uid: NOBODY, gid: NOBODY }) }
+		] as const
+	const run = async (...given: Parameters<typeof command>) =>
+		void (await promisify(execFile)(...command(...given)))
 
 	const port = await freePort()
 	const settings = [
@@ -52,7 +57,7 @@ export async function startPostgres({
 		`fsync=${durable ? 'on' : 'off'}`
 	].map(setting => `-c ${setting}`)
 
-	run(
+	await run(
 		'initdb',
 		'-U',
 		'postgres',
@@ -63,10 +68,17 @@ export async function startPostgres({
 		'--locale=C.UTF-8',
 		'--no-sync'
 	)
-	run('pg_ctl', 'start', '-l', join(folder, 'log'), '-o', settings.join(' '))
+	const log = join(folder, 'log')
+	const start = () =>
+		run('pg_ctl', 'start', '-l', log, '-o', settings.join(' '))
+	await start()
 	process.once('exit', () => {
-		run('pg_ctl', 'stop', '-m', 'immediate')
+		spawnSync(...command(...CRASH))
 		rmSync(folder, { recursive: true })
 	})
-	return `postgres://postgres@127.0.0.1:${port}/postgres`
+	return {
+		url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+		start,
+		stop: () => run(...CRASH)
+	}
 }

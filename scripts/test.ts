@@ -45,8 +45,8 @@ const RUNNERS: Record<string, Runner> = {
 		}),
 	postgres: async report =>
 		vitest(report, ['--root', join(ROOT, 'apps/server')], {
-			TEST_DATABASE_URL: await startPostgres({ durable: false }),
-			...(await startS3())
+			TEST_DATABASE_URL: (await startPostgres({ durable: false })).url,
+			...(await startS3()).env
 		})
 }
 

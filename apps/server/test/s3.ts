@@ -1,13 +1,13 @@
 import { AwsClient } from 'aws4fetch'
 import { randomBytes } from 'node:crypto'
 
-const endpoint = process.env.TEST_S3_ENDPOINT ?? ''
-export const hasS3 = endpoint !== ''
+export const hasS3 = Boolean(process.env.TEST_S3_ENDPOINT)
 
 /** Settings for a new, empty bucket on the store at TEST_S3_ENDPOINT. */
-export async function freshBucket() {
-	const accessKeyId = process.env.TEST_S3_ACCESS_KEY_ID ?? ''
-	const secretAccessKey = process.env.TEST_S3_SECRET_ACCESS_KEY ?? ''
+export async function freshBucket(env = process.env) {
+	const endpoint = env.TEST_S3_ENDPOINT ?? ''
+	const accessKeyId = env.TEST_S3_ACCESS_KEY_ID ?? ''
+	const secretAccessKey = env.TEST_S3_SECRET_ACCESS_KEY ?? ''
 	const bucket = `test-${randomBytes(6).toString('hex')}`
 	const client = new AwsClient({
 		accessKeyId,

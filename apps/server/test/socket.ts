@@ -15,7 +15,14 @@ export async function addressOf(t: TestServer): Promise<string> {
 
 /** A real socket, signed in unless `who` is null. */
 export async function openSocket(t: TestServer, who: SignIn | null) {
-	const socket = new WebSocket(`${await addressOf(t)}${SOCKET_PATH}`)
+	return openSocketAt(await addressOf(t), who)
+}
+
+export async function openSocketAt(
+	url: string,
+	who: Pick<SignIn, 'accessToken'> | null
+) {
+	const socket = new WebSocket(url + SOCKET_PATH)
 	const frames: ServerFrame[] = []
 	const closed = once(socket, 'close').then(([code]) => code as number)
 	socket.on('message', data => frames.push(JSON.parse(String(data))))

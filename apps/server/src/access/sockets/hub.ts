@@ -52,10 +52,7 @@ export class Hub {
 					this.#deliver(delivery)
 				this.#flush()
 			},
-			missed: () => {
-				for (const { socket } of this.#connections())
-					socket.close(SOCKET_CLOSE.catchUp)
-			}
+			missed: () => this.#askToCatchUp()
 		})
 	}
 
@@ -72,6 +69,11 @@ export class Hub {
 		for (const own of this.#byUser.values()) yield* own
 	}
 
+	#askToCatchUp(): void {
+		for (const { socket } of this.#connections())
+			socket.close(SOCKET_CLOSE.catchUp)
+	}
+
 	#deliver(delivery: Delivery): void {
 		if (this.#byUser.size === 0) return
 		if ('userIds' in delivery) this.#send(delivery.userIds, delivery.frame)
@@ -82,6 +84,8 @@ export class Hub {
 						{ err },
 						'A scheme could not be told of a change'
 					)
+					// Without the database, there is no knowing whom it was for.
+					this.#askToCatchUp()
 				}
 			)
 		else

@@ -1,8 +1,8 @@
 import { sql } from 'kysely'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 
 import { createLocalBus } from '#platform/events/bus'
-import { LISTENER_NAME } from '#platform/events/shared-bus'
+import { LISTENER_NAME, openSharedBus } from '#platform/events/shared-bus'
 import { createLog } from '#platform/log'
 import { onPostgres } from '#test/database'
 import { freshEnv, quietPlatform } from '#test/platform'
@@ -86,5 +86,31 @@ test.runIf(onPostgres)(
 		expect(cutOff.missed).toHaveBeenCalled()
 		steady.bus.publish({ n: 1 })
 		await expect.poll(() => cutOff.heard, PATIENTLY).toEqual([{ n: 1 }])
+	}
+)
+
+test.runIf(onPostgres)(
+	'an instance that stops in good order is not missed',
+	async () => {
+		const { DATABASE_URL } = await freshEnv()
+		vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
+		onTestFinished(() => void vi.useRealTimers())
+		const open = () => openSharedBus(DATABASE_URL, createLog('silent'))
+		const staying = await open()
+		const { heard, missed } = listenTo(staying)
+		await (await open()).close()
+
+		const witness = await open()
+		const toWitness = listenTo(witness)
+		for (let beat = 1; beat <= 10; beat++) {
+			staying.publish({ beat })
+			witness.publish({ beat })
+			await expect
+				.poll(() => heard.length + toWitness.heard.length)
+				.toBe(beat * 4)
+			vi.advanceTimersByTime(2000)
+		}
+		await Promise.all([staying.close(), witness.close()])
+		expect(missed).not.toHaveBeenCalled()
 	}
 )

@@ -12,10 +12,13 @@ const CHANNEL = 'crime_watch'
 /** NOTIFY takes under 8,000 bytes. */
 const PART_LENGTH = 7800
 const RECONNECT_MS = 500
-const HEARTBEAT_MS = 10_000
+const TIMEOUT_MS = 10_000
+const HEARTBEAT_MS = 2000
+/** Counted in our own beats, so that a stall here is not blamed on the others. */
+const SILENT_BEATS = 5
 
-/** `null` says that the sender has dropped messages. */
-type Batch = object[] | null
+/** Messages, or none as a heartbeat; or that the sender has dropped some, or is stopping in good order. */
+type Batch = object[] | 'missed' | 'leaving'
 
 /**
  * Parts are numbered down to 0. That also keeps them distinct: PostgreSQL
@@ -43,20 +46,40 @@ export async function openSharedBus(
 	let sending: Promise<void> | null = null
 	let reconnecting: Promise<void> | null = null
 	let closed = false
+	/** For each other instance, the beats since it was last heard. */
+	const silences = new Map<string, number>()
+
+	function hear(sender: string, batch: Batch): void {
+		if (batch === 'leaving') return void silences.delete(sender)
+		// A newcomer is answered at once, so that it can miss us from the start.
+		if (!silences.has(sender) && !closed) sending ??= flush()
+		silences.set(sender, 0)
+		if (batch === 'missed') local.announceMissed()
+		else batch.forEach(message => local.publish(message))
+	}
+
+	// An instance that dies between a commit and its NOTIFY takes those messages with it.
+	function noticeDeaths(): void {
+		for (const [sender, beats] of silences) {
+			silences.set(sender, beats + 1)
+			if (beats < SILENT_BEATS) continue
+			silences.delete(sender)
+			log.warn('Another instance has gone silent')
+			local.announceMissed()
+		}
+	}
 
 	// One transaction's notifications arrive together and in order.
 	function createReceiver(): (notification: pg.Notification) => void {
 		let text = ''
 		return ({ payload = '' }) => {
-			const [sender, remaining, part] = payload.split(' ')
+			const [sender = '', remaining, part] = payload.split(' ')
 			if (sender === self) return
 			text += part
 			if (remaining !== '0') return
 			const json = Buffer.from(text, 'base64').toString()
 			text = ''
-			const batch = JSON.parse(json) as Batch
-			if (batch) batch.forEach(message => local.publish(message))
-			else local.announceMissed()
+			hear(sender, JSON.parse(json) as Batch)
 		}
 	}
 
@@ -64,8 +87,8 @@ export async function openSharedBus(
 		const next = new pg.Client({
 			connectionString: databaseUrl,
 			application_name: LISTENER_NAME,
-			connectionTimeoutMillis: HEARTBEAT_MS,
-			query_timeout: HEARTBEAT_MS
+			connectionTimeoutMillis: TIMEOUT_MS,
+			query_timeout: TIMEOUT_MS
 		})
 		next.on('error', error => lose(next, error))
 		next.on('notification', createReceiver())
@@ -82,6 +105,7 @@ export async function openSharedBus(
 	function lose(lost: pg.Client, err: unknown): void {
 		if (client !== lost) return
 		client = null
+		silences.clear()
 		log.warn({ err }, 'Lost the connection that carries events')
 		void lost.end()
 		// Said now as well as on return: a removal could be among the unheard.
@@ -95,36 +119,35 @@ export async function openSharedBus(
 		}
 		if (closed) return
 		local.announceMissed()
-		await send(null)
+		await send('missed')
 	}
 
-	async function run(query: pg.QueryConfig): Promise<void> {
+	async function send(batch: Batch): Promise<void> {
 		const current = client
-		await current?.query(query).catch(error => lose(current, error))
-	}
-
-	function send(batch: Batch): Promise<void> {
-		return run({
+		const query = {
 			name: 'publish',
 			text: `select pg_notify('${CHANNEL}', part) from unnest($1::text[]) part`,
 			values: [toParts(self, batch)]
-		})
+		}
+		await current?.query(query).catch(error => lose(current, error))
 	}
 
 	async function flush(): Promise<void> {
 		await setImmediate()
-		while (outbox.length > 0) {
+		do {
 			const batch = outbox
 			outbox = []
 			await send(batch)
-		}
+		} while (outbox.length > 0)
 		sending = null
 	}
 
 	client = await connect()
-	// A connection that dies silently is noticed only when it is used.
+	await send([])
+	// This also finds our own connection dead, which shows only when it is used.
 	const heartbeat = setInterval(() => {
-		sending ??= run({ text: 'select 1' }).then(flush)
+		noticeDeaths()
+		sending ??= flush()
 	}, HEARTBEAT_MS)
 
 	return {
@@ -138,6 +161,7 @@ export async function openSharedBus(
 			closed = true
 			clearInterval(heartbeat)
 			await Promise.all([sending, reconnecting])
+			await send('leaving')
 			const last = client
 			client = null
 			await last?.end()
