@@ -29,11 +29,21 @@ test('a Coordinator mends a messy list and invites it', async ({
 		name: 'traders.csv',
 		mimeType: 'text/csv',
 		buffer: Buffer.from(
-			`Quay traders\nName;Email;Role;Shop\nUna Orr;${una};;The Keel\nU Orr;${una};Police;\nVic Ash;vic at home;;The Oar`
+			`Quay traders\nName;Email;Role;Where\nUna Orr;${una};;The Keel\nU Orr;${una};Police;\nVic Ash;vic at home;;The Oar`
 		)
 	})
 	await expect(
 		page.getByText('Duplicate', { exact: true }).last()
+	).toBeVisible()
+	await page
+		.getByRole('button', { name: /^How the columns were read/ })
+		.click()
+	await button(page, 'Where: Not used').click()
+	await page.getByRole('radio', { name: 'Premises' }).click()
+	await checkScreen(page, 'list-columns')
+	await button(page, 'Read the list again').click()
+	await expect(
+		page.getByText('Name, Email address, Role, Premises.')
 	).toBeVisible()
 	await button(page, 'More for Una Orr').click()
 	await button(page, 'Drop this row').click()

@@ -7,3 +7,10 @@ create table "emailCodes" (
 	"expiresAt" timestamptz not null,
 	primary key ("userId", purpose)
 );
+
+create table "pastAddresses" (
+	"userId" text not null references users on delete cascade,
+	email text not null,
+	until timestamptz not null,
+	primary key ("userId", email)
+);

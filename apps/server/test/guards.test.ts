@@ -1,6 +1,8 @@
 import fastify from 'fastify'
 import { describe, expect, test } from 'vitest'
 
+import { askForReset } from '@crime-watch/contract/account'
+
 import { castOf, editMembership, enrol, newPerson } from './cast.ts'
 import { nameOf, routesOf, workingRequest } from './routes.ts'
 import { startTestServer } from './server.ts'
@@ -94,6 +96,8 @@ describe.each(routes.map(route => [nameOf(route), route] as const))(
 			const before = await activityRows(logged)
 			const { status, error } = await t.send(as, route, input)
 			expect(status, error?.message).toBeLessThan(300)
+			// Its row is a job's work, so that its timing says nothing of the address.
+			if (route === askForReset) await t.drain()
 			expect(
 				(await activityRows(logged)) > before,
 				'an activity row'

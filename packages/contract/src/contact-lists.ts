@@ -34,7 +34,41 @@ export const COLUMN_LABELS: Record<ColumnUse, string> = {
 	premises: 'Premises'
 }
 
+export const MOST_COLUMNS = 200
+export const NO_EMAIL_COLUMN =
+	'Choose the column that holds the email addresses.'
+
+const position = z.coerce
+	.number()
+	.int()
+	.min(0)
+	.max(MOST_COLUMNS - 1)
+	.optional()
+
+/** The position of each column that is used, counted from 0. */
+export const columnLayout = z
+	.object({
+		email: position,
+		name: position,
+		firstName: position,
+		lastName: position,
+		role: position,
+		premises: position
+	} satisfies Record<ColumnUse, unknown>)
+	.refine(
+		layout =>
+			new Set(Object.values(layout)).size === Object.keys(layout).length,
+		'A column can have only one use.'
+	)
+	.refine(
+		layout =>
+			layout.email !== undefined || Object.keys(layout).length === 0,
+		NO_EMAIL_COLUMN
+	)
+export type Layout = z.infer<typeof columnLayout>
+
 export const listColumn = z.object({
+	index: z.number(),
 	/** Null where the list has no headings. */
 	heading: z.string().nullable(),
 	/** Its first value. */
@@ -77,6 +111,8 @@ export const previewList = route({
 	access: 'member',
 	logs: { exempt: 'preview' },
 	topics: [],
+	/** Left empty, the columns are worked out. */
+	query: columnLayout,
 	body: 'bytes',
 	bodyLimit: INVITE_LIMITS.bytes,
 	reply: listPreview

@@ -71,6 +71,8 @@ export const staffMember = z.object({
 	role,
 	suspended: z.boolean(),
 	manager: z.boolean(),
+	/** Whether they manage this premises or any other. */
+	managesAny: z.boolean(),
 	/** Whether they work at another of the scheme's premises too. */
 	worksElsewhere: z.boolean()
 })
@@ -96,7 +98,7 @@ function whyNotManageStaff(actor: Actor, staff: StaffMember): string | null {
 		userId: staff.person.id,
 		role: staff.role,
 		permissions: [],
-		premisesManager: staff.manager
+		premisesManager: staff.managesAny
 	})
 }
 
@@ -153,6 +155,19 @@ export function whyNotAppoint(actor: Holder): string | null {
 	return (
 		whyNot(actor, 'runScheme') &&
 		'Only a Coordinator can appoint or stand down a premises manager.'
+	)
+}
+
+/** Deleting a premises detaches its staff, and only a Coordinator may detach a manager. */
+export function whyNotDelete(
+	actor: Holder,
+	staff: readonly StaffMember[]
+): string | null {
+	return (
+		whyNot(actor, 'manageMembers') ??
+		(staff.some(one => one.managesAny) && !may(actor, 'runScheme')
+			? 'Only a Coordinator can do this, because its staff include a premises manager.'
+			: null)
 	)
 }
 

@@ -112,7 +112,12 @@ export const listCoordinators = route({
 	summary: 'Whom to ask, even while suspended or after the scheme has closed',
 	access: 'enrolled',
 	topics: ['members'],
-	reply: z.object({ items: z.array(person), next: z.null() })
+	reply: z.object({
+		items: z.array(person),
+		next: z.null(),
+		/** Whether the caller is a Coordinator without whom none would last. */
+		restsOnCaller: z.boolean()
+	})
 })
 
 export const handOverScheme = route({

@@ -5,6 +5,7 @@ import { PERMISSIONS } from '@crime-watch/contract/roles'
 import { TOPICS } from '@crime-watch/contract/route'
 
 import { sendAhead } from '#platform/database/prepared'
+import type { Db } from '#platform/database/tables'
 
 import type { Activity } from './activity.ts'
 import type { Change } from './change.ts'
@@ -174,7 +175,7 @@ export function findMembership(
 
 /** Whether the scheme is closed or has a lasting Coordinator besides this person. */
 export async function coordinatorRemains(
-	change: Change,
+	change: { trx: Db },
 	schemeId: string,
 	withoutUserId: string
 ): Promise<boolean> {

@@ -18,7 +18,8 @@ import {
 	issueCode,
 	markVerified,
 	proveCode,
-	rationCodes
+	rationCodes,
+	rememberAddress
 } from '#features/identity'
 
 import { refreshDirectories } from './profile.ts'
@@ -101,8 +102,10 @@ export const emailChange: Endpoint[] = [
 					email: after,
 					signedIn: true
 				})
-				if (caller.emailVerified)
+				if (caller.emailVerified) {
+					await rememberAddress(change, userId, before)
 					await warnByEmail(change, 'email', before)
+				}
 				await refreshDirectories(change, userId)
 				return await loadUser(change.trx, userId, change.now)
 			})

@@ -6,21 +6,27 @@ import {
 
 import { activity } from '#access/activity'
 import type { Change } from '#access/change'
+import { type Job, type Server, job } from '#access/feature'
 import { type Endpoint, answers } from '#access/http/endpoint'
 import type { UserRow } from '#access/tables'
 import { networkOf, spend } from '#access/throttle'
+import { VISITOR, write } from '#access/write'
 import {
+	type ProvenCode,
 	assertPasswordUnchanged,
+	assertStrong,
 	checkOwnPassword,
 	consumeCode,
 	hashNewPassword,
 	issueCode,
 	markVerified,
+	passwordMatches,
 	proveCode,
 	rationCodes,
 	signOutDevices
 } from '#features/identity'
 import type { Db } from '#platform/database/tables'
+import type { Queue } from '#platform/jobs/jobs'
 
 import { warnByEmail } from './warnings.ts'
 
@@ -69,6 +75,41 @@ async function replacePassword(
 	await signOutDevices(change, userId, keptSessionId)
 }
 
+const SEAL = 'reset-request'
+const RESET_REQUESTS: Queue<{ sealedAddress: string }> = {
+	name: 'reset-request'
+}
+
+/** Only here is the address looked up, so a reply takes as long with no account as with one. */
+export const issueResetCode: Job = job(
+	RESET_REQUESTS,
+	(server, { sealedAddress }) =>
+		write(server, VISITOR, async change => {
+			const email = server.keys.unseal(SEAL, sealedAddress)
+			const user = await accountAt(change.trx, email)
+			if (!user) return
+			await issueCode(
+				change,
+				{ userId: user.id, purpose: 'reset' },
+				email
+			)
+			change.log(ASKED, { schemeId: null, targetId: user.id })
+		})
+)
+
+async function proveReset(
+	server: Server,
+	email: string,
+	code: string
+): Promise<ProvenCode & { displayName: string }> {
+	const { id: userId = '', displayName = '' } =
+		(await accountAt(server.db, email)) ?? {}
+	return {
+		...(await proveCode(server, { userId, purpose: 'reset' }, code)),
+		displayName
+	}
+}
+
 export const passwords: Endpoint[] = [
 	answers(
 		askForReset,
@@ -79,20 +120,14 @@ export const passwords: Endpoint[] = [
 				minutes: 60
 			})
 			await rationCodes(server, email, 'reset')
-			await write(async change => {
-				const user = await accountAt(change.trx, email)
-				if (!user) return
-				await issueCode(
-					change,
-					{ userId: user.id, purpose: 'reset' },
-					email
-				)
-				change.log(ASKED, { schemeId: null, targetId: user.id })
-			})
+			const sealedAddress = server.keys.seal(SEAL, email)
+			await write(change =>
+				change.enqueue(RESET_REQUESTS, [{ sealedAddress }])
+			)
 		}
 	),
 
-	answers(resetPassword, async ({ server, db, body, request, write }) => {
+	answers(resetPassword, async ({ server, body, request, write }) => {
 		const { email, code, newPassword } = body
 		await spend(server, {
 			key: `reset codes from ${networkOf(request.ip)}`,
@@ -100,14 +135,13 @@ export const passwords: Endpoint[] = [
 			minutes: 60
 		})
 		// Judged first so that a weak password costs no guess, and without the name, which a stranger must not probe.
-		await hashNewPassword(newPassword, [email], 'newPassword')
-		const { id: userId = '', displayName = '' } =
-			(await accountAt(db, email)) ?? {}
-		const proven = await proveCode(
-			server,
-			{ userId, purpose: 'reset' },
-			code
+		await assertStrong(newPassword, [email], 'newPassword')
+		// Counting a guess writes only for a real account, so a slower hash runs beside it.
+		const cover = passwordMatches(newPassword, null)
+		const proven = await proveReset(server, email, code).finally(
+			() => cover
 		)
+		const { userId, displayName } = proven
 		const passwordHash = await hashNewPassword(
 			newPassword,
 			[email, displayName],

@@ -192,3 +192,17 @@ test('wrong codes are throttled by network', async () => {
 		expect((await guess()).status).toBe(400)
 	expect((await guess()).status).toBe(429)
 })
+
+test('asking does nothing that depends on the address until its job runs', async () => {
+	const { id, email } = await newPerson(t)
+	const codes = () =>
+		t.db
+			.selectFrom('emailCodes')
+			.select('purpose')
+			.where('userId', '=', id)
+			.execute()
+	await ask(email)
+	expect(await codes()).toEqual([])
+	await t.drain()
+	expect(await codes()).toEqual([{ purpose: 'reset' }])
+})

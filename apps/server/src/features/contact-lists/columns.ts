@@ -1,14 +1,9 @@
-import type { ColumnUse } from '@crime-watch/contract/contact-lists'
+import { type Layout, MOST_COLUMNS } from '@crime-watch/contract/contact-lists'
 
 import { hasAddress } from './addresses.ts'
 import type { GridRow } from './grid.ts'
 import { TITLE_ROWS } from './limits.ts'
 import { roleOfWord, useOfHeading } from './words.ts'
-
-/** The position of each column that is used. */
-export type Layout = Partial<Record<ColumnUse, number>>
-
-export const MOST_COLUMNS = 200
 
 export function namedColumns({ cells }: GridRow): Layout {
 	const layout: Layout = {}

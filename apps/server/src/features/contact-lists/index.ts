@@ -15,9 +15,9 @@ function slipIn({ email, outcome }: Verdict): string | null {
 
 export const feature: Feature = {
 	endpoints: [
-		answers(previewList, async ({ db, now, standing, body }) => {
+		answers(previewList, async ({ db, now, standing, query, body }) => {
 			const inviter = await loadInviter(db, standing)
-			const { contacts, columns, notes } = await readList(body)
+			const { contacts, columns, notes } = await readList(body, query)
 			const rows = contacts.map(contact => ({
 				...contact,
 				email: clip(contact.email),

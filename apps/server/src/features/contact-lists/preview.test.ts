@@ -302,3 +302,37 @@ test('any bytes give rows or a refusal', () =>
 		),
 		SEEDED
 	))
+
+test('columns that were read wrongly can be given by position', async () => {
+	const body = 'The Keel,Una Orr,,office@example.com,una@example.com'
+	const read = (query: object) =>
+		t.send(coordinator, previewList, { params, body, query })
+	expect((await preview(body)).items[0]).toMatchObject({
+		name: 'The Keel',
+		email: 'office@example.com'
+	})
+	expect((await read({ premises: 0, name: 1, email: 4 })).body).toMatchObject(
+		{
+			items: [
+				{
+					email: 'una@example.com',
+					name: 'Una Orr',
+					premises: 'The Keel'
+				}
+			],
+			columns: [
+				{ index: 0, use: 'premises' },
+				{ index: 1, use: 'name' },
+				{ index: 3, use: null },
+				{ index: 4, use: 'email' }
+			]
+		}
+	)
+	for (const query of [
+		{ name: 1 },
+		{ name: 4, email: 4 },
+		{ email: 200 },
+		{ email: 'x' }
+	])
+		expect((await read(query)).status).toBe(400)
+})

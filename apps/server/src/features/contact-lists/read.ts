@@ -1,3 +1,5 @@
+import type { Layout } from '@crime-watch/contract/contact-lists'
+
 import { hasAddress } from './addresses.ts'
 import { findHeadings, headingCount } from './columns.ts'
 import { type GridRow, SEPARATORS, eachLine, splitRows } from './grid.ts'
@@ -31,14 +33,15 @@ function fit(rows: GridRow[]): number {
 	return headingCount(findHeadings(rows)) + (share >= 0.5 ? share : 0)
 }
 
-function readText(text: string): ContactList {
+function readText(text: string, chosen: Layout): ContactList {
 	const sample = text.trimStart().slice(0, SAMPLE_LENGTH)
 	const fits = SEPARATORS.map(separator =>
 		fit(splitRows(sample, separator, TITLE_ROWS))
 	)
 	const best = Math.max(...fits)
 	const separator = SEPARATORS[fits.indexOf(best)]
-	if (separator && best > 0) return readTable(splitRows(text, separator))
+	if (separator && best > 0)
+		return readTable(splitRows(text, separator), chosen)
 
 	const contacts: Contact[] = []
 	eachLine(text, (content, line) => {
@@ -49,19 +52,25 @@ function readText(text: string): ContactList {
 	return { contacts, columns: [], notes: [] }
 }
 
-async function readAny(bytes: Uint8Array): Promise<ContactList> {
+async function readAny(
+	bytes: Uint8Array,
+	chosen: Layout
+): Promise<ContactList> {
 	const text = asText(bytes)
-	if (text !== null) return readText(text)
+	if (text !== null) return readText(text, chosen)
 	if (String.fromCharCode(...bytes.subarray(0, 2)) !== 'PK')
 		throw await wrongKind(bytes)
 	const { rows, notes } = await readWorkbook(bytes)
-	const list = readTable(rows)
+	const list = readTable(rows, chosen)
 	return { ...list, notes: [...notes, ...list.notes] }
 }
 
 /** The people in pasted text, a CSV or a workbook, in order. */
-export async function readList(bytes: Uint8Array): Promise<ContactList> {
-	const list = await readAny(bytes)
+export async function readList(
+	bytes: Uint8Array,
+	chosen: Layout = {}
+): Promise<ContactList> {
+	const list = await readAny(bytes, chosen)
 	if (list.contacts.length === 0)
 		throw unreadable('There is nobody in that list.')
 	return list

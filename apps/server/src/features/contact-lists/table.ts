@@ -1,12 +1,14 @@
 import {
 	type ColumnUse,
+	type Layout,
 	type ListColumn,
+	MOST_COLUMNS,
 	columnUse
 } from '@crime-watch/contract/contact-lists'
 import type { Role } from '@crime-watch/contract/roles'
 
 import { hasAddress, mailboxesIn, mailboxesInCell } from './addresses.ts'
-import { type Layout, MOST_COLUMNS, findHeadings, layOut } from './columns.ts'
+import { findHeadings, layOut } from './columns.ts'
 import type { GridRow } from './grid.ts'
 import { TITLE_ROWS, assertRows, clip } from './limits.ts'
 import { roleOfWord } from './words.ts'
@@ -39,7 +41,7 @@ export function looseContacts(text: string, line: number): Contact[] {
 function contactsOf(
 	{ line, cells }: GridRow,
 	layout: Layout,
-	headed: boolean
+	certain: boolean
 ): Contact[] {
 	const at = (use: ColumnUse): string => cells[layout[use] ?? -1] ?? ''
 	const plain = (use: ColumnUse): string => (at(use) === stray ? '' : at(use))
@@ -59,7 +61,7 @@ function contactsOf(
 			`“${clip(at('role'))}” is not a role, so they will be a Member.`
 	]
 	const sources =
-		!headed && cells.some(hasAddress)
+		!certain && cells.some(hasAddress)
 			? cells.filter(hasAddress)
 			: [stray ?? at('email')]
 	return sources.flatMap(mailboxesInCell).map((mailbox, index) => ({
@@ -82,6 +84,7 @@ function describe(
 	headings?: GridRow
 ): ListColumn[] {
 	return Array.from({ length: MOST_COLUMNS }, (_, index) => ({
+		index,
 		heading: clip(headings?.cells[index] ?? '') || null,
 		sample: clip(body.find(row => row.cells[index])?.cells[index] ?? ''),
 		use: columnUse.options.find(use => layout[use] === index) ?? null
@@ -97,7 +100,7 @@ function titleCount(rows: GridRow[]): number {
 	return first && filled(first) > 1 ? rows.indexOf(first) : 0
 }
 
-export function readTable(rows: GridRow[]): ContactList {
+export function readTable(rows: GridRow[], chosen: Layout): ContactList {
 	assertRows(rows.length, TITLE_ROWS)
 	const headings = findHeadings(rows)
 	const above = rows.slice(
@@ -108,7 +111,8 @@ export function readTable(rows: GridRow[]): ContactList {
 	const body = rows
 		.slice(above.length)
 		.filter(row => row.cells.join() !== repeated)
-	const layout = layOut(body, headings)
+	const told = chosen.email !== undefined
+	const layout = told ? chosen : layOut(body, headings)
 
 	const contacts: Contact[] = []
 	const notes: string[] = []
@@ -129,7 +133,7 @@ export function readTable(rows: GridRow[]): ContactList {
 					})
 	}
 	for (const row of body) {
-		contacts.push(...contactsOf(row, layout, !!headings))
+		contacts.push(...contactsOf(row, layout, told || !!headings))
 		assertRows(contacts.length)
 	}
 	return { contacts, columns: describe(body, layout, headings), notes }

@@ -10,7 +10,7 @@ import type { Server, Sweep } from '#access/feature'
 import { changeMembership } from '#access/membership'
 import type { UserRow } from '#access/tables'
 import { JOB, write } from '#access/write'
-import { endSessions } from '#features/identity'
+import { endSessions, forgetPastAddresses } from '#features/identity'
 import type { Db } from '#platform/database/tables'
 
 import {
@@ -113,16 +113,16 @@ export async function eraseIfDue(
 	server: Server,
 	userId: string
 ): Promise<void> {
-	const address = await write(server, JOB, async change => {
+	const addresses = await write(server, JOB, async change => {
 		const { email } = await lockUser(change, userId)
 		const due = await dueUsers(change.trx, change.now)
 			.where('id', '=', userId)
 			.executeTakeFirst()
-		if (!due || !email) return null
+		if (!due || !email) return []
 		await erase(change, userId, email)
-		return email
+		return [email, ...(await forgetPastAddresses(change, userId))]
 	})
-	if (address) await server.mailer.forget(address)
+	for (const address of addresses) await server.mailer.forget(address)
 }
 
 /** One account that cannot be erased does not hold up the rest. */

@@ -1,5 +1,8 @@
+import { sql } from 'kysely'
+
 import type { Change } from '#access/change'
 import { type Reaction, on } from '#access/events'
+import { wentToPastAddress } from '#features/identity'
 
 import { CANCELLED } from './activities.ts'
 import { callOff, cancel } from './cancel.ts'
@@ -80,18 +83,16 @@ export const reactions: Reaction[] = [
 	}),
 
 	on('userErased', async (change, { userId, email }) => {
+		const named = sql<boolean>`("successorId" = ${userId} or "successorEmail" = ${email}
+			or ("successorId" is null and ${wentToPastAddress(userId, 'successorEmail', sql.ref('handovers.createdAt'))}))`
 		const theirs = await lockParts(change, all =>
-			all
-				.where(eb =>
-					eb.or({ successorId: userId, successorEmail: email })
-				)
-				.where('state', 'in', UNANSWERED)
+			all.where(named).where('state', 'in', UNANSWERED)
 		)
 		await standDown(change, theirs)
 		await change.trx
 			.updateTable('handovers')
 			.set({ successorId: userId, successorEmail: '' })
-			.where(eb => eb.or({ successorId: userId, successorEmail: email }))
+			.where(named)
 			.execute()
 	})
 ]

@@ -25,12 +25,12 @@ async function loadEstimator(): Promise<ZxcvbnFactory> {
 	})
 }
 
-/** Hashes a password with argon2id, after refusing one that is easily guessed. */
-export async function hashNewPassword(
+/** Refuses a password that is easily guessed. */
+export async function assertStrong(
 	password: string,
 	personal: string[],
-	field: string = 'password'
-): Promise<string> {
+	field: string
+): Promise<void> {
 	const words = personal.flatMap(text => [text, ...text.split(/[\s@.]+/)])
 	const { score, feedback } = (await (estimator ??= loadEstimator())).check(
 		password,
@@ -41,6 +41,15 @@ export async function hashNewPassword(
 			field,
 			`${feedback.warning ?? 'That password is easy to guess.'} Try three unrelated words.`
 		)
+}
+
+/** Hashes a strong password with argon2id. */
+export async function hashNewPassword(
+	password: string,
+	personal: string[],
+	field: string = 'password'
+): Promise<string> {
+	await assertStrong(password, personal, field)
 	return await hash(password.normalize('NFKC'))
 }
 

@@ -3,7 +3,7 @@ import {
 	deletePremises,
 	editPremises,
 	premisesKey,
-	whyNotAppoint
+	whyNotDelete
 } from '@crime-watch/contract/premises'
 
 import type { Change } from '#access/change'
@@ -93,13 +93,10 @@ export const details: Endpoint[] = [
 				scope,
 				params.premisesId
 			)
-			for (const { manager, membershipId, person } of await staffOf(
-				change.trx,
-				id,
-				change.now
-			)) {
+			const staff = await staffOf(change.trx, id, change.now)
+			refuseIf(whyNotDelete(standing, staff))
+			for (const { manager, membershipId, person } of staff) {
 				if (!manager) continue
-				refuseIf(whyNotAppoint(standing))
 				await detachFromPremises(
 					change,
 					{ id: membershipId, schemeId, userId: person.id },

@@ -81,6 +81,7 @@ export function staffOf(
 			'membershipId',
 			'manager',
 			'role',
+			isPremisesManager('memberships.id').as('managesAny'),
 			personAt('memberships.userId', now).as('person'),
 			sql<boolean>`status = 'suspended'`.as('suspended'),
 			sql<boolean>`exists (

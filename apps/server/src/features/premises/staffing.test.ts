@@ -302,3 +302,25 @@ test('someone who rejoins manages nothing', async () => {
 	const { items } = await t.call(landlord, listPremises, { params })
 	expect(items.map(({ mine }) => mine)).toEqual([null, null])
 })
+
+test('only a Coordinator parts a premises manager from a premises where they are only staff', async () => {
+	const { coordinator, landlord, bell, at, attach, hire } = await quay()
+	const [secretary, neighbour] = [
+		await hire([], ['member_manage']),
+		await hire([])
+	]
+	await attach(bell, neighbour, true)
+	await attach(bell, landlord)
+	for (const who of [secretary, neighbour])
+		expect(
+			(await t.send(who, detachStaff, at(bell, landlord))).status
+		).toBe(403)
+	await t.call(coordinator, detachStaff, at(bell, neighbour))
+	for (const route of [changeHands, deletePremises])
+		expect((await t.send(secretary, route, { params: bell })).status).toBe(
+			403
+		)
+	expect(await t.call(coordinator, detachStaff, at(bell, landlord))).toEqual({
+		accessEnded: false
+	})
+})

@@ -4,7 +4,7 @@ import { shift } from '@crime-watch/contract/london'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
 import { listNotices } from '@crime-watch/contract/notices'
 import { PERMISSIONS, STARTING_DEFAULTS } from '@crime-watch/contract/roles'
-import { handOverScheme } from '@crime-watch/contract/schemes'
+import { handOverScheme, listCoordinators } from '@crime-watch/contract/schemes'
 
 import {
 	type TestMember,
@@ -172,4 +172,29 @@ describe('the operator’s appointment', () => {
 			role: 'coordinator'
 		})
 	})
+})
+
+test('a second Coordinator is no cover while suspended or due to leave', async () => {
+	const { schemeId, params, coordinator, member } = await castOf(t)
+	const restsOn = async (who: TestPerson) =>
+		(await t.call(who, listCoordinators, { params })).restsOnCaller
+	expect([await restsOn(coordinator), await restsOn(member)]).toEqual([
+		true,
+		false
+	])
+	await editMembership(t, schemeId, member, { role: 'coordinator' })
+	expect(await restsOn(coordinator)).toBe(false)
+	await editMembership(t, schemeId, member, { endsAt: nextMonth() })
+	expect([await restsOn(coordinator), await restsOn(member)]).toEqual([
+		true,
+		false
+	])
+	await editMembership(t, schemeId, member, {
+		endsAt: null,
+		status: 'suspended'
+	})
+	expect(await restsOn(coordinator)).toBe(true)
+	await editMembership(t, schemeId, member, { status: 'active' })
+	await askForDeletion(member)
+	expect(await restsOn(coordinator)).toBe(true)
 })

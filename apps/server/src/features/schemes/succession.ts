@@ -6,6 +6,7 @@ import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import {
 	type MembershipEdit,
 	changeMembership,
+	coordinatorRemains,
 	findMembership
 } from '#access/membership'
 import { loadUser, personAt } from '#access/people'
@@ -51,7 +52,14 @@ export const succession: Endpoint[] = [
 			)
 			.orderBy('joinedAt')
 			.execute()
-		return { items: rows.map(row => row.person), next: null }
+		const restsOnCaller =
+			standing.role === 'coordinator' &&
+			!(await coordinatorRemains(
+				{ trx: db },
+				standing.schemeId,
+				standing.userId
+			))
+		return { items: rows.map(row => row.person), next: null, restsOnCaller }
 	}),
 
 	writes(

@@ -11,8 +11,8 @@ import { londonDay } from '@crime-watch/contract/london'
 import { Page } from '@/components/layout/Page'
 import { Notice } from '@/components/ui/Notice'
 import { AttachmentsField } from '@/components/ui/field/AttachmentsField'
+import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateTimeField } from '@/components/ui/field/DateTimeField'
-import { SelectField } from '@/components/ui/field/SelectField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
 
@@ -67,7 +67,8 @@ export function IncidentForm({
 				latest={londonDay(openedAt)}
 			/>
 			<VenueField form={form} name='venue' label='Venue' />
-			<SelectField
+			<ChoiceField
+				dropDown
 				form={form}
 				name='category'
 				label='Category'

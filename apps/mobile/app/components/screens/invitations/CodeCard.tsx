@@ -1,5 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy'
-import Share2 from 'lucide-react-native/icons/share-2'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -9,10 +7,9 @@ import { sayDay } from '@crime-watch/contract/london'
 import { Card } from '@/components/ui/Card'
 import { QrCode } from '@/components/ui/QrCode'
 import { Text } from '@/components/ui/Text'
-import { Button } from '@/components/ui/button/Button'
+import { CopyButtons } from '@/components/ui/button/CopyButtons'
 
 import { useScheme } from '@/hooks/useScheme'
-import { copyText, shareOrCopy } from '@/utils/copy-text'
 
 /** Draws nothing unless the code works and is the viewer's to see. */
 export function CodeCard({ invite }: { invite: Invite }): ReactNode {
@@ -46,20 +43,7 @@ export function CodeCard({ invite }: { invite: Invite }): ReactNode {
 				label='QR code of the invitation, for them to scan'
 				size={150}
 			/>
-			<View className='max-w-full flex-row flex-wrap justify-center gap-2'>
-				<Button
-					label='Copy code'
-					variant='quiet'
-					icon={Copy}
-					onPress={() => copyText(code, 'Code copied.')}
-				/>
-				<Button
-					label='Share'
-					variant='quiet'
-					icon={Share2}
-					onPress={() => shareOrCopy(message)}
-				/>
-			</View>
+			<CopyButtons what='code' text={code} message={message} />
 		</Card>
 	)
 }

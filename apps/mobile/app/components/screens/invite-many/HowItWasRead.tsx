@@ -3,26 +3,49 @@ import { type ReactNode, useState } from 'react'
 
 import {
 	COLUMN_LABELS,
-	type ListPreview
+	NO_EMAIL_COLUMN,
+	columnUse,
+	previewList
 } from '@crime-watch/contract/contact-lists'
 
 import { Card } from '@/components/ui/Card'
 import { Notice } from '@/components/ui/Notice'
-import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
+import { Button } from '@/components/ui/button/Button'
+import { FieldFrame } from '@/components/ui/field/FieldFrame'
+import { Select } from '@/components/ui/field/Select'
 import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
+import { useScheme } from '@/hooks/useScheme'
+import { useWrite } from '@/hooks/useWrite'
 import { counted } from '@/utils/words'
 
+import { type Reading, reassign } from './draft'
+
 interface Props {
-	preview: ListPreview
+	reading: Reading
+	busy: boolean
+	onRead: (reading: Reading) => void
 }
 
+const USES = [
+	...columnUse.options.map(value => ({ value, label: COLUMN_LABELS[value] })),
+	{ value: 'none', label: 'Not used' }
+] as const
+
 export function HowItWasRead({
-	preview: { columns, notes }
+	reading: {
+		body,
+		preview: { columns, notes }
+	},
+	busy,
+	onRead
 }: Props): ReactNode {
+	const { schemeId } = useScheme()
+	const [preview] = useWrite(previewList)
 	const [open, setOpen] = useState(false)
+	const [chosen, setChosen] = useState(columns)
 	if (columns.length === 0) return null
 	const used = columns.flatMap(({ use }) => (use ? COLUMN_LABELS[use] : []))
 	const guessed = columns.every(({ heading }) => heading === null)
@@ -30,6 +53,16 @@ export function HowItWasRead({
 		`${guessed ? 'Guessed: ' : ''}${used.join(', ') || 'No column was recognised'}.`,
 		notes.length > 0 && `${counted(notes.length, 'part')} left out.`
 	]
+
+	const changed = chosen.some(({ use }, at) => use !== columns[at]?.use)
+	const query = Object.fromEntries(
+		chosen.flatMap(({ use, index }) => (use ? [[use, index]] : []))
+	)
+
+	function close(): void {
+		setOpen(false)
+		setChosen(columns)
+	}
 
 	return (
 		<>
@@ -44,32 +77,59 @@ export function HowItWasRead({
 			<Sheet
 				title='How the columns were read'
 				open={open}
-				onClose={() => setOpen(false)}
-			>
-				<Card rows>
-					{columns.map(({ heading, sample, use }, index) => (
-						<Row
-							key={index}
-							title={heading ?? 'No heading'}
-							preview={sample}
-							trailing={
-								<Tag
-									label={
-										use ? COLUMN_LABELS[use] : 'Not used'
-									}
-									tone={use ? 'accent' : 'quiet'}
-								/>
+				onClose={close}
+				footer={
+					changed && (
+						<Button
+							label='Read the list again'
+							disabled={busy}
+							whyNot={'email' in query ? null : NO_EMAIL_COLUMN}
+							onPress={async () =>
+								onRead({
+									body,
+									preview: await preview({
+										params: { schemeId },
+										query,
+										body
+									})
+								})
 							}
 						/>
-					))}
-				</Card>
+					)
+				}
+			>
+				{chosen.map(column => {
+					const label = column.heading ?? `Column ${column.index + 1}`
+					return (
+						<FieldFrame
+							key={column.index}
+							label={label}
+							hint={`Such as ${column.sample}`}
+						>
+							<Select
+								label={label}
+								options={USES}
+								value={column.use ?? 'none'}
+								onChange={wanted =>
+									setChosen(
+										reassign(
+											chosen,
+											column,
+											wanted === 'none' ? null : wanted
+										)
+									)
+								}
+							/>
+						</FieldFrame>
+					)
+				})}
 				{notes.map(note => (
 					<Notice key={note}>{note}</Notice>
 				))}
 				<Text variant='small' tone='quiet'>
-					To change this, head your columns Email, Name, Role and
-					Premises, and start again. Premises that the scheme does not
-					have yet are added to it.
+					Reading the list again undoes any rows that you have fixed
+					or dropped. Premises that the scheme does not have yet are
+					added to it.
 				</Text>
 			</Sheet>
 		</>

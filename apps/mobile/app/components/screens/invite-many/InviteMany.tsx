@@ -1,8 +1,6 @@
 import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 
-import type { ListPreview } from '@crime-watch/contract/contact-lists'
-
 import { Page } from '@/components/layout/Page'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Spinner } from '@/components/ui/Spinner'
@@ -11,13 +9,14 @@ import { useInviter } from '@/hooks/useInviter'
 
 import { ListReview } from './ListReview'
 import { ListSource } from './ListSource'
+import type { Reading } from './draft'
 
 const TITLE = 'Invite a list'
 
 export function InviteMany(): ReactNode {
 	const { whyNot, isLoading } = useInviter()
 	const [text, setText] = useState('')
-	const [preview, setPreview] = useState<ListPreview | null>(null)
+	const [reading, setReading] = useState<Reading | null>(null)
 
 	if (whyNot)
 		return (
@@ -33,14 +32,18 @@ export function InviteMany(): ReactNode {
 				)}
 			</Page>
 		)
-	return preview ? (
-		<ListReview preview={preview} onRestart={() => setPreview(null)} />
+	return reading ? (
+		<ListReview
+			key={reading.preview.columns.map(column => column.use).join()}
+			reading={reading}
+			onRead={setReading}
+		/>
 	) : (
 		<ListSource
 			title={TITLE}
 			text={text}
 			onText={setText}
-			onRead={setPreview}
+			onRead={setReading}
 		/>
 	)
 }

@@ -2,8 +2,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { type ReactNode, useState } from 'react'
 
-import type { ListPreview } from '@crime-watch/contract/contact-lists'
-
 import { Page } from '@/components/layout/Page'
 import { Chips } from '@/components/ui/Chips'
 import { Notice } from '@/components/ui/Notice'
@@ -21,23 +19,30 @@ import { counted } from '@/utils/words'
 import { ContactRow } from './ContactRow'
 import { FixRow } from './FixRow'
 import { HowItWasRead } from './HowItWasRead'
-import { type DraftRow, FILTER_LABELS, type Shown, isShown } from './draft'
+import {
+	type DraftRow,
+	FILTER_LABELS,
+	type Reading,
+	type Shown,
+	isShown
+} from './draft'
 import { useDiscardGuard } from './useDiscardGuard'
 import { useDraft } from './useDraft'
 
 interface Props {
-	preview: ListPreview
-	onRestart: () => void
+	reading: Reading
+	/** With null, to start again. */
+	onRead: (reading: Reading | null) => void
 }
 
 const NAMED_AT_MOST = 5
 const people = (count: number): string => counted(count, 'person', 'people')
 
-export function ListReview({ preview, onRestart }: Props): ReactNode {
+export function ListReview({ reading, onRead }: Props): ReactNode {
 	const { schemeId } = useScheme()
 	const stack = useStack()
 	const confirm = useConfirm()
-	const draft = useDraft(preview.items)
+	const draft = useDraft(reading.preview.items)
 	const [shown, setShown] = useState<Shown>('all')
 	const [fixing, setFixing] = useState<DraftRow | null>(null)
 	const among = (filter: Shown): DraftRow[] =>
@@ -102,7 +107,7 @@ export function ListReview({ preview, onRestart }: Props): ReactNode {
 						icon={RotateCcw}
 						label='Start again'
 						onPress={async () =>
-							(await mayDiscard()) && onRestart()
+							(await mayDiscard()) && onRead(null)
 						}
 					/>
 				)
@@ -149,7 +154,11 @@ export function ListReview({ preview, onRestart }: Props): ReactNode {
 								{`${counted(broken, 'row')} will be left out unless fixed.`}
 							</Notice>
 						)}
-						<HowItWasRead preview={preview} />
+						<HowItWasRead
+							reading={reading}
+							busy={draft.busy}
+							onRead={onRead}
+						/>
 						<Chips
 							label='Rows'
 							options={filters}

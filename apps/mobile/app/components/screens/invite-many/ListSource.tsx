@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react'
 
 import {
 	LIST_TOO_LARGE,
-	type ListPreview,
 	previewList
 } from '@crime-watch/contract/contact-lists'
 import { INVITE_LIMITS } from '@crime-watch/contract/invites'
@@ -19,13 +18,14 @@ import { useWrite } from '@/hooks/useWrite'
 import { pickDocument } from '@/services/files/pick.service'
 import { counted, sayError } from '@/utils/words'
 
+import type { Reading } from './draft'
 import { useDiscardGuard } from './useDiscardGuard'
 
 interface Props {
 	title: string
 	text: string
 	onText: (text: string) => void
-	onRead: (preview: ListPreview) => void
+	onRead: (reading: Reading) => void
 }
 
 export function ListSource({ title, text, onText, onRead }: Props): ReactNode {
@@ -43,7 +43,10 @@ export function ListSource({ title, text, onText, onRead }: Props): ReactNode {
 			if (body === undefined) return
 			if (body.length > INVITE_LIMITS.bytes)
 				throw new Error(LIST_TOO_LARGE)
-			onRead(await preview({ params: { schemeId }, body }))
+			onRead({
+				body,
+				preview: await preview({ params: { schemeId }, body })
+			})
 		} catch (error) {
 			setFailure(sayError(error))
 		}

@@ -1,7 +1,32 @@
-import type { PreviewRow } from '@crime-watch/contract/contact-lists'
+import type {
+	ColumnUse,
+	ListColumn,
+	ListPreview,
+	PreviewRow
+} from '@crime-watch/contract/contact-lists'
 import type { RowOutcome } from '@crime-watch/contract/invites'
 
 import type { Wash } from '@/components/ui/wash.data'
+
+/** A list as it was given, and what the server made of it. */
+export interface Reading {
+	body: string | Uint8Array
+	preview: ListPreview
+}
+
+/** Gives one column a use. A column that had that use takes this one's old use in exchange. */
+export function reassign(
+	columns: ListColumn[],
+	{ index, use: old }: ListColumn,
+	wanted: ColumnUse | null
+): ListColumn[] {
+	return columns.map(column => {
+		if (column.index === index) return { ...column, use: wanted }
+		return wanted && column.use === wanted
+			? { ...column, use: old }
+			: column
+	})
+}
 
 export interface DraftRow extends Omit<PreviewRow, 'outcome'> {
 	id: string

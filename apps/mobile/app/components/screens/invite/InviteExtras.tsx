@@ -7,8 +7,8 @@ import { whyNotGrant } from '@crime-watch/contract/policy'
 import { listPresets } from '@crime-watch/contract/presets'
 import { PERMISSION_WORDS } from '@crime-watch/contract/roles'
 
+import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateField } from '@/components/ui/field/DateField'
-import { SelectField } from '@/components/ui/field/SelectField'
 import { TextField } from '@/components/ui/field/TextField'
 
 import { useRead } from '@/hooks/useRead'
@@ -35,7 +35,8 @@ export function InviteExtras({ form }: Props): ReactNode {
 	return (
 		<>
 			{role !== 'coordinator' && (
-				<SelectField
+				<ChoiceField
+					dropDown
 					form={form}
 					name='presetId'
 					label='Preset (optional)'

@@ -1,15 +1,11 @@
-import Copy from 'lucide-react-native/icons/copy'
-import Share2 from 'lucide-react-native/icons/share-2'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { Card } from '@/components/ui/Card'
 import { QrCode } from '@/components/ui/QrCode'
 import { Text } from '@/components/ui/Text'
-import { Button } from '@/components/ui/button/Button'
+import { CopyButtons } from '@/components/ui/button/CopyButtons'
 
 import { useScheme } from '@/hooks/useScheme'
-import { copyText, shareOrCopy } from '@/utils/copy-text'
 
 export function LinkCard({ url }: { url: string }): ReactNode {
 	const { scheme } = useScheme()
@@ -25,24 +21,11 @@ export function LinkCard({ url }: { url: string }): ReactNode {
 			>
 				{url}
 			</Text>
-			<View className='max-w-full flex-row flex-wrap justify-center gap-2'>
-				<Button
-					label='Copy link'
-					variant='quiet'
-					icon={Copy}
-					onPress={() => copyText(url, 'Link copied.')}
-				/>
-				<Button
-					label='Share'
-					variant='quiet'
-					icon={Share2}
-					onPress={() =>
-						shareOrCopy(
-							`Ask to join ${scheme.name} on Crime Watch: ${url}`
-						)
-					}
-				/>
-			</View>
+			<CopyButtons
+				what='link'
+				text={url}
+				message={`Ask to join ${scheme.name} on Crime Watch: ${url}`}
+			/>
 		</Card>
 	)
 }

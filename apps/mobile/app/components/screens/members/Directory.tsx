@@ -36,13 +36,12 @@ export function Directory({
 	const list = useDirectory({ ...filters.query, q })
 	const { actionsFor, sheet } = useMemberActions()
 	const manager = may('manageMembers')
-	// The directory's own count takes in suspended Coordinators, who are no cover.
 	const coordinators = useRead(
 		listCoordinators,
 		may('runScheme') ? { params: { schemeId } } : skip
 	).data
 	const soleCoordinator =
-		coordinators?.items.length === 1 && !filters.narrowed && !q
+		coordinators?.restsOnCaller && !filters.narrowed && !q
 
 	return (
 		<>
@@ -59,8 +58,9 @@ export function Directory({
 						/>
 						{soleCoordinator && (
 							<Text variant='small' tone='quiet'>
-								You are the only Coordinator. A second would
-								keep the scheme going if you were away.
+								{coordinators.items.length === 1
+									? 'You are the only Coordinator. A second would keep the scheme going if you were away.'
+									: 'You are the only Coordinator who is not due to leave. Another would keep the scheme going if you were away.'}
 							</Text>
 						)}
 					</>

@@ -6,9 +6,9 @@ import { ACTIVITY_TYPES } from '@crime-watch/contract/reports'
 
 import { Card } from '@/components/ui/Card'
 import { Button } from '@/components/ui/button/Button'
+import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateField } from '@/components/ui/field/DateField'
 import { FieldFrame } from '@/components/ui/field/FieldFrame'
-import { SelectField } from '@/components/ui/field/SelectField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
@@ -86,7 +86,8 @@ export function ReportFilterSheet({
 					</Card>
 				</FieldFrame>
 			)}
-			<SelectField
+			<ChoiceField
+				dropDown
 				form={form}
 				name='type'
 				label='Type'

@@ -8,7 +8,6 @@ import {
 } from '@crime-watch/contract/schemes'
 
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
-import { SelectField } from '@/components/ui/field/SelectField'
 import { TextField } from '@/components/ui/field/TextField'
 
 import { useRead } from '@/hooks/useRead'
@@ -59,7 +58,8 @@ export function SchemeFields({
 				submits
 			/>
 			{forces && (
-				<SelectField
+				<ChoiceField
+					dropDown
 					form={form}
 					name='forceArea'
 					label='Police force area (optional)'

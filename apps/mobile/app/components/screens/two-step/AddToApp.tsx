@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 
 import {
@@ -11,14 +10,13 @@ import { Card } from '@/components/ui/Card'
 import { QrCode } from '@/components/ui/QrCode'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
-import { Button } from '@/components/ui/button/Button'
+import { CopyButtons } from '@/components/ui/button/CopyButtons'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
 
 import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
-import { copyText } from '@/utils/copy-text'
 
 interface Props {
 	issued: AuthenticatorKey
@@ -67,12 +65,7 @@ export function AddToApp({
 					>
 						{key.match(/.{4}/g)?.join(' ')}
 					</Text>
-					<Button
-						label='Copy key'
-						variant='quiet'
-						icon={Copy}
-						onPress={() => copyText(key, 'Key copied.')}
-					/>
+					<CopyButtons what='key' text={key} />
 				</Card>
 			</Section>
 			<Section title='2. Enter the code that it shows'>

@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy'
 import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -8,11 +7,11 @@ import { Card } from '@/components/ui/Card'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
+import { CopyButtons } from '@/components/ui/button/CopyButtons'
 
 import { useConfirm } from '@/hooks/useConfirm'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSaveFile } from '@/hooks/useSaveFile'
-import { copyText } from '@/utils/copy-text'
 
 interface Props {
 	codes: string[]
@@ -57,13 +56,7 @@ export function RecoveryCodes({ codes, onKept }: Props): ReactNode {
 					))}
 				</View>
 			</Card>
-			<View className='flex-row flex-wrap justify-center gap-2'>
-				<Button
-					label='Copy'
-					variant='quiet'
-					icon={Copy}
-					onPress={() => copyText(text, 'Codes copied.')}
-				/>
+			<CopyButtons what='codes' text={text}>
 				<Button
 					label='Save as a file'
 					variant='quiet'
@@ -76,7 +69,7 @@ export function RecoveryCodes({ codes, onKept }: Props): ReactNode {
 						})
 					}
 				/>
-			</View>
+			</CopyButtons>
 		</Page>
 	)
 }

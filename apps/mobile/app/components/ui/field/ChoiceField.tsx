@@ -5,6 +5,7 @@ import type { Option } from '@/types/option.types'
 
 import { ChoiceList } from '../list/ChoiceList'
 import { FieldFrame } from './FieldFrame'
+import { Select } from './Select'
 import type { FieldProps } from './field.types'
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<
@@ -12,33 +13,43 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<
 	Parsed
 > {
 	options: readonly Option[]
+	/** Shows only the choice, for more than five or so options. */
+	dropDown?: boolean
+	/** Adds a first option with this label, which sets the field to null. */
+	none?: string
 }
 
-/** One of up to five or so, all in view. For more, use SelectField. */
 export function ChoiceField<Values extends FieldValues, Parsed>({
 	form,
 	name,
 	label,
 	hint,
-	options
+	options,
+	dropDown,
+	none
 }: Props<Values, Parsed>): ReactNode {
 	const {
 		field: { ref, value, onChange },
 		fieldState: { error }
 	} = useController({ control: form.control, name })
+	const choice = {
+		ref,
+		label,
+		options: none ? [{ value: '', label: none }, ...options] : options,
+		value: value ?? '',
+		onChange: (chosen: string) => onChange(none ? chosen || null : chosen)
+	}
 	return (
 		<FieldFrame
 			label={label}
 			hint={hint}
 			error={error && (value ? error.message : 'Choose one.')}
 		>
-			<ChoiceList
-				ref={ref}
-				label={label}
-				options={options}
-				value={value}
-				onChange={onChange}
-			/>
+			{dropDown ? (
+				<Select {...choice} invalid={!!error} />
+			) : (
+				<ChoiceList {...choice} />
+			)}
 		</FieldFrame>
 	)
 }

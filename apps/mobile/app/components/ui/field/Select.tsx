@@ -19,7 +19,7 @@ interface Props<Value extends string> {
 	ref?: Ref<ComponentRef<typeof View>>
 }
 
-/** The bare drop-down, for filters. In a form, use SelectField. */
+/** The bare drop-down, for filters. In a form, use ChoiceField. */
 export function Select<Value extends string>({
 	placeholder = 'Choose',
 	invalid,
