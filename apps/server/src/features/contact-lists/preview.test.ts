@@ -304,12 +304,12 @@ test('any bytes give rows or a refusal', () =>
 	))
 
 test('columns that were read wrongly can be given by position', async () => {
-	const body = 'The Keel,Una Orr,,office@example.com,una@example.com'
+	const body = 'The Keel,Una Orr,,Quay Street,una@example.com'
 	const read = (query: object) =>
 		t.send(coordinator, previewList, { params, body, query })
 	expect((await preview(body)).items[0]).toMatchObject({
 		name: 'The Keel',
-		email: 'office@example.com'
+		premises: 'Una Orr'
 	})
 	expect((await read({ premises: 0, name: 1, email: 4 })).body).toMatchObject(
 		{

@@ -9,8 +9,8 @@ import {
 	changeHands,
 	deletePremises,
 	leavesWithPremises,
-	whyNotAppoint,
-	whyNotChangeHands
+	whyNotChangeHands,
+	whyNotDelete
 } from '@crime-watch/contract/premises'
 
 import { IconButton } from '@/components/ui/button/IconButton'
@@ -111,9 +111,7 @@ export function PremisesMenu({ premises, staff }: Props): ReactNode {
 						label: 'Take off the list',
 						icon: Trash,
 						destructive: true,
-						whyNot: staff.some(one => one.manager)
-							? whyNotAppoint(holder)
-							: null,
+						whyNot: whyNotDelete(holder, staff),
 						onPress: takeOffList
 					}
 				]}

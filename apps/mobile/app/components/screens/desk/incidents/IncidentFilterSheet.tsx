@@ -6,9 +6,9 @@ import { londonDay } from '@crime-watch/contract/london'
 
 import { Card } from '@/components/ui/Card'
 import { Button } from '@/components/ui/button/Button'
+import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateField } from '@/components/ui/field/DateField'
 import { FieldFrame } from '@/components/ui/field/FieldFrame'
-import { SelectField } from '@/components/ui/field/SelectField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
@@ -60,7 +60,8 @@ export function IncidentFilterSheet({
 			onClose={onClose}
 			footer={<SubmitButton form={form} label='Show incidents' />}
 		>
-			<SelectField
+			<ChoiceField
+				dropDown
 				form={form}
 				name='schemeId'
 				label='Scheme'
@@ -71,7 +72,8 @@ export function IncidentFilterSheet({
 					hint: town
 				}))}
 			/>
-			<SelectField
+			<ChoiceField
+				dropDown
 				form={form}
 				name='town'
 				label='Town'
@@ -80,7 +82,8 @@ export function IncidentFilterSheet({
 					.sort()
 					.map(town => ({ value: town, label: town }))}
 			/>
-			<SelectField
+			<ChoiceField
+				dropDown
 				form={form}
 				name='category'
 				label='Category'
