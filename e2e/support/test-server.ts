@@ -1,4 +1,5 @@
 import { runCommand } from '../../apps/server/src/cli/commands.ts'
+import { fillCounty } from '../../apps/server/src/cli/demo/fill.ts'
 import { type Cast, createCast } from '../../apps/server/src/cli/driver/cast.ts'
 import {
 	type Address,
@@ -18,6 +19,8 @@ import { type Email, waitForEmail } from './mailbox.ts'
 export interface ServerOptions {
 	/** With a PUBLIC_URL: codes are not printed, and schemes start unverified. */
 	isPublic?: boolean
+	/** Starts with the demo's made-up county. */
+	demo?: boolean
 	settings?: Record<string, string>
 }
 
@@ -45,6 +48,7 @@ async function listening(isPublic?: boolean): Promise<Record<string, string>> {
 
 export async function startTestServer({
 	isPublic,
+	demo,
 	settings
 }: ServerOptions): Promise<TestServer> {
 	const data = await testSettings()
@@ -54,6 +58,7 @@ export async function startTestServer({
 		{ ...data.env, ...(await listening(isPublic)), ...settings },
 		{ clock, print: terminal.print }
 	)
+	if (demo) await fillCounty(running, terminal)
 	const { platform, app } = running
 	const { dataDir, publicUrl: url } = platform.config
 	const address = { url, certificate: await readCertificate(dataDir) }

@@ -1,4 +1,9 @@
-import { listMembers } from '@crime-watch/contract/members'
+import { listMyIncidents } from '@crime-watch/contract/desk'
+import { reportIncident } from '@crime-watch/contract/incidents'
+import { shift } from '@crime-watch/contract/london'
+import { createMeeting, listMyMeetings } from '@crime-watch/contract/meetings'
+import { listMembers, removeMember } from '@crime-watch/contract/members'
+import { listNeeds } from '@crime-watch/contract/needs'
 import { createPost, listPosts } from '@crime-watch/contract/posts'
 
 import {
@@ -229,4 +234,50 @@ test.each([
 	await openSession()
 	expect(savedText()).not.toContain(TITLE)
 	expect(savedText()).toContain('Quiz night')
+})
+
+test('losing a scheme takes its rows from each view across schemes before any refetch', async () => {
+	const { cast, coordinator, member, params } = await smallScheme()
+	const other = await cast.scheme(coordinator, 'Hilltop Pubs')
+	await cast.join(other, member)
+	const [startAt, endAt] = [1, 2].map(hours => shift(new Date(), { hours }))
+	for (const [where, words] of [
+		[params, TITLE],
+		[other.params, 'Quiz night']
+	]) {
+		await coordinator.call(createMeeting, {
+			params: where,
+			body: { title: words, place: 'The hall', startAt, endAt }
+		})
+		await coordinator.call(reportIncident, {
+			params: where,
+			body: {
+				occurredAt: '2020-01-01T12:00:00Z',
+				venue: 'The hall',
+				category: 'theft',
+				description: words
+			}
+		})
+	}
+	const { lists } = await openLists(member, [
+		[listNeeds],
+		[listMyIncidents],
+		[listMyMeetings]
+	])
+	const counts = () => lists.map(list => list.items.length)
+	expect(counts()).toEqual([2, 2, 2])
+	expect(savedText()).toContain(TITLE)
+
+	const { promise: released, resolve: release } = Promise.withResolvers()
+	network.intercept = (_, send) => released.then(send)
+	await coordinator.call(removeMember, {
+		params: { ...params, membershipId: member.membershipId }
+	})
+	await until(() => expect(counts()).toEqual([0, 0, 0]))
+	expect(savedText()).not.toContain(TITLE)
+
+	release()
+	await until(() => expect(counts()).toEqual([1, 1, 1]))
+	expect(savedText()).toContain('Quiz night')
+	expect(savedText()).not.toContain(TITLE)
 })

@@ -16,5 +16,6 @@ create table incidents (
 );
 create index on incidents ("schemeId", "occurredAt", id);
 create index on incidents ("schemeId", status, "occurredAt", id);
+create index on incidents ("schemeId", category, "occurredAt", id);
 create index on incidents ("premisesId", "occurredAt", id) where "premisesId" is not null;
 create index on incidents ("galleryEntryId", "occurredAt", id) where "galleryEntryId" is not null;

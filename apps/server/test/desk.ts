@@ -28,10 +28,18 @@ export function addMeeting(
 	})
 }
 
+export function addVote(t: TestServer, { coordinator, params }: Cast) {
+	const closesAt = shift(t.clock.now(), { days: 2 })
+	return t.call(coordinator, createVote, {
+		params,
+		body: { question: 'New radios?', options: ['Yes', 'No'], closesAt }
+	})
+}
+
 /** A scheme in which an entry, a request to join, a handover, a claim, a vote, a meeting and an incident all wait. */
 export async function busyScheme(t: TestServer, name?: string) {
 	const cast = await castOf(t, name)
-	const { schemeId, params, coordinator, authority, member } = cast
+	const { schemeId, authority, member } = cast
 	await addEntry(t, member, schemeId)
 	await t.call(await newPerson(t), askToJoin, {
 		...(await switchOn(t, cast)),
@@ -41,14 +49,7 @@ export async function busyScheme(t: TestServer, name?: string) {
 	await newForce(t, authority, successor)
 	await t.call(authority, startHandover, plan(t, successor, [cast]))
 	await claimNew(t, cast, await newBusiness(t, member))
-	const vote = await t.call(coordinator, createVote, {
-		params,
-		body: {
-			question: 'New radios?',
-			options: ['Yes', 'No'],
-			closesAt: shift(t.clock.now(), { days: 3 })
-		}
-	})
+	const vote = await addVote(t, cast)
 	const meeting = await addMeeting(t, cast, 24, 25)
 	const incident = await addIncident(t, member, schemeId)
 	return { ...cast, vote, meeting, incident }

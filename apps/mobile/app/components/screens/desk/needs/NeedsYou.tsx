@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { type ReactNode, useState } from 'react'
 
@@ -60,6 +61,8 @@ function columnsFor(viewerId: string): Column<Need>[] {
 
 export function NeedsYou(): ReactNode {
 	const me = useMe()
+	// A sheet would stay over any screen opened from it.
+	const focused = useIsFocused()
 	const visit = useGalleryVisit()
 	const [kind, setKind] = useState<NeedKind>()
 	const [openKey, setOpenKey] = useState<string>()
@@ -132,7 +135,7 @@ export function NeedsYou(): ReactNode {
 					<NeedDetail need={need} visit={visit} onDone={close} />
 				)}
 			/>
-			{open && (
+			{open && focused && (
 				<AsScheme schemeId={open.schemeId}>
 					<Sheet title={summarise(open, me.id).text} onClose={close}>
 						<NeedDetail need={open} visit={visit} onDone={close} />
