@@ -6,8 +6,8 @@ import { barrier } from './membership.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { route } from './route.ts'
 
-/** The most entries that a device can ask after at once. */
-export const RECHECK_MOST = 2000
+/** More entries than fit in a device's saved replies. */
+const RECHECK_MOST = 4000
 
 export const galleryHit = galleryEntry.extend({
 	schemeName: z.string(),

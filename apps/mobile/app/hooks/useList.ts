@@ -22,6 +22,8 @@ export interface List<Item, First = unknown> extends Omit<
 	items: Item[]
 	/** The first page, for the fields that it has beside its items. */
 	page: First | undefined
+	/** False while the rows are still those of the last search. */
+	isCurrent: boolean
 	hasMore: boolean
 	isLoadingMore: boolean
 	loadMore: () => void
@@ -76,6 +78,7 @@ export function useList<R extends Route & { method: 'GET' }>(
 		isLoading: state.isLoading && pages === undefined,
 		items: items as ItemOf<R>[],
 		page: pages?.[0] as Reply<R> | undefined,
+		isCurrent: pages === data,
 		hasMore,
 		isLoadingMore: query.isFetchingNextPage,
 		loadMore() {

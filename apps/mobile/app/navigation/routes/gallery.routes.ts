@@ -7,11 +7,13 @@ declare module '../navigation.types' {
 		GalleryEntry: InScheme<{ entryId: string }>
 		/** With no entry, it adds one. */
 		GalleryForm: InScheme<{ entryId?: string }>
+		GallerySearch: undefined
 	}
 }
 
 export const galleryRoutes = area(() => import('./gallery.screens'), {
 	Gallery: { path: 'schemes/:schemeId/gallery' },
 	GalleryEntry: { path: 'schemes/:schemeId/gallery/:entryId' },
-	GalleryForm: { path: 'schemes/:schemeId/gallery-form', bar: false }
+	GalleryForm: { path: 'schemes/:schemeId/gallery-form', bar: false },
+	GallerySearch: { path: 'galleries' }
 })

@@ -5,6 +5,7 @@ import type { Failure } from '@/services/api/api-error'
 import { serverAnswered } from '@/services/api/http.service'
 import { followChat } from '@/services/chat/follow-chat.service'
 import { catchUpTranscripts } from '@/services/chat/transcripts.service'
+import { followGallery } from '@/services/gallery/follow-gallery.service'
 import { frameArrived, onFrame } from '@/services/socket/frames.service'
 import { keepSocketOpen } from '@/services/socket/live-socket.service'
 import type { Dial } from '@/services/socket/socket.types'
@@ -68,6 +69,7 @@ export function followAccount(): () => void {
 		...reads.map(read => () => read.unsubscribe()),
 		followMe(),
 		followChat(),
+		followGallery(),
 		serverAnswered.listen(noteServer),
 		onFrame('changed', frame =>
 			dispatch(refetch(frame.topics, frame.schemeId))

@@ -1,3 +1,4 @@
+import { londonDay } from '@crime-watch/contract/london'
 import type { MyScheme } from '@crime-watch/contract/my-schemes'
 
 import { sessionEvents } from '@/services/session/session-events.service'
@@ -11,10 +12,17 @@ import {
 import { refetchReads } from '@/store/api/refetch.actions'
 import type { AppState, Thunk } from '@/store/store'
 
+import {
+	type Revision,
+	type SavedEntry,
+	entriesIn,
+	reviseEntries
+} from './saved-entries'
 import { SAVED_LIMITS, hasExpired } from './saved-rules'
 import {
 	clockRead,
 	repliesDropped,
+	replySaved,
 	schemeLost,
 	schemeRegained
 } from './saved.slice'
@@ -100,6 +108,44 @@ export function matchMySchemes(before: MyScheme[], now: MyScheme[]): Thunk {
 	}
 }
 
+/** Revises the gallery entries in saved replies, and keeps the rest of each readable offline. */
+export function reviseSavedEntries(revise: Revision): Thunk {
+	return (dispatch, getState) => {
+		const replies = Object.values(getState().saved.replies).filter(reply =>
+			reply.target.topics.includes('gallery')
+		)
+		const gone = replies
+			.flatMap(reply => entriesIn(reply.data))
+			.filter(entry => !revise(entry))
+		const revised = replies.flatMap(reply => {
+			const data = reviseEntries(reply.data, revise)
+			return data === reply.data ? [] : { ...reply, data }
+		})
+		if (revised.length === 0) return
+		const stale = dispatch(
+			forget(
+				({ key, url, schemeId }) =>
+					revised.some(reply => reply.target.key === key) ||
+					gone.some(
+						entry =>
+							entry.schemeId === schemeId &&
+							url.includes(entry.id)
+					)
+			)
+		)
+		for (const reply of revised) if (reply.data) dispatch(replySaved(reply))
+		dispatch(refetchReads(stale))
+	}
+}
+
+/** A shared entry goes when it expires, with or without a connection. */
+function unlessShareOver(entry: SavedEntry): SavedEntry | undefined {
+	const { source, banEnd } = entry
+	return source && banEnd && banEnd < londonDay(new Date(Date.now()))
+		? undefined
+		: entry
+}
+
 export function expireReplies(): Thunk {
 	return (dispatch, getState) => {
 		const now = Date.now()
@@ -108,6 +154,7 @@ export function expireReplies(): Thunk {
 		const expired = dispatch(
 			forget((target, at) => woundBack || hasExpired(target, at, now))
 		)
+		dispatch(reviseSavedEntries(unlessShareOver))
 		dispatch(clockRead(now))
 		dispatch(refetchReads(expired))
 	}

@@ -11,9 +11,8 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 
 import { ApproveButton } from './ApproveButton'
-import { EntryBody } from './EntryBody'
+import { EntryDetail } from './EntryDetail'
 import { EntryMenu } from './EntryMenu'
-import { LinkedIncidents } from './LinkedIncidents'
 
 export function EntryScreen({
 	schemeId,
@@ -37,12 +36,7 @@ export function EntryScreen({
 			}
 		>
 			<Loaded read={read}>
-				{entry => (
-					<>
-						<EntryBody entry={entry} />
-						<LinkedIncidents entry={entry} />
-					</>
-				)}
+				{entry => <EntryDetail entry={entry} />}
 			</Loaded>
 		</Page>
 	)

@@ -10,6 +10,8 @@ import { sayTerm } from './describe-entry'
 
 interface Props {
 	entry: GalleryEntry
+	/** In place of the entry's one date. */
+	preview?: string
 	onPress?: () => unknown
 	/** Buttons beneath the row. */
 	children?: ReactNode

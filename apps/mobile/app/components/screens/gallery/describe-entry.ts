@@ -1,9 +1,11 @@
+import { format } from 'date-fns/format'
+
 import type {
 	EntryKind,
 	EntryStatus,
 	GalleryEntry
 } from '@crime-watch/contract/gallery'
-import { londonDay, sayDay } from '@crime-watch/contract/london'
+import { inLondon, londonDay, sayDay } from '@crime-watch/contract/london'
 
 export const KIND_LABELS: Record<EntryKind, string> = {
 	ban: 'Ban',
@@ -35,4 +37,12 @@ export function sayTerm({ banStart, banEnd }: Dated): string {
 	if (banStart > today()) return `Starts ${sayDay(banStart)}`
 	if (!banEnd) return 'No end date'
 	return `${banEnd < today() ? 'Ended' : 'Until'} ${sayDay(banEnd)}`
+}
+
+/** "3 Mar 2027 to 2 Mar 2028" */
+export function sayDates({ banStart, banEnd }: Dated): string {
+	const say = (day: string): string => format(inLondon(day), 'd MMM yyyy')
+	return banEnd
+		? `${say(banStart)} to ${say(banEnd)}`
+		: `From ${say(banStart)}, no end date`
 }

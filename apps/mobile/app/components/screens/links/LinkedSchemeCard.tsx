@@ -21,6 +21,7 @@ import { callApi } from '@/services/api/call-api.service'
 
 import { TYPE_ICONS } from '../my-schemes/type-icons.data'
 import { DirectionSwitches } from './DirectionSwitches'
+import { GallerySwitch } from './GallerySwitch'
 
 const ENDINGS = {
 	incoming: {
@@ -103,6 +104,7 @@ export function LinkedSchemeCard({ link }: { link: Link }): ReactNode {
 				]}
 			/>
 			<DirectionSwitches link={link} />
+			{status === 'active' && <GallerySwitch link={link} />}
 			{askedBy && (
 				<View className='gap-3 p-gutter'>
 					<View className='flex-row flex-wrap items-center gap-x-1'>

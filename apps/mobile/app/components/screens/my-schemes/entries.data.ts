@@ -6,6 +6,7 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
 import Siren from 'lucide-react-native/icons/siren'
 import Ticket from 'lucide-react-native/icons/ticket'
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search'
 import type { ComponentType } from 'react'
 
 import type { ScreenName, ScreenParams } from '@/navigation/navigation.types'
@@ -48,6 +49,13 @@ export const ENTRIES: Entry[] = [
 		icon: Siren,
 		title: 'All incidents',
 		preview: 'Filter and update them across your schemes.',
+		fromSchemes: 1
+	},
+	{
+		screen: 'GallerySearch',
+		icon: UserRoundSearch,
+		title: 'Search galleries',
+		preview: 'Look for a name or an alias in all your schemes.',
 		fromSchemes: 1
 	},
 	{
