@@ -17,7 +17,8 @@ interface Props {
 }
 
 export function IncidentRow({ incident, onPress }: Props): ReactNode {
-	const { description, status, photos, occurredAt } = incident
+	const { description, status, photos, occurredAt, policeReference } =
+		incident
 	return (
 		<Row
 			title={incidentTitle(incident)}
@@ -26,6 +27,9 @@ export function IncidentRow({ incident, onPress }: Props): ReactNode {
 			tags={
 				<>
 					<StatusTag status={status} />
+					{!!policeReference && (
+						<Tag label={`Ref ${policeReference}`} />
+					)}
 					{photos.length > 0 && (
 						<Tag
 							icon={Camera}

@@ -77,6 +77,7 @@ export function AllIncidents(): ReactNode {
 					{offline ?? `${what} chosen`}
 				</Text>
 				<StatusButtons
+					bulk
 					incidents={ticks.chosen}
 					about={what}
 					onDone={stopChoosing}

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 
 import { type Incident, getIncident } from '@crime-watch/contract/incidents'
 
+import { DetailActions } from '@/components/layout/table/DetailActions'
+
 import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 
@@ -18,13 +20,13 @@ export function IncidentPane({ incident }: { incident: Incident }): ReactNode {
 		<>
 			<IncidentBody incident={incident} />
 			{may('manageIncidents') && (
-				<>
+				<DetailActions>
 					<StatusButtons
 						incidents={[incident]}
 						about={incidentTitle(incident)}
 					/>
 					<UpdateButton incident={incident} />
-				</>
+				</DetailActions>
 			)}
 		</>
 	)

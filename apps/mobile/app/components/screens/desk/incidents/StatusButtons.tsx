@@ -24,11 +24,18 @@ interface Props {
 	incidents: readonly { id: string; status: IncidentStatus }[]
 	/** Follows each verb for screen readers. */
 	about: string
+	/** Puts the number on each button, to tell them from one incident's own. */
+	bulk?: boolean
 	onDone?: () => void
 }
 
 /** A button for each status that would change any of these incidents. */
-export function StatusButtons({ incidents, about, onDone }: Props): ReactNode {
+export function StatusButtons({
+	incidents,
+	about,
+	bulk,
+	onDone
+}: Props): ReactNode {
 	const [send] = useWrite(setIncidentStatuses)
 	const offline = useNeedsConnection()
 
@@ -51,7 +58,11 @@ export function StatusButtons({ incidents, about, onDone }: Props): ReactNode {
 				.map(status => (
 					<Button
 						key={status}
-						label={MOVES[status].verb}
+						label={
+							bulk
+								? `${MOVES[status].verb} ${incidents.length}`
+								: MOVES[status].verb
+						}
 						spoken={`${MOVES[status].verb} ${about}`}
 						variant='outline'
 						className='grow'

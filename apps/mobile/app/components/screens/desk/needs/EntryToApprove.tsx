@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { openEntry } from '@crime-watch/contract/gallery'
 
+import { DetailActions } from '@/components/layout/table/DetailActions'
 import { Loaded } from '@/components/ui/Loaded'
 import { Button } from '@/components/ui/button/Button'
 
@@ -46,12 +47,14 @@ export function EntryToApprove({
 			{entry => (
 				<>
 					<EntryBody entry={entry} />
-					<View className='flex-row items-start gap-1'>
-						<View className='flex-1'>
-							<ApproveButton entry={entry} />
+					<DetailActions>
+						<View className='flex-row items-start gap-1'>
+							<View className='flex-1'>
+								<ApproveButton entry={entry} />
+							</View>
+							<EntryMenu entry={entry} onRemoved={onRemoved} />
 						</View>
-						<EntryMenu entry={entry} onRemoved={onRemoved} />
-					</View>
+					</DetailActions>
 				</>
 			)}
 		</Loaded>

@@ -16,7 +16,7 @@ export function summarise({ kind, item }: Need, viewerId: string): Summary {
 		case 'rules':
 			return {
 				text: 'Read and accept the rules',
-				note: 'The scheme is shut to you until you do.'
+				note: 'Until then, the scheme is shut.'
 			}
 		case 'gallery':
 			return {
