@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from 'fflate'
 import { readFile } from 'node:fs/promises'
 
 import { requestDeletion } from '@crime-watch/contract/erasure'
@@ -25,7 +26,8 @@ test('a member takes their data, asks for deletion and is erased', async ({
 	await button(his, 'Download my data').click()
 	const saved = his.waitForEvent('download')
 	await button(his, 'Allow').click()
-	const data = JSON.parse(await readFile(await (await saved).path(), 'utf8'))
+	const archive = unzipSync(await readFile(await (await saved).path()))
+	const data = JSON.parse(strFromU8(archive['my-data.json']))
 	expect(data.account.email).toBe(ben.email)
 
 	await button(his, 'Delete my account').click()

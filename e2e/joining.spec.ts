@@ -58,7 +58,12 @@ test('a newcomer asks by the join link and is approved, and the poster and slips
 	await fillIn(ben, { 'Your premises': 'Cole’s Cycles' })
 	await checkScreen(ben, 'ask-form')
 	await button(ben, 'Ask to join').click()
+	await button(ben, 'Withdraw my request').click()
+	await button(ben, 'Withdraw').click()
+	await fillIn(ben, { 'Your premises': 'Cole’s Cycles' })
+	await button(ben, 'Ask to join').click()
 	await expect(ben.getByText('Request sent')).toBeVisible()
+	await checkScreen(ben, 'ask-sent')
 
 	const stranger = await cast.person('Cal Moss')
 	await stranger.call(askToJoin, {

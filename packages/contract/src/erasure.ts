@@ -23,6 +23,19 @@ export const exportMyData = route({
 	reply: z.record(z.string(), z.unknown())
 })
 
+/** A phone holds the whole archive in memory to save it. */
+export const ARCHIVE_FILES_MB = 100
+
+export const exportMyArchive = route({
+	method: 'GET',
+	path: '/me/export.zip',
+	summary: 'The same sections, with the files that the caller uploaded',
+	access: 'user',
+	logs: true,
+	topics: [],
+	reply: 'application/zip'
+})
+
 export const deletionState = z.object({
 	requestedAt: instant.nullable(),
 	/** The schemes that are asked to confirm, or would be. */

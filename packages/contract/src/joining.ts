@@ -14,6 +14,11 @@ export const JOINING_LIMITS = {
 	slips: 200
 } as const
 
+/** The token in a join link that was scanned or pasted, alone or within a message. */
+export function readJoinToken(text: string): string | undefined {
+	return /\/join\/ask\/([0-9a-f]+)/.exec(text)?.[1]
+}
+
 export const joinLink = z.object({
 	/** Null while the link is switched off. */
 	url: z.string().nullable(),
@@ -122,7 +127,7 @@ export const ASKING_MESSAGES: Record<
 	waiting:
 		'Your request is with the people who run the scheme. It will appear on your Home screen if they approve it.',
 	declined:
-		'Your request was not approved. If that seems wrong, ask someone who runs the scheme to invite you.',
+		'Your request to join was not approved. If that seems wrong, ask someone who runs the scheme to invite you.',
 	member: 'You are a member of this scheme.',
 	suspended:
 		'Your membership is suspended. Only a manager of the scheme can lift that.'
@@ -134,7 +139,7 @@ export const getMyJoinRequest = route({
 	summary: 'Where the caller stands with a join link’s scheme',
 	access: 'user',
 	topics: ['joining'],
-	reply: z.object({ state: askingState })
+	reply: z.object({ state: askingState, requestId: id.nullable() })
 })
 
 export const askToJoin = route({
@@ -167,6 +172,15 @@ export const listMyJoinRequests = route({
 	topics: ['joining'],
 	query: pageQuery,
 	reply: pageOf(myJoinRequest)
+})
+
+export const withdrawJoinRequest = route({
+	method: 'DELETE',
+	path: '/me/join-requests/:requestId',
+	summary: 'Take back a request that has not been answered',
+	access: 'user',
+	logs: true,
+	topics: ['joining']
 })
 
 export const joinRequest = z.object({

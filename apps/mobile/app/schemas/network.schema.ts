@@ -1,10 +1,9 @@
 import { z } from 'zod'
 
 import { accessNote } from '@crime-watch/contract/directory'
+import { readJoinToken } from '@crime-watch/contract/joining'
 import { askToLink } from '@crime-watch/contract/links'
 import { slug } from '@crime-watch/contract/schemes'
-
-const JOIN_LINK = /\/join\/ask\//
 
 function lastPart(address: string): string {
 	return (
@@ -25,7 +24,7 @@ export const accessForm = z.object({ note: accessNote })
 
 export const unlistedForm = accessForm
 	.extend({ slug: z.string().trim().min(1) })
-	.transform(({ slug: address, note }) => ({
-		note,
-		[JOIN_LINK.test(address) ? 'token' : 'slug']: lastPart(address)
-	}))
+	.transform(({ slug: address, note }) => {
+		const token = readJoinToken(address)
+		return token ? { note, token } : { note, slug: lastPart(address) }
+	})

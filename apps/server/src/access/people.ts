@@ -64,3 +64,8 @@ export async function verifiedUserId(
 		.executeTakeFirst()
 	return user?.id
 }
+
+/** A person's address, or null while it could be anyone's. */
+export function verifiedAddressOf(userId: string): RawBuilder<string> {
+	return sql`(select email from users where id = ${userId} and "emailVerifiedAt" is not null)`
+}

@@ -22,6 +22,7 @@ export {
 	replaceAttachments
 } from './items.ts'
 export { type Viewing, signLink, withThumbnail } from './links.ts'
+export { type OwnFile, exportableFiles } from './own-files.ts'
 export type { AttachmentOwner } from './owners.ts'
 export { sendPublicImage } from './serve.ts'
 

@@ -15,6 +15,8 @@ export interface AttachmentOwner {
 	): { executeTakeFirst(): Promise<unknown> }
 	/** The files are the scheme's, and stay when their uploader is erased. */
 	outlivesUploader?: true
+	/** The files are about someone else, so their uploader's download leaves them out. */
+	neverExported?: true
 }
 
 declare module '#access/feature' {
@@ -39,7 +41,7 @@ async function hasAccess(
 	return standing !== undefined
 }
 
-async function maySee(
+export async function maySee(
 	server: Server,
 	scope: Scope,
 	{ itemType, itemId, uploadedBy, schemeId }: AttachmentRow

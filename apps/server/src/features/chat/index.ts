@@ -44,6 +44,12 @@ export const feature: Feature = {
 		)
 	],
 	exportUser: async (db, userId) => ({
+		chats: await db
+			.selectFrom('seats')
+			.innerJoin('threads', 'threads.id', 'threadId')
+			.select(['threadId', 'schemeId', 'kind', 'readAt'])
+			.where('userId', '=', userId)
+			.execute(),
 		messages: await db
 			.selectFrom('messages')
 			.select(['id', 'threadId', 'text', 'attachmentId', 'createdAt'])

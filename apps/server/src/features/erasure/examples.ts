@@ -1,6 +1,7 @@
 import {
 	cancelDeletion,
 	confirmDeletion,
+	exportMyArchive,
 	exportMyData,
 	getDeletion,
 	listDeletions,
@@ -14,6 +15,7 @@ const body = { password: PASSWORD }
 
 export const examples = [
 	example(exportMyData),
+	example(exportMyArchive),
 	example(getDeletion),
 	example(listDeletions),
 	example(requestDeletion, (_, { member }) => ({ as: member, body })),

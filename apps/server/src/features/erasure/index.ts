@@ -1,7 +1,7 @@
 import type { Feature } from '#access/feature'
 
 import { confirming } from './confirm.ts'
-import { download } from './download.ts'
+import { downloads } from './download.ts'
 import { eraseDueAccounts } from './erase.ts'
 import { awaitingViewer } from './queries.ts'
 import { trackReclaimed } from './reclaimed.ts'
@@ -12,7 +12,7 @@ import {
 } from './request.ts'
 
 export const feature: Feature = {
-	endpoints: [download, ...ownRequest, ...confirming],
+	endpoints: [...downloads, ...ownRequest, ...confirming],
 	reactions: [refuseLeavingFounder, cancelWhenReclaimed, ...trackReclaimed],
 	everyMinute: [eraseDueAccounts],
 	counts: [{ tile: 'members', waiting: awaitingViewer }]

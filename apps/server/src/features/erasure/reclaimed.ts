@@ -25,12 +25,16 @@ export const trackReclaimed: Reaction[] = [
 	})
 ]
 
-export async function isUnvouched(db: Db, userId: string): Promise<boolean> {
+/** The schemes that have not let a reclaimed account back in. */
+export async function unvouchedSchemes(
+	db: Db,
+	userId: string
+): Promise<string[]> {
 	const held = await db
 		.selectFrom('unvouchedMemberships')
 		.innerJoin('memberships', 'memberships.id', 'membershipId')
-		.select('membershipId')
+		.select('schemeId')
 		.where('userId', '=', userId)
-		.executeTakeFirst()
-	return held !== undefined
+		.execute()
+	return held.map(row => row.schemeId)
 }

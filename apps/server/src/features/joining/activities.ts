@@ -40,6 +40,11 @@ export const DECLINED = activity(
 	'join_request',
 	'declined a request to join'
 )
+export const WITHDRAWN = activity(
+	'join_request.withdrawn',
+	'join_request',
+	'withdrew a request to join'
+)
 export const ERASED = activity(
 	'join_request.erased',
 	'scheme',

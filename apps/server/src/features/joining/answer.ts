@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 
 import {
+	ASKING_MESSAGES,
 	answerJoinRequests,
 	listJoinRequests
 } from '@crime-watch/contract/joining'
@@ -63,7 +64,6 @@ async function approve(
 	})
 }
 
-/** Sends no notice, since that would name a manager to a stranger. */
 async function decline(
 	change: Change,
 	{ schemeId }: Standing,
@@ -82,10 +82,14 @@ async function decline(
 		change.log(DECLINED, { schemeId, targetId: id })
 		await withdrawNotifications(change, 'request', id)
 	}
-	change.refresh(
-		requests.map(request => request.userId),
-		['joining']
-	)
+	const userIds = requests.map(request => request.userId)
+	change.refresh(userIds, ['joining'])
+	await tellMembers(change, {
+		schemeId,
+		userIds,
+		text: ASKING_MESSAGES.declined,
+		unsigned: true
+	})
 }
 
 const ANSWERS = { approve, decline }

@@ -12,7 +12,7 @@ import { JOB, write } from '#access/write'
 
 import { ERASED } from './activities.ts'
 
-async function eraseRequests(
+export async function eraseRequests(
 	change: Change,
 	which: Expression<SqlBool>
 ): Promise<{ schemeId: string }[]> {

@@ -10,7 +10,8 @@ import {
 	printPoster,
 	printSlips,
 	replaceJoinLink,
-	setJoinLink
+	setJoinLink,
+	withdrawJoinRequest
 } from '@crime-watch/contract/joining'
 
 import { type Cast, newPerson } from '#test/cast'
@@ -55,6 +56,12 @@ export const examples = [
 	example(getMyJoinRequest, switchOn),
 	example(askToJoin, asking),
 	example(listMyJoinRequests),
+	example(withdrawJoinRequest, async (t, cast) => {
+		const { as, ...input } = await asking(t, cast)
+		await t.call(as, askToJoin, input)
+		const { items } = await t.call(as, listMyJoinRequests)
+		return { as, params: { requestId: items[0]?.id ?? '' } }
+	}),
 	example(listJoinRequests),
 	example(answerJoinRequests, async (t, cast) => {
 		const { as, ...input } = await asking(t, cast)

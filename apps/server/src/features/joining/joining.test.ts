@@ -13,9 +13,11 @@ import {
 	printPoster,
 	printSlips,
 	replaceJoinLink,
-	setJoinLink
+	setJoinLink,
+	withdrawJoinRequest
 } from '@crime-watch/contract/joining'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
+import { listNotices } from '@crime-watch/contract/notices'
 import { listPosts } from '@crime-watch/contract/posts'
 
 import { OPERATOR, write } from '#access/write'
@@ -281,4 +283,46 @@ test('someone who left while suspended cannot ask to come back', async () => {
 	await ask(member)
 	expect(await stateOf(member)).toBe('suspended')
 	expect(await waiting()).toEqual([])
+})
+
+test('someone who is declined is told, with no manager named', async () => {
+	const { ask, waiting, answer, coordinator } = await scene()
+	const sam = await newPerson(t)
+	await ask(sam)
+	await answer(coordinator, 'decline', await waiting())
+	expect((await t.call(sam, listNotices)).items).toMatchObject([
+		{
+			text: expect.stringContaining('not approved'),
+			ask: null,
+			unread: true
+		}
+	])
+	const [letter] = await t.mailTo(sam.email)
+	expect(letter.text).toContain('not approved')
+	expect(letter.text + letter.html).not.toContain('Cora')
+})
+
+test('a request can be withdrawn until it is answered, but not over and over', async () => {
+	const { ask, waiting, answer, stateOf, link, coordinator } = await scene()
+	const withdraw = async who =>
+		t.send(who, withdrawJoinRequest, {
+			params: await t.call(who, getMyJoinRequest, link)
+		})
+	const [sam, kit] = [await newPerson(t), await newPerson(t)]
+	for (let round = 0; round < 3; round++) {
+		await ask(sam)
+		const requests = await waiting()
+		expect((await withdraw(sam)).status).toBe(204)
+		expect(await stateOf(sam)).toBe('none')
+		expect((await answer(coordinator, 'approve', requests)).status).toBe(
+			409
+		)
+	}
+	await ask(sam)
+	expect((await withdraw(sam)).status).toBe(429)
+
+	await ask(kit)
+	await answer(coordinator, 'decline', await waiting())
+	expect((await withdraw(kit)).status).toBe(409)
+	expect(await stateOf(kit)).toBe('declined')
 })

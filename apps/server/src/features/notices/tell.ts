@@ -18,6 +18,8 @@ export interface News {
 	reason?: string | null
 	/** Whom to ask, where that is not the actor or the longest-serving Coordinator. */
 	askId?: string
+	/** Names nobody to ask, for a stranger to the scheme. */
+	unsigned?: boolean
 	/** Emails even those who can still open the scheme, as a warning must. */
 	alwaysEmail?: boolean
 	/** Emails nobody, for news that leaves access as it was. */
@@ -38,10 +40,12 @@ const insertNotices = prepared(
 		text,
 		reason,
 		askId,
+		unsigned,
 		now
 	}: News & { noticeId: string; now: string }) => sql`
 		insert into notices (id, "userId", "schemeId", text, reason, "askId", "createdAt")
-		select ${noticeId}, users.id, scheme.id, ${text}, ${reason}, coalesce(${anyValue(askId, 'text')}, ${LONGEST_SERVING_COORDINATOR}), ${now}
+		select ${noticeId}, users.id, scheme.id, ${text}, ${reason}, 
+			case when not ${unsigned} then coalesce(${anyValue(askId, 'text')}, ${LONGEST_SERVING_COORDINATOR}) end, ${now}
 		from users, (values (${schemeId})) as scheme (id)
 		where users.id = any(${anyValue(userIds, 'text[]')}) and "erasedAt" is null
 	`
@@ -87,6 +91,7 @@ export async function tellMembers(change: Change, news: News): Promise<void> {
 		text,
 		reason,
 		askId,
+		unsigned: news.unsigned ?? false,
 		now: change.now
 	}
 	await sendAhead(change.trx, insertNotices(change.trx, notice))

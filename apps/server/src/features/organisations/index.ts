@@ -1,7 +1,11 @@
 import { sql } from 'kysely'
 
+import { ORGANISATION_LIMITS } from '@crime-watch/contract/organisations'
+
 import { on } from '#access/events'
 import type { Feature } from '#access/feature'
+import { verifiedAddressOf } from '#access/people'
+import { wentToPastAddress } from '#features/identity'
 
 import { settleBusinessBadges } from './business-badges.ts'
 import { waitingClaims } from './claim-queries.ts'
@@ -32,6 +36,8 @@ export {
 } from './queries.ts'
 export { mayVouch } from './vouching.ts'
 
+const INVITED_AT = sql`"expiresAt" - make_interval(days => ${ORGANISATION_LIMITS.invitationDays})`
+
 export const feature: Feature = {
 	endpoints: [
 		...people,
@@ -58,7 +64,16 @@ export const feature: Feature = {
 			const { trx } = change
 			await trx
 				.deleteFrom('organisationInvitations')
-				.where('email', '=', email)
+				.where(eb =>
+					eb.or([
+						eb('email', '=', email),
+						wentToPastAddress(
+							userId,
+							'organisationInvitations.email',
+							INVITED_AT
+						)
+					])
+				)
 				.execute()
 			const places = await trx
 				.selectFrom('organisationPeople')
@@ -74,6 +89,17 @@ export const feature: Feature = {
 	counts: [{ tile: 'members', waiting: waitingClaims }],
 	commands,
 	exportUser: async (db, userId) => ({
+		organisationInvitations: await db
+			.selectFrom('organisationInvitations')
+			.innerJoin('organisations', 'organisations.id', 'organisationId')
+			.select(['name', 'expiresAt'])
+			.where('email', '=', verifiedAddressOf(userId))
+			.execute(),
+		premisesClaimed: await db
+			.selectFrom('premisesClaims')
+			.select(['schemeId', 'premisesId', 'createdAt', 'confirmedAt'])
+			.where('claimedBy', '=', userId)
+			.execute(),
 		organisations: await db
 			.selectFrom('organisationPeople as own')
 			.innerJoin(

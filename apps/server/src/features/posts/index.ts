@@ -49,6 +49,12 @@ export const feature: Feature = {
 			.where('deletedAt', 'is', null)
 			.orderBy('createdAt')
 			.execute(),
+		postsRead: await db
+			.selectFrom('postReads')
+			.innerJoin('posts', 'posts.id', 'postId')
+			.select(['postId', 'posts.schemeId'])
+			.where('userId', '=', userId)
+			.execute(),
 		comments: await db
 			.selectFrom('comments')
 			.select(['id', 'schemeId', 'postId', 'body', 'createdAt'])

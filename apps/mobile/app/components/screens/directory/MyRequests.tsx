@@ -1,4 +1,5 @@
 import DoorOpen from 'lucide-react-native/icons/door-open'
+import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 
 import { listMyJoinRequests } from '@crime-watch/contract/joining'
@@ -11,16 +12,18 @@ import { Row } from '@/components/ui/list/Row'
 import { useList } from '@/hooks/useList'
 import { sayWhen } from '@/utils/words'
 
+import { useWithdraw } from '../join-ask/useWithdraw'
 import { TYPE_ICONS } from '../my-schemes/type-icons.data'
 import { STATE_TAGS } from './states.data'
 
 export function MyRequests(): ReactNode {
 	const list = useList(listMyJoinRequests)
+	const withdraw = useWithdraw()
 	return (
 		<PagedList
 			list={list}
 			keyOf={request => request.id}
-			renderItem={({ scheme, role, declined, createdAt }) => (
+			renderItem={({ id, scheme, role, declined, createdAt }) => (
 				<Row
 					icon={TYPE_ICONS[scheme.type]}
 					title={scheme.name}
@@ -31,6 +34,13 @@ export function MyRequests(): ReactNode {
 						/>
 					}
 					trailing={sayWhen(createdAt)}
+					actions={[
+						!declined && {
+							label: 'Withdraw my request',
+							icon: Undo2,
+							onPress: () => withdraw(id)
+						}
+					]}
 				/>
 			)}
 			empty={{

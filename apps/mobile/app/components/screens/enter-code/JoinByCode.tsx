@@ -6,6 +6,7 @@ import {
 	readCode
 } from '@crime-watch/contract/invite-replies'
 import { CODE_LENGTH, sayCode, tidyCode } from '@crime-watch/contract/invites'
+import { readJoinToken } from '@crime-watch/contract/joining'
 
 import type { Drafting } from '@/components/screens/welcome/draft.types'
 import { Notice } from '@/components/ui/Notice'
@@ -15,7 +16,7 @@ import { Input } from '@/components/ui/field/Input'
 import { TEXT_KINDS } from '@/components/ui/field/text-kinds.data'
 
 import { useSession } from '@/hooks/useSession'
-import { openLater } from '@/navigation/open-screen'
+import { openLater, openScreen } from '@/navigation/open-screen'
 import { callApi } from '@/services/api/call-api.service'
 
 import { AddressStep } from './AddressStep'
@@ -52,6 +53,8 @@ export function JoinByCode({ proof, ...drafting }: Props): ReactNode {
 		: error?.fields.code
 
 	function enter(text: string): void {
+		const token = readJoinToken(text)
+		if (token) return openScreen({ name: 'AskToJoin', params: { token } })
 		const found = readCode(text)
 		if (found?.proof) setLinked({ code: found.code, proof: found.proof })
 		onDraft({

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { Linking, View } from 'react-native'
 
 import { readCode } from '@crime-watch/contract/invite-replies'
+import { readJoinToken } from '@crime-watch/contract/joining'
 
 import { Notice } from '@/components/ui/Notice'
 import { Button } from '@/components/ui/button/Button'
@@ -23,7 +24,7 @@ export function ScanButton({
 	const { ask, Viewfinder } = qrScanner
 
 	function scanned(text: string): void {
-		if (!readCode(text)) return setStep('notOurs')
+		if (!readCode(text) && !readJoinToken(text)) return setStep('notOurs')
 		setStep('closed')
 		onScan(text)
 	}
@@ -51,7 +52,7 @@ export function ScanButton({
 				</Notice>
 			)}
 			<Sheet
-				title='Scan an invitation'
+				title='Scan an invitation or poster'
 				open={step === 'looking' || step === 'notOurs'}
 				onClose={() => setStep('closed')}
 			>
@@ -60,8 +61,8 @@ export function ScanButton({
 				</View>
 				{step === 'notOurs' ? (
 					<Notice tone='warning'>
-						That QR code is not an invitation. Try the one beside
-						the invite code.
+						That QR code is not from a Crime Watch invitation or
+						poster.
 					</Notice>
 				) : (
 					<Notice>Point the camera at the QR code.</Notice>

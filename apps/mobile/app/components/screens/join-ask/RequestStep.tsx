@@ -13,6 +13,7 @@ import { useRead } from '@/hooks/useRead'
 import { useStack } from '@/hooks/useStack'
 
 import { RequestForm } from './RequestForm'
+import { useWithdraw } from './useWithdraw'
 
 const OUTCOMES = {
 	waiting: { tone: 'info', title: 'Request sent' },
@@ -23,10 +24,11 @@ const OUTCOMES = {
 
 export function RequestStep({ token }: { token: string }): ReactNode {
 	const stack = useStack()
+	const withdraw = useWithdraw()
 	const read = useRead(getMyJoinRequest, { params: { token } })
 	return (
 		<Loaded read={read}>
-			{({ state }) =>
+			{({ state, requestId }) =>
 				state === 'none' ? (
 					<RequestForm token={token} />
 				) : (
@@ -38,6 +40,13 @@ export function RequestStep({ token }: { token: string }): ReactNode {
 							label='Go to Home'
 							onPress={() => stack.popToTop()}
 						/>
+						{state === 'waiting' && !!requestId && (
+							<Button
+								label='Withdraw my request'
+								variant='quiet'
+								onPress={() => withdraw(requestId)}
+							/>
+						)}
 					</>
 				)
 			}

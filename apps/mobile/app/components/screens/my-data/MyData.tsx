@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download'
 import type { ReactNode } from 'react'
 
-import { exportMyData, getDeletion } from '@crime-watch/contract/erasure'
+import { exportMyArchive, getDeletion } from '@crime-watch/contract/erasure'
 
 import { Page } from '@/components/layout/Page'
 import { Loaded } from '@/components/ui/Loaded'
@@ -18,15 +18,16 @@ import { DeletionProgress } from './DeletionProgress'
 
 export function MyData(): ReactNode {
 	const deletion = useRead(getDeletion)
-	const [fetchData] = useWrite(exportMyData)
+	const [fetchData] = useWrite(exportMyArchive)
 	const { save } = useSaveFile()
 
 	return (
 		<Page title='Your data'>
 			<Section title='Take a copy'>
 				<Text>
-					One file holds your account, your memberships, what you have
-					written and a record of what you have done.
+					One zip file holds your account, your memberships, what you
+					have written and uploaded, and a record of what you have
+					done. Gallery photos are never included.
 				</Text>
 				<Button
 					label='Download my data'
@@ -34,8 +35,8 @@ export function MyData(): ReactNode {
 					icon={Download}
 					onPress={() =>
 						save({
-							name: 'crime-watch-my-data.json',
-							mime: 'application/json',
+							name: 'crime-watch-my-data.zip',
+							mime: 'application/zip',
 							content: () => fetchData()
 						})
 					}
