@@ -23,6 +23,7 @@ const SWITCHED = activity(
 /** Seen by its owner, and by those who can open a scheme that the owner is in. */
 export const profilePhotos: AttachmentOwner = {
 	itemType: 'profile',
+	exported: true,
 	visible: (db, scope, userId) =>
 		userId === scope.userId
 			? db.selectFrom('users').select('id').where('id', '=', userId)

@@ -18,8 +18,8 @@ export async function* exportableFiles(
 	server: Server,
 	scope: Scope
 ): AsyncIterable<OwnFile> {
-	const barred = ownersIn(server)
-		.filter(owner => owner.neverExported)
+	const kinds = ownersIn(server)
+		.filter(owner => owner.exported)
 		.map(owner => owner.itemType)
 	const rows = await server.db
 		.selectFrom('attachments')
@@ -29,7 +29,7 @@ export async function* exportableFiles(
 		.execute()
 	for (const row of rows)
 		if (
-			!barred.includes(row.itemType ?? '') &&
+			kinds.includes(row.itemType ?? '') &&
 			(await maySee(server, scope, row))
 		)
 			yield { ...row, open: () => server.storage.get(storageKey(row.id)) }

@@ -15,8 +15,8 @@ export interface AttachmentOwner {
 	): { executeTakeFirst(): Promise<unknown> }
 	/** The files are the scheme's, and stay when their uploader is erased. */
 	outlivesUploader?: true
-	/** The files are about someone else, so their uploader's download leaves them out. */
-	neverExported?: true
+	/** The files go in their uploader's download. Leave it off photos of suspects. */
+	exported?: true
 }
 
 declare module '#access/feature' {

@@ -14,6 +14,7 @@ export const feature: Feature = {
 	attachments: [
 		{
 			itemType: 'message',
+			exported: true,
 			visible: (db, scope, messageId) =>
 				ownThreads(db, scope)
 					.innerJoin('messages', 'messages.threadId', 'threads.id')

@@ -8,6 +8,7 @@ export const feature: Feature = {
 	attachments: [
 		{
 			itemType: FILE,
+			exported: true,
 			visible: (db, scope, fileId) =>
 				visibleFiles(db, scope).where('files.id', '=', fileId),
 			outlivesUploader: true

@@ -25,6 +25,7 @@ export const feature: Feature = {
 	attachments: [
 		{
 			itemType: 'post',
+			exported: true,
 			visible: (db, scope, postId) =>
 				visibleBoards(db, scope).where('postId', '=', postId).limit(1)
 		}

@@ -27,7 +27,7 @@ export function MyData(): ReactNode {
 				<Text>
 					One zip file holds your account, your memberships, what you
 					have written and uploaded, and a record of what you have
-					done. Gallery photos are never included.
+					done. Gallery and incident photos are never included.
 				</Text>
 				<Button
 					label='Download my data'
