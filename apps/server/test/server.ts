@@ -40,7 +40,7 @@ export async function startTestServer(
 	const clock = testClock()
 	const printed: string[] = []
 	const platform = await openPlatform(
-		readConfig({ ...settings.env, ...env }),
+		readConfig({ LOG_LEVEL: 'warn', ...settings.env, ...env }),
 		{
 			clock,
 			print: line => printed.push(line),
