@@ -32,6 +32,7 @@ create index on invites (email, "schemeId");
 create index on invites ("invitedBy", "schemeId");
 create index on invites ("premisesId") where "premisesId" is not null;
 create index on invites ("usedBy") where "usedBy" is not null;
+create index on invites ("schemeId") where "revokedFor" = 'inviter';
 create index on invites ("remindAt") where "remindAt" is not null;
 create index on invites ("schemeId", "invitedBy") where delivery = 'held';
 

@@ -1,4 +1,5 @@
 import type { Feature } from '#access/feature'
+import { verifiedAddressOf } from '#access/people'
 
 import { setAllowance } from './allowance.ts'
 import { serveAppLinks } from './app-links.ts'
@@ -6,6 +7,7 @@ import { followingUp } from './follow-up.ts'
 import { inviting } from './invite.ts'
 import { serveLandingPage } from './landing.ts'
 import { sendInviteMail } from './mail.ts'
+import { awaitingReissue } from './queries.ts'
 import { reactions } from './reactions.ts'
 import { reads } from './reads.ts'
 import { redeeming } from './redeem.ts'
@@ -36,6 +38,7 @@ export const feature: Feature = {
 	jobs: [sendInviteMail],
 	everyMinute: [sendReminders, releaseHeldMail],
 	daily: [eraseOldInvites],
+	counts: [{ tile: 'members', waiting: awaitingReissue }],
 	commands: [setAllowance],
 	exportUser: async (db, userId) => ({
 		invitationsAccepted: await db
@@ -50,6 +53,20 @@ export const feature: Feature = {
 				'usedAt'
 			])
 			.where('usedBy', '=', userId)
+			.execute(),
+		invitationsReceived: await db
+			.selectFrom('invites')
+			.select([
+				'schemeId',
+				'name',
+				'role',
+				'note',
+				'createdAt',
+				'declinedAt',
+				'revokedAt'
+			])
+			.where('email', '=', verifiedAddressOf(userId))
+			.where('usedAt', 'is', null)
 			.execute(),
 		invitationsSent: await db
 			.selectFrom('invites')

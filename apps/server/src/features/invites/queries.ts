@@ -164,3 +164,16 @@ export function pendingInvites(
 		])
 		.where(isOpen(scope.now))
 }
+
+/** Invitations that wait for a Coordinator to reissue or drop them. */
+export function awaitingReissue(
+	db: Db,
+	scope: Scope
+): Selection<'invites', { schemeId: string }> {
+	return db
+		.selectFrom('invites')
+		.innerJoin(scope.mine, 'mine.schemeId', 'invites.schemeId')
+		.select('invites.schemeId')
+		.where(isStranded)
+		.where(holds('runScheme'))
+}

@@ -4,6 +4,7 @@ import { whyNotInvite } from '@crime-watch/contract/invite-policy'
 
 import type { Change } from '#access/change'
 import { type Reaction, on } from '#access/events'
+import { wentToPastAddress } from '#features/identity'
 import { preparedRows } from '#platform/database/prepared'
 
 import { forgetAllowance } from './allowance.ts'
@@ -98,7 +99,18 @@ export const reactions: Reaction[] = [
 	on('userErased', async (change, { userId, email }) => {
 		await change.trx
 			.deleteFrom('invites')
-			.where(eb => eb.or({ email, usedBy: userId }))
+			.where(eb =>
+				eb.or([
+					eb.or({ email, usedBy: userId }),
+					eb('usedAt', 'is', null).and(
+						wentToPastAddress(
+							userId,
+							'invites.email',
+							eb.ref('createdAt')
+						)
+					)
+				])
+			)
 			.execute()
 		await change.trx
 			.updateTable('invites')

@@ -17,6 +17,7 @@ import type { Ability } from '@crime-watch/contract/policy'
 import type { Glyph } from '@/types/icon.types'
 
 import { DeletionsWaiting } from '../deletions/DeletionsWaiting'
+import { ReissueCount } from '../invitations/ReissueCount'
 import { RequestCount } from '../join-requests/RequestCount'
 import { LinksWaiting } from '../links/LinksWaiting'
 import { WaitingCount } from '../scheme-organisations/WaitingCount'
@@ -41,7 +42,8 @@ export const HUB_GROUPS: Record<string, HubRow[]> = {
 			icon: MailPlus,
 			title: 'Invitations',
 			preview: 'Who has been invited, and who has answered.',
-			needs: 'invite'
+			needs: 'invite',
+			Waiting: ReissueCount
 		},
 		{
 			screen: 'JoinRequests',
