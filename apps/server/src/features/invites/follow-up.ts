@@ -171,6 +171,7 @@ async function resend(
 			continue
 		}
 		taken.set(email, { outcome: 'invited', id: invite.id })
+		if (invite.revokedFor) change.announce(schemeId, ['schemes'])
 		drafts.push(toDraft(inviter, invite, email))
 		change.log(email === invite.email ? RESENT : CORRECTED, {
 			schemeId,

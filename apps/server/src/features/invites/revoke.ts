@@ -37,7 +37,8 @@ export async function revokeWhere(
 			targetId: id,
 			detail: { cause: revokedFor }
 		})
-	change.announce(schemeId, revokeInvite.topics)
+	// Those awaiting reissue count on the Members tile.
+	change.announce(schemeId, [...revokeInvite.topics, 'schemes'])
 	change.refresh(
 		revoked.flatMap(row => row.inviteeId ?? []),
 		['invites']

@@ -21,6 +21,7 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 
+import { VenueField } from '../premises/VenueField'
 import { RemindersField } from './RemindersField'
 import { useEndFollowsStart } from './useEndFollowsStart'
 
@@ -90,7 +91,7 @@ export function MeetingEditor({
 				label='Ends'
 				earliest={today}
 			/>
-			<TextField form={form} name='place' label='Place' kind='words' />
+			<VenueField form={form} name='place' label='Place' />
 			<TextField
 				form={form}
 				name='agenda'
