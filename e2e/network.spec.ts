@@ -1,6 +1,10 @@
 import { setListing } from '@crime-watch/contract/directory'
 import { askToLink } from '@crime-watch/contract/links'
-import { createPost, listPosts } from '@crime-watch/contract/posts'
+import {
+	createPost,
+	listPosts,
+	postToSeveral
+} from '@crime-watch/contract/posts'
 
 import {
 	button,
@@ -231,6 +235,27 @@ test('My schemes is live, shared between devices and readable offline, and nothi
 		)
 		await phone.getByRole('radio', { name: 'Town' }).click()
 		await expect(heading(phone, 'Eastmere')).toBeVisible()
+		await waiting(tablet).click()
+		await expect(heading(tablet, 'Eastmere')).toBeVisible()
+		await tablet.getByRole('radio', { name: 'Most pressing' }).click()
+		await expect(heading(phone, 'Favourites')).toBeVisible()
+	})
+
+	await test.step('a post that shows in two schemes counts once on the bar', async () => {
+		await owner.call(postToSeveral, {
+			body: {
+				title: 'Late opening',
+				body: 'Until nine.',
+				schemeIds: schemes.slice(-2).map(scheme => scheme.id)
+			}
+		})
+		await expect(row(tablet, 'Ferry Inns')).toContainText('1 post')
+		await expect(waiting(tablet)).toHaveAccessibleName(
+			'My schemes, 4 waiting'
+		)
+		await expect(bar(tablet, 'Alerts')).toHaveAccessibleName(
+			'Alerts, 5 waiting'
+		)
 	})
 
 	await test.step('a slow reply stays with the scheme that it is for', async () => {

@@ -262,6 +262,17 @@ test('a chain claims a premises, sees its coverage and removes a leaver', async 
 	await expect(shown(worker, 'Personal')).toBeHidden()
 	await checkScreen(worker, 'organisation-you')
 
+	await goTo(coordinator, 'Home')
+	await tile(coordinator, 'Members').click()
+	await coordinator
+		.getByRole('button', { name: /Sam Ridley/ })
+		.first()
+		.click()
+	await shown(coordinator, 'Held for Copper Kettle').scrollIntoViewIfNeeded()
+	await checkScreen(coordinator, 'member-organisation')
+	await button(coordinator, 'More for Held for Copper Kettle').click()
+	await expect(button(coordinator, 'Make it personal')).toBeVisible()
+
 	await manager.getByRole('tab', { name: 'Coverage' }).click()
 	await expect(shown(manager, 'Sam Ridley')).toBeVisible()
 	await checkScreen(manager, 'coverage')

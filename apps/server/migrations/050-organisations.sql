@@ -100,7 +100,7 @@ create table "handoverParts" (
 	"membershipId" text not null references memberships on delete cascade,
 	"organisationId" text references organisations on delete set null,
 	state text not null,
-	"premisesIds" text[] not null,
+	premises jsonb,
 	"endedBefore" timestamptz,
 	"outlivesLeaver" boolean not null default false,
 	loan jsonb,

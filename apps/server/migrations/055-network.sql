@@ -28,3 +28,5 @@ create index on verifications ("vouchedById");
 create table listings (
 	"schemeId" text primary key references schemes on delete cascade
 );
+
+alter table users add "schemeGrouping" text not null default 'pressing';

@@ -6,6 +6,7 @@ import { waitingQuery } from './holdings.ts'
 import { organisation, schemeLabel } from './organisations.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { person } from './people.ts'
+import { workplace } from './premises.ts'
 import { permission, role } from './roles.ts'
 import { route } from './route.ts'
 
@@ -76,6 +77,8 @@ export const handoverRequest = z.object({
 	organisation: organisation.nullable(),
 	role,
 	permissions: z.array(permission),
+	/** The leaver's, which the successor would work at or manage. */
+	premises: z.array(workplace),
 	endsAt: instant,
 	/** The scheme has suspended or removed the successor before. */
 	shutOutBefore: z.boolean()
@@ -138,7 +141,7 @@ export const listHandoverRequests = route({
 	path: '/me/handover-requests',
 	summary: 'Handovers that wait on the caller as a Coordinator',
 	access: 'user',
-	topics: ['handovers', 'members'],
+	topics: ['handovers', 'members', 'premises'],
 	query: waitingQuery,
 	reply: pageOf(handoverRequest)
 })

@@ -56,6 +56,30 @@ export const arrangeScheme = route({
 	access: 'enrolled',
 	logs: true,
 	quiet: true,
-	topics: ['schemes'],
+	topics: ['schemes', 'posts'],
 	body: schemeChoices.partial()
+})
+
+const schemeGrouping = z.enum(['pressing', 'town', 'force'])
+export type SchemeGrouping = z.infer<typeof schemeGrouping>
+
+const grouped = z.object({ grouping: schemeGrouping })
+
+export const getSchemeGrouping = route({
+	method: 'GET',
+	path: '/me/scheme-grouping',
+	summary: 'How the caller has their schemes grouped',
+	access: 'user',
+	topics: ['me'],
+	reply: grouped
+})
+
+export const setSchemeGrouping = route({
+	method: 'PUT',
+	path: '/me/scheme-grouping',
+	summary: 'Group the caller’s schemes, on every device',
+	access: 'user',
+	logs: true,
+	topics: ['me'],
+	body: grouped
 })

@@ -93,13 +93,22 @@ export const listAlerts = route({
 	reply: pageOf(post)
 })
 
+const alertCounts = z.object({
+	unread: z.number(),
+	/** Those that are urgent, or show in a scheme that is not muted. */
+	calling: z.number(),
+	/** How many of those call from one scheme alone, by its id. */
+	onlyFrom: z.record(z.string(), z.number())
+})
+export type AlertCounts = z.infer<typeof alertCounts>
+
 export const countAlerts = route({
 	method: 'GET',
 	path: '/me/alerts/count',
 	summary: 'How many posts are unread, each counted once',
 	access: 'user',
 	topics: ['posts'],
-	reply: z.object({ unread: z.number() })
+	reply: alertCounts
 })
 
 export const getPost = route({

@@ -1,6 +1,5 @@
 import {
 	type Preferences,
-	type SchemeGrouping,
 	type ThemeChoice,
 	preferencesChanged
 } from '@/store/preferences/preferences.slice'
@@ -12,11 +11,7 @@ function setTheme(theme: ThemeChoice): void {
 	store.dispatch(preferencesChanged({ theme }))
 }
 
-function setSchemeGrouping(schemeGrouping: SchemeGrouping): void {
-	store.dispatch(preferencesChanged({ schemeGrouping }))
-}
-
-const SETTERS = { setTheme, setSchemeGrouping }
+const SETTERS = { setTheme }
 
 export function usePreferences(): Preferences & typeof SETTERS {
 	return { ...useStoreValue(state => state.preferences), ...SETTERS }

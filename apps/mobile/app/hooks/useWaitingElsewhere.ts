@@ -10,5 +10,5 @@ import { useRead } from './useRead'
 export function useWaitingElsewhere(): number {
 	const { schemes } = useMySchemes()
 	const { chosen } = useChosenScheme()
-	return waitingElsewhere(schemes, chosen, useRead(countAlerts).data?.unread)
+	return waitingElsewhere(schemes, chosen, useRead(countAlerts).data)
 }

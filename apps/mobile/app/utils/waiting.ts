@@ -1,4 +1,5 @@
 import type { MyScheme } from '@crime-watch/contract/my-schemes'
+import type { AlertCounts } from '@crime-watch/contract/posts'
 
 /** Everything that waits for the person, over all the tiles of a scheme. */
 export function waitingIn({ counts }: MyScheme): number {
@@ -16,14 +17,20 @@ export function callsFrom(mine: MyScheme): number {
 const postsFrom = ({ muted, urgent, counts }: MyScheme): number =>
 	muted ? urgent : counts.noticeboard
 
-/** One post can wait in thirty schemes, so posts count for no more than are unread in all. */
+/** One post can wait in thirty schemes, and counts once. */
 export function waitingElsewhere(
 	schemes: MyScheme[],
 	here: MyScheme | null,
-	unreadPosts: number = Infinity
+	alerts: AlertCounts | null | undefined
 ): number {
-	const others = schemes.filter(({ scheme }) => scheme.id !== here?.scheme.id)
+	const hereId = here?.scheme.id ?? ''
+	const others = schemes.filter(({ scheme }) => scheme.id !== hereId)
 	const total = (count: (mine: MyScheme) => number): number =>
 		others.reduce((sum, mine) => sum + count(mine), 0)
-	return total(callsFrom) - Math.max(0, total(postsFrom) - unreadPosts)
+	const copies = total(postsFrom)
+	const posts = alerts
+		? alerts.calling - (alerts.onlyFrom[hereId] ?? 0)
+		: copies
+	// The two reads arrive apart, and the list is the one on show.
+	return total(callsFrom) - copies + Math.min(posts, copies)
 }

@@ -1,5 +1,6 @@
 import type { Generated, JSONColumnType, Selectable } from 'kysely'
 
+import type { SchemeGrouping } from '@crime-watch/contract/my-schemes'
 import type { NotificationType } from '@crime-watch/contract/notifications'
 import type { Badge } from '@crime-watch/contract/people'
 import type {
@@ -28,6 +29,7 @@ declare module '#platform/database/tables' {
 			badgeKind: Badge['kind'] | null
 			badgeLabel: string | null
 			badgeExpiresAt: string | null
+			schemeGrouping: Generated<SchemeGrouping>
 			mutedTypes: Generated<NotificationType[]>
 			lastSeenAt: string | null
 			deletionRequestedAt: string | null

@@ -1,19 +1,16 @@
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit'
 
 export type ThemeChoice = 'system' | 'light' | 'dark'
-export type SchemeGrouping = 'pressing' | 'town' | 'force'
 
 /** Choices that belong to the device. They are not encrypted, and outlive sign-out. */
 export interface Preferences {
 	theme: ThemeChoice
-	schemeGrouping: SchemeGrouping
 	/** "Not now" was the answer to Home's offer of notifications. */
 	pushPutOff: boolean
 }
 
 const initialState: Preferences = {
 	theme: 'system',
-	schemeGrouping: 'pressing',
 	pushPutOff: false
 }
 

@@ -41,6 +41,7 @@ const BLANK: Omit<UserRow, 'id' | 'createdAt' | 'erasedAt'> = {
 	badgeLabel: null,
 	badgeExpiresAt: null,
 	mutedTypes: [],
+	schemeGrouping: 'pressing',
 	lastSeenAt: null,
 	deletionRequestedAt: null
 }

@@ -27,7 +27,10 @@ test('members see the library, newest first, with thumbnails; outsiders do not',
 
 	const { items } = await t.call(member, listFiles, { params })
 	expect(items).toMatchObject([
-		{ attachment: { name: 'Door.jpg' }, addedBy: { id: authority.id } },
+		{
+			attachment: { name: 'Door.jpg' },
+			addedBy: { id: authority.id, role: 'authority' }
+		},
 		{ attachment: { name: 'Minutes.pdf' } }
 	])
 	const thumbnail = await follow(t, items[0].attachment.thumbnailUrl!)

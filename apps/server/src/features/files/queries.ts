@@ -22,7 +22,9 @@ export function visibleFiles(
 			'files.id',
 			'files.schemeId',
 			'files.createdAt',
-			personAt('files.addedBy', scope.now).as('addedBy'),
+			personAt('files.addedBy', scope.now, 'files.schemeId').as(
+				'addedBy'
+			),
 			sql<Attachment>`${attachmentsOf(FILE, 'files.id')} -> 0`.as(
 				'attachment'
 			)

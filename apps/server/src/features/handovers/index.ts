@@ -10,6 +10,7 @@ import { scopeOf } from '#access/standing'
 
 import { answering } from './answer.ts'
 import { cancelling, endCoverOnDate, eraseOldHandovers } from './cancel.ts'
+import { followPremises } from './premises.ts'
 import {
 	handoverRequests,
 	parts,
@@ -43,7 +44,7 @@ export const feature: Feature = {
 		cancelling,
 		...answering
 	],
-	reactions,
+	reactions: [...reactions, ...followPremises],
 	everyMinute: [endCoverOnDate],
 	daily: [eraseOldHandovers],
 	counts: [{ tile: 'members', waiting: waitingHandovers }],

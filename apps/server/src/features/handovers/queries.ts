@@ -14,6 +14,7 @@ import {
 } from '#features/organisations'
 import type { Db, Tables } from '#platform/database/tables'
 
+import { premisesPassed } from './premises.ts'
 import type { Part } from './tables.ts'
 
 export const UNANSWERED = ['offered', 'waiting'] as const
@@ -59,6 +60,14 @@ export const SHUT_OUT_BEFORE = sql<boolean>`exists (
 export const IS_COLLEAGUE = sql<boolean>`exists (
 	select from "organisationPeople" as post
 	where post."organisationId" = "handoverParts"."organisationId" and post."userId" = handovers."successorId"
+)`
+
+/** Whether the leaver is themselves a stand-in there, or this would be their second at once. */
+export const ALREADY_LENT = sql<boolean>`exists (
+	select from "handoverParts" as lent join handovers as cover on cover.id = lent."handoverId"
+	where lent."schemeId" = "handoverParts"."schemeId" and lent.loan is not null
+		and (cover."successorId" = handovers."leaverId"
+			or (handovers.kind = 'cover' and cover."leaverId" = handovers."leaverId"))
 )`
 
 /** The parts that the caller can call off: their own, and those held for an organisation that they administer. */
@@ -175,6 +184,7 @@ export function handoverRequests(
 				then ${organisationAt('handoverParts.organisationId', now)} end`.as(
 				'organisation'
 			),
+			premisesPassed(now).as('premises'),
 			SHUT_OUT_BEFORE.as('shutOutBefore')
 		])
 }

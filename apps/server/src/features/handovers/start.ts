@@ -51,12 +51,7 @@ async function loadMemberships(
 			'standing.membershipId',
 			'standing.schemeId',
 			'memberships.endsAt as endedBefore',
-			heldFor('memberships').as('organisationId'),
-			sql<
-				string[]
-			>`array(select "premisesId" from "premisesStaff" as staff where staff."membershipId" = memberships.id)`.as(
-				'premisesIds'
-			)
+			heldFor('memberships').as('organisationId')
 		])
 		.where('standing.userId', '=', leaverId)
 		.where('standing.schemeId', 'in', schemeIds)

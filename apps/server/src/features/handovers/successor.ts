@@ -10,12 +10,18 @@ import { notify } from '#access/notify'
 import type { MembershipRow } from '#access/tables'
 import { tellMembers } from '#features/notices'
 import { hold } from '#features/organisations'
-import { attachToPremises } from '#features/premises'
+import { attachToPremises, setManager } from '#features/premises'
 
 import { APPROVED, TRUSTED } from './activities.ts'
 import { dateLeaver } from './leaver.ts'
+import { premisesPassed } from './premises.ts'
 import { editPart, leaverIn, moveTo } from './progress.ts'
-import { IS_COLLEAGUE, SHUT_OUT_BEFORE, parts } from './queries.ts'
+import {
+	ALREADY_LENT,
+	IS_COLLEAGUE,
+	SHUT_OUT_BEFORE,
+	parts
+} from './queries.ts'
 import type { Loan, Part, Terms } from './tables.ts'
 
 function termsOf({ role, permissions, presetId, endsAt }: Terms): Terms {
@@ -56,6 +62,8 @@ async function weigh(change: Change, part: Part, successorId: string) {
 		.select([
 			IS_COLLEAGUE.as('colleague'),
 			SHUT_OUT_BEFORE.as('shutOut'),
+			ALREADY_LENT.as('alreadyLent'),
+			premisesPassed(change.now).as('passed'),
 			sql<boolean>`exists (
 				select from "trustedOrganisations" as tie join schemes on schemes.id = tie."schemeId"
 				where tie."schemeId" = "handoverParts"."schemeId" and tie."organisationId" = "handoverParts"."organisationId"
@@ -74,17 +82,20 @@ async function weigh(change: Change, part: Part, successorId: string) {
 			: leaver.endsAt
 	const outlasts =
 		limit !== null && (part.kind === 'handover' || part.endsAt > limit)
+	const { colleague, passed: premises } = record
 	const onTrust =
 		record.trusted &&
-		record.colleague &&
+		colleague &&
 		!record.shutOut &&
+		!record.alreadyLent &&
 		leaver.role !== 'coordinator' &&
 		part.namedBy !== successorId &&
 		!outlasts &&
 		(!membership ||
 			membership.status === 'removed' ||
-			isDeepStrictEqual(before, terms))
-	return { present, before, terms, colleague: record.colleague, onTrust }
+			(isDeepStrictEqual(before, terms) &&
+				!premises.some(one => one.manager)))
+	return { present, before, terms, premises, colleague, onTrust }
 }
 
 type Weighed = Awaited<ReturnType<typeof weigh>>
@@ -97,7 +108,7 @@ async function bringIn(
 	weighed: Weighed
 ): Promise<void> {
 	const { schemeId } = part
-	const { present, before, terms, colleague } = weighed
+	const { present, before, terms, premises, colleague } = weighed
 	const kind = state === 'trusted' ? TRUSTED : APPROVED
 	await moveTo(change, part, state)
 	const membership = present
@@ -109,9 +120,10 @@ async function bringIn(
 			)
 	if (!present && colleague)
 		await hold(change, membership.id, part.organisationId)
-	if (!present || part.kind === 'handover')
-		for (const premisesId of part.premisesIds)
-			await attachToPremises(change, membership, premisesId)
+	for (const place of premises) {
+		await attachToPremises(change, membership, place.id)
+		if (place.manager) await setManager(change, place, membership, true)
+	}
 	if (part.kind === 'cover')
 		await editPart(change, part, {
 			loan: JSON.stringify({ before, during: terms } satisfies Loan)

@@ -4,6 +4,7 @@ import type {
 	HandoverKind,
 	HandoverState
 } from '@crime-watch/contract/handovers'
+import type { Workplace } from '@crime-watch/contract/premises'
 
 import type { MembershipRow } from '#access/tables'
 import type { Tables } from '#platform/database/tables'
@@ -40,7 +41,12 @@ declare module '#platform/database/tables' {
 			membershipId: string
 			organisationId: string | null
 			state: HandoverState
-			premisesIds: string[]
+			/** Where the leaver worked, kept once their membership has ended. */
+			premises: JSONColumnType<
+				Workplace[] | null,
+				string | null | undefined,
+				string | null
+			>
 			/** The end date that the leaver had before this handover. */
 			endedBefore: string | null
 			/** Set when it is not the scheme that ends the leaver's membership. */

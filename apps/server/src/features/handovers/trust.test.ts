@@ -10,7 +10,13 @@ import { londonInstant } from '@crime-watch/contract/london'
 
 import { editMembership, enrol, newPerson } from '#test/cast'
 import { handoverSteps } from '#test/handovers'
-import { holdFor, inDays, plan, requestIn } from '#test/organisations'
+import {
+	bringInto,
+	holdFor,
+	inDays,
+	plan,
+	requestIn
+} from '#test/organisations'
 import { startTestServer } from '#test/server'
 
 const t = await startTestServer()
@@ -80,6 +86,34 @@ test.each(
 		plan(t, scene.successor, [scene.cast])
 	)
 	expect(await progress(scene.officer)).toEqual(['waiting'])
+})
+
+test('trust covers one stand-in at a time, and none of the stand-in’s choosing', async () => {
+	const { cast, force, officer, successor } = await posting({ trusted: true })
+	const third = await bringInto(t, force, await newPerson(t))
+	const cover = (who, standIn) =>
+		t.call(who, startHandover, plan(t, standIn, [cast], { kind: 'cover' }))
+	await cover(officer, successor)
+	expect([
+		await cover(officer, third),
+		await cover(successor, third)
+	]).toMatchObject([
+		{ schemes: [{ state: 'waiting' }] },
+		{ schemes: [{ state: 'waiting' }] }
+	])
+})
+
+test('trust does not pass on a role that was only lent', async () => {
+	const { cast, force, officer, successor } = await posting({ trusted: true })
+	const standIn = await bringInto(t, force, cast.member)
+	await t.call(
+		officer,
+		startHandover,
+		plan(t, standIn, [cast], { kind: 'cover' })
+	)
+	await answer(cast)
+	await t.call(standIn, startHandover, plan(t, successor, [cast]))
+	expect(await placeOf(successor, cast)).toBeUndefined()
 })
 
 test('trust does not cover an administrator naming themselves', async () => {

@@ -146,7 +146,7 @@ const needsCoordinator: Command = {
 	name: 'needs-coordinator',
 	usage: 'needs-coordinator',
 	summary:
-		'List the schemes whose last Coordinator has left their organisation',
+		'List the schemes with no Coordinator, or whose last has left their organisation',
 	async run({ db }) {
 		const rows = await db
 			.selectFrom('strandedLeavers')
@@ -157,14 +157,27 @@ const needsCoordinator: Command = {
 			.where('closedAt', 'is', null)
 			.orderBy('reportedAt')
 			.execute()
-		if (rows.length === 0)
+		const abandoned = await db
+			.selectFrom('schemes')
+			.select('slug')
+			.where('closedAt', 'is', null)
+			.where(
+				sql<boolean>`not exists (
+					select from memberships where "schemeId" = schemes.id
+						and role = 'coordinator' and status = 'active' and "endsAt" is null
+				)`
+			)
+			.orderBy('slug')
+			.execute()
+		if (rows.length + abandoned.length === 0)
 			return 'No scheme is waiting for a new Coordinator.'
 		return [
 			...rows.map(
 				({ slug, email, reportedAt }) =>
 					`${slug.padEnd(32)} ${email} left on ${londonDay(reportedAt)}`
 			),
-			'Give each one with appoint-coordinator SLUG EMAIL. The leaver’s access then ends within a minute.'
+			...abandoned.map(({ slug }) => `${slug.padEnd(32)} has none`),
+			'Give each one with appoint-coordinator SLUG EMAIL. A leaver’s access then ends within a minute.'
 		].join('\n')
 	}
 }

@@ -12,6 +12,7 @@ import type { MembershipRow } from '#access/tables'
 import { expireOfficialBadge } from '#features/badges'
 import { forEachLocked } from '#features/members'
 import { alertPerson, tellMembers } from '#features/notices'
+import { warnNeedsCoordinator } from '#features/schemes'
 
 import { DEPARTED, LEFT_ORGANISATION, STRANDED } from './activities.ts'
 import { settleBusinessBadges } from './business-badges.ts'
@@ -166,7 +167,7 @@ async function depart(
 
 export const removeLeaver: Endpoint = writes(
 	removeColleague,
-	async (change, { server, caller, params: { organisationId, userId } }) => {
+	async (change, { caller, params: { organisationId, userId } }) => {
 		await lockOrganisation(change, organisationId)
 		if (userId !== caller.userId)
 			await assertAdministers(change.trx, organisationId, caller.userId)
@@ -190,10 +191,7 @@ export const removeLeaver: Endpoint = writes(
 				text: 'An administrator has taken you out of an organisation'
 			})
 		for (const { id } of departure.needCoordinator)
-			server.log.warn(
-				{ schemeId: id },
-				'A scheme needs a new Coordinator: run needs-coordinator'
-			)
+			warnNeedsCoordinator(change, id)
 		return departure
 	}
 )

@@ -14,7 +14,7 @@ import {
 	refreshBoards,
 	schemesShowing
 } from './boards.ts'
-import { receivers } from './reach.ts'
+import { holdVerifications, receivers } from './reach.ts'
 import type { StoredPost } from './tables.ts'
 
 /** A post for more members than this goes out in the background. */
@@ -59,6 +59,7 @@ export async function sendOut(
 	post: Sent,
 	ownIds: string[]
 ): Promise<void> {
+	if (post.audience === 'all') await holdVerifications(change)
 	const schemeIds = [...ownIds, ...(await receivers(change.trx, post))]
 	const wide = await isWide(change.trx, schemeIds)
 	const later = wide && post.audience === 'all'
@@ -89,6 +90,7 @@ async function reachEveryScheme(change: Change, postId: string): Promise<void> {
 	if (!post) return
 	// Takes turns with a mute or a loss of verification, and then with a recall.
 	await change.lock([post.schemeId])
+	await holdVerifications(change)
 	if (await toAll.forShare().executeTakeFirst())
 		await addBoards(change, post, await receivers(change.trx, post))
 }

@@ -5,6 +5,7 @@ import { createPost, getPost, listAlerts } from '@crime-watch/contract/posts'
 
 import { castOf } from '#test/cast'
 import { linkSchemes } from '#test/links'
+import { overlap } from '#test/overlap'
 import { WORDS, postHelpers } from '#test/posts'
 import { startTestServer } from '#test/server'
 import { canOpen, upload } from '#test/uploads'
@@ -58,3 +59,16 @@ test('losing verification withdraws what was sent to all and received from all, 
 	expect(await titles(pubs)).toEqual(['By link', 'Pubs to all'])
 	expect(await unread(shops.member, shops)).toEqual([2])
 })
+
+test.each(['first', 'second'])(
+	'a scheme keeps no post to all that overlaps the loss of its verification, coming %s',
+	async order => {
+		const [shops, pubs] = [await verified(), await verified()]
+		const steps: (() => Promise<unknown>)[] = [
+			() => post(shops, ALL),
+			() => t.operate('unverify-scheme', pubs.scheme.slug)
+		]
+		await overlap(t, ...(order === 'first' ? steps : steps.reverse()))
+		expect(await board(pubs)).toEqual([])
+	}
+)

@@ -14,6 +14,18 @@ import { Refusal, forbidden } from '#access/refusal'
 import { FLOWS } from '#features/links'
 import type { Db } from '#platform/database/tables'
 
+const EVERY_SCHEME = sql`hashtextextended('posts to all', 0)`
+
+/** Keeps every scheme's verification until the change ends. Take it after any lock on a scheme. */
+export async function holdVerifications({ trx }: Change): Promise<void> {
+	await sql`select pg_advisory_xact_lock_shared(${EVERY_SCHEME})`.execute(trx)
+}
+
+/** Waits for the posts to all that are on their way, and keeps others back until the change ends. */
+export async function pausePostsToAll({ trx }: Change): Promise<void> {
+	await sql`select pg_advisory_xact_lock(${EVERY_SCHEME})`.execute(trx)
+}
+
 /** The other schemes that a post reaches. One verified since it was written gets nothing of it. */
 export async function receivers(
 	db: Db,

@@ -2,6 +2,7 @@ import { sql } from 'kysely'
 
 import { type Reaction, on } from '#access/events'
 
+import { pausePostsToAll } from './reach.ts'
 import { receivedBy, withdraw } from './withdraw.ts'
 
 export const reactions: Reaction[] = [
@@ -11,12 +12,13 @@ export const reactions: Reaction[] = [
 			sql`${receivedBy(toId, fromId)} and audience = 'linked'`
 		)
 	),
-	on('verificationWithdrawn', (change, { schemeId }) =>
-		withdraw(
+	on('verificationWithdrawn', async (change, { schemeId }) => {
+		await pausePostsToAll(change)
+		await withdraw(
 			change,
 			sql`audience = 'all' and not own and ${schemeId} in (board."schemeId", posts."schemeId")`
 		)
-	),
+	}),
 	on('schemeErased', async (change, { schemeId }) => {
 		await withdraw(change, sql`board."schemeId" = ${schemeId}`)
 		// What was posted to several schemes passes to one that still shows it.

@@ -2,6 +2,7 @@ import { sql } from 'kysely'
 
 import { findGonePosts } from '@crime-watch/contract/post-sharing'
 import {
+	type AlertCounts,
 	type OpenPost,
 	countAlerts,
 	getPost,
@@ -53,12 +54,29 @@ const alerts = answers(listAlerts, async call => {
 	return { items: items.map(post => present(call, post)), next }
 })
 
-const unreadAlerts = answers(countAlerts, ({ db, scope }) =>
-	db
-		.selectFrom(unreadPosts(db, scope).as('waiting'))
-		.select(eb => eb.fn.count<number>('postId').distinct().as('unread'))
-		.executeTakeFirstOrThrow()
-)
+const unreadAlerts = answers(countAlerts, async ({ db, scope }) => {
+	const places = unreadPosts(db, scope).select(
+		sql`notifications.urgent or not mine.muted`.as('calls')
+	)
+	const { rows } = await sql<{
+		calls: boolean
+		onlyFrom: string | null
+		count: number
+	}>`
+		select calls, "onlyFrom", count(*) from (
+			select bool_or(calls) as calls,
+				case when count(*) filter (where calls) = 1 then min("schemeId") filter (where calls) end as "onlyFrom"
+			from ${places} as place group by "postId"
+		) as post group by 1, 2
+	`.execute(db)
+	const counts: AlertCounts = { unread: 0, calling: 0, onlyFrom: {} }
+	for (const { calls, onlyFrom, count } of rows) {
+		counts.unread += count
+		if (calls) counts.calling += count
+		if (onlyFrom) counts.onlyFrom[onlyFrom] = count
+	}
+	return counts
+})
 
 const one = answers(getPost, async call => {
 	const { db, scope, params } = call

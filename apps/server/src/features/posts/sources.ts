@@ -85,6 +85,10 @@ const report = writes(reportPost, async (change, { scope, params, body }) => {
 		)
 		.execute()
 	change.log(REPORTED, { schemeId, targetId: postId })
+	change.server.log.warn(
+		{ postId, schemeId: post.schemeId },
+		'A post has been reported: run list-reports'
+	)
 })
 
 export const sources: Endpoint[] = [mute, muted, unmute, report]

@@ -15,6 +15,7 @@ export {
 	visiblePremises,
 	workplacesAt
 } from './queries.ts'
+export { setManager } from './staffing.ts'
 
 export const feature: Feature = {
 	endpoints: [...reads, ...details, ...staffing],

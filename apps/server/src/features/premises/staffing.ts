@@ -31,10 +31,11 @@ import {
 import { attachToPremises, detachFromPremises } from './attach.ts'
 import { loadPremises, staffOf, visibleStaff, workplacesAt } from './queries.ts'
 
-async function setManager(
+/** Does nothing unless they are attached to it. The caller asks the policy. */
+export async function setManager(
 	change: Change,
-	{ id: premisesId, schemeId, name }: Premises,
-	{ id, userId }: MembershipRow,
+	{ id: premisesId, name }: Pick<Premises, 'id' | 'name'>,
+	{ id, schemeId, userId }: MembershipRow,
 	manager: boolean
 ): Promise<void> {
 	const changed = await change.trx

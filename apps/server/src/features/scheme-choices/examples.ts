@@ -1,4 +1,8 @@
-import { arrangeScheme } from '@crime-watch/contract/my-schemes'
+import {
+	arrangeScheme,
+	getSchemeGrouping,
+	setSchemeGrouping
+} from '@crime-watch/contract/my-schemes'
 
 import { example } from '#test/example'
 
@@ -6,5 +10,7 @@ export const examples = [
 	example(arrangeScheme, (_, { params }) => ({
 		params,
 		body: { favourite: true }
-	}))
+	})),
+	example(getSchemeGrouping),
+	example(setSchemeGrouping, () => ({ body: { grouping: 'town' as const } }))
 ]

@@ -1,9 +1,14 @@
-import { arrangeScheme } from '@crime-watch/contract/my-schemes'
+import {
+	arrangeScheme,
+	getSchemeGrouping,
+	setSchemeGrouping
+} from '@crime-watch/contract/my-schemes'
 
 import { activity } from '#access/activity'
 import { on } from '#access/events'
 import type { Feature } from '#access/feature'
-import { writes } from '#access/http/endpoint'
+import { answers, writes } from '#access/http/endpoint'
+import type { Db } from '#platform/database/tables'
 
 const ARRANGED = activity(
 	'member.arranged_scheme',
@@ -11,6 +16,20 @@ const ARRANGED = activity(
 	'changed whether the scheme is a favourite or muted',
 	{ private: true }
 )
+
+const GROUPED = activity(
+	'account.grouped_schemes',
+	'user',
+	'changed how their schemes are grouped'
+)
+
+function groupingOf(db: Db, userId: string) {
+	return db
+		.selectFrom('users')
+		.select('schemeGrouping as grouping')
+		.where('id', '=', userId)
+		.executeTakeFirstOrThrow()
+}
 
 export const feature: Feature = {
 	endpoints: [
@@ -25,6 +44,17 @@ export const feature: Feature = {
 				.where('id', '=', membershipId)
 				.execute()
 			change.log(ARRANGED, { schemeId, targetId: schemeId, detail: body })
+		}),
+		answers(getSchemeGrouping, ({ db, caller }) =>
+			groupingOf(db, caller.userId)
+		),
+		writes(setSchemeGrouping, async (change, { caller, body }) => {
+			await change.trx
+				.updateTable('users')
+				.set({ schemeGrouping: body.grouping })
+				.where('id', '=', caller.userId)
+				.execute()
+			change.log(GROUPED, { schemeId: null, targetId: caller.userId })
 		})
 	],
 	reactions: [
@@ -42,6 +72,7 @@ export const feature: Feature = {
 		)
 	],
 	exportUser: async (db, userId) => ({
+		schemeGrouping: (await groupingOf(db, userId)).grouping,
 		schemeChoices: await db
 			.selectFrom('memberships')
 			.select(['schemeId', 'favourite', 'muted'])

@@ -1,7 +1,14 @@
 import { activity } from '#access/activity'
 import type { Change } from '#access/change'
+import { on } from '#access/events'
 import type { Command } from '#access/feature'
-import { admit, changeMembership, findMembership } from '#access/membership'
+import {
+	admit,
+	anchorsScheme,
+	changeMembership,
+	coordinatorRemains,
+	findMembership
+} from '#access/membership'
 import { badField, conflict } from '#access/refusal'
 import type { SchemeRow, UserRow } from '#access/tables'
 import { OPERATOR, write } from '#access/write'
@@ -111,3 +118,23 @@ export const appointCoordinator: Command = {
 		})
 	}
 }
+
+export function warnNeedsCoordinator(
+	{ server }: Change,
+	schemeId: string
+): void {
+	server.log.warn(
+		{ schemeId },
+		'A scheme needs a new Coordinator: run needs-coordinator'
+	)
+}
+
+/** Only a reclaimed account or a due erasure can take a scheme's last Coordinator. */
+export const warnIfAbandoned = on(
+	'membershipChanged',
+	async (change, { before, after }) => {
+		if (!before || !anchorsScheme(before) || anchorsScheme(after)) return
+		if (!(await coordinatorRemains(change, after.schemeId, after.userId)))
+			warnNeedsCoordinator(change, after.schemeId)
+	}
+)

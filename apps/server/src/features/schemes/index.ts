@@ -1,12 +1,12 @@
 import type { Feature } from '#access/feature'
 
-import { appointCoordinator } from './appoint.ts'
+import { appointCoordinator, warnIfAbandoned } from './appoint.ts'
 import { closure, eraseClosedSchemes } from './closure.ts'
 import { createSchemeEndpoint } from './create.ts'
 import { editSchemeEndpoint } from './settings.ts'
 import { succession } from './succession.ts'
 
-export { schemeBySlug } from './appoint.ts'
+export { schemeBySlug, warnNeedsCoordinator } from './appoint.ts'
 export { toScheme } from './present.ts'
 export { loadScheme, openSchemeAt, updateScheme } from './update.ts'
 
@@ -17,6 +17,7 @@ export const feature: Feature = {
 		...succession,
 		...closure
 	],
+	reactions: [warnIfAbandoned],
 	commands: [appointCoordinator],
 	daily: [eraseClosedSchemes]
 }

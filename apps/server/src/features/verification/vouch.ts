@@ -52,6 +52,10 @@ export const vouching: Endpoint[] = [
 				.values({ schemeId, vouchedById: userId })
 				.execute()
 			await markVerified(change, schemeId, true, VOUCHED)
+			change.server.log.warn(
+				{ schemeId },
+				'A scheme has been vouched for: run list-schemes'
+			)
 			return await loadVerification(change.trx, scope)
 		},
 		{ locks: true }

@@ -3,7 +3,12 @@ import { expect, test } from 'vitest'
 import { setListing } from '@crime-watch/contract/directory'
 import { listJoinRequests } from '@crime-watch/contract/joining'
 import { askToLink } from '@crime-watch/contract/links'
-import { arrangeScheme, listMySchemes } from '@crime-watch/contract/my-schemes'
+import {
+	arrangeScheme,
+	getSchemeGrouping,
+	listMySchemes,
+	setSchemeGrouping
+} from '@crime-watch/contract/my-schemes'
 import { createPost, listPosts, readPost } from '@crime-watch/contract/posts'
 import { editScheme } from '@crime-watch/contract/schemes'
 
@@ -39,7 +44,9 @@ test('favourites and muting follow the person to each device, and are theirs alo
 	const socket = await openSocket(t, member)
 	await t.call(member, arrangeScheme, { params, body: { favourite: true } })
 	await t.call(member, arrangeScheme, { params, body: { muted: true } })
-	expect(await socket.next('changed')).toMatchObject({ topics: ['schemes'] })
+	expect(await socket.next('changed')).toMatchObject({
+		topics: ['schemes', 'posts']
+	})
 	expect(await schemesOf(member)).toMatchObject([
 		{ favourite: true, muted: true }
 	])
@@ -52,6 +59,17 @@ test('favourites and muting follow the person to each device, and are theirs alo
 	expect(await schemesOf(member)).toMatchObject([
 		{ favourite: false, muted: false }
 	])
+})
+
+test('the grouping follows the person to each device, and is theirs alone', async () => {
+	const { member, coordinator } = await castOf(t)
+	const socket = await openSocket(t, member)
+	await t.call(member, setSchemeGrouping, { body: { grouping: 'town' } })
+	expect(await socket.next('changed')).toMatchObject({ topics: ['me'] })
+	expect([
+		await t.call(member, getSchemeGrouping),
+		await t.call(coordinator, getSchemeGrouping)
+	]).toEqual([{ grouping: 'town' }, { grouping: 'pressing' }])
 })
 
 test('a muted scheme raises only urgent posts, which are counted apart', async () => {

@@ -15,6 +15,6 @@ export function useBarCounts(): Partial<Record<Destination['name'], number>> {
 	return {
 		Home: chosen ? waitingIn(chosen) : 0,
 		MySchemes: elsewhere,
-		Alerts: alerts?.unread
+		Alerts: alerts?.calling
 	}
 }

@@ -32,7 +32,8 @@ export function FileRow({ file }: { file: LibraryFile }): ReactNode {
 	return (
 		<AttachmentRow
 			file={file.attachment}
-			note={`${file.addedBy.displayName} · ${sayWhen(file.createdAt)}`}
+			note={sayWhen(file.createdAt)}
+			addedBy={file.addedBy}
 			actions={[
 				{
 					label: 'Remove',

@@ -102,6 +102,14 @@ export function RequestCard({
 								.join(', ')
 				}
 			/>
+			<Detail
+				label='Premises'
+				value={request.premises
+					.map(({ name, manager }) =>
+						manager ? `${name} (as its manager)` : name
+					)
+					.join(', ')}
+			/>
 			<YesOrNo
 				yes='Approve'
 				about={`${successor.displayName} for ${scheme.name}`}

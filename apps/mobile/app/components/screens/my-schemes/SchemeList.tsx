@@ -7,12 +7,12 @@ import { PagedList } from '@/components/ui/list/PagedList'
 
 import { useChosenScheme } from '@/hooks/useChosenScheme'
 import { useMySchemes } from '@/hooks/useMySchemes'
-import { usePreferences } from '@/hooks/usePreferences'
 import { optionsFrom } from '@/utils/options'
 import { matches } from '@/utils/words'
 
 import { SchemeRow } from './SchemeRow'
 import { arrange } from './arrange'
+import { useGrouping } from './useGrouping'
 
 const GROUP_FROM = 4
 const SEARCH_FROM = 7
@@ -40,16 +40,16 @@ export function SchemeList({
 }: Props): ReactNode {
 	const read = useMySchemes()
 	const { chosen, choose } = useChosenScheme()
-	const { schemeGrouping, setSchemeGrouping } = usePreferences()
 	const [search, setSearch] = useState('')
 	const grouped = read.schemes.length >= GROUP_FROM
 	const searchable = read.schemes.length >= SEARCH_FROM || !!search
 	const regroupable = grouped && !brief
+	const [grouping, regroup] = useGrouping(regroupable)
 	const items = arrange(
 		read.schemes.filter(({ scheme, forceName }) =>
 			matches(search, scheme.name, scheme.town, forceName)
 		),
-		regroupable ? schemeGrouping : 'pressing'
+		grouping
 	)
 	return (
 		<PagedList
@@ -70,8 +70,8 @@ export function SchemeList({
 							<Chips
 								label='Group by'
 								options={GROUPINGS}
-								value={schemeGrouping}
-								onChange={setSchemeGrouping}
+								value={grouping}
+								onChange={regroup}
 							/>
 						)}
 					</>

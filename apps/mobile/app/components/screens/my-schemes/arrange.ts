@@ -1,7 +1,6 @@
 import { fold } from '@crime-watch/contract/fold'
-import type { MyScheme } from '@crime-watch/contract/my-schemes'
+import type { MyScheme, SchemeGrouping } from '@crime-watch/contract/my-schemes'
 
-import type { SchemeGrouping } from '@/store/preferences/preferences.slice'
 import { callsFrom } from '@/utils/waiting'
 
 export interface Placed {

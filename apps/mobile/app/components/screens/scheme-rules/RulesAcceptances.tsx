@@ -81,6 +81,7 @@ export function RulesAcceptances(): ReactNode {
 						avatar={<PersonAvatar person={row.person} />}
 						title={row.person.displayName}
 						badge={row.person.badge}
+						personRole={row.role}
 						preview={lastAccepted(row)}
 						trailing={
 							row.waiting ? (
