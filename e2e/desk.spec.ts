@@ -70,6 +70,13 @@ test('an officer clears a morning’s work in four schemes at a desk, without sw
 	await expect(row(page, /Clash/)).toHaveCount(0)
 	await button(page, 'Back').click()
 
+	await row(page, /^Search galleries/).click()
+	await button(page, 'I understand').click()
+	await page.getByRole('searchbox', { name: 'Name or alias' }).fill('brindel')
+	await button(page, 'Search').click()
+	await expect(row(page, /Nola Brindle.*Market Aldren/)).toBeVisible()
+	await button(page, 'Back').click()
+
 	await row(page, /^All incidents/).click()
 	await chip(page, 'Open').click()
 	await button(page, 'Filter').click()
@@ -197,6 +204,10 @@ test('a Coordinator answers requests in place', async ({ newPhone }) => {
 		await row(page, `${answer} ${name}`).click()
 		await expect(page.getByText('All of those are done')).toBeVisible()
 	}
+	await chip(page, 'Links').click()
+	await row(page, /Watch/).click()
+	await row(page, /^Accept /).click()
+	await expect(page.getByText('You are now linked with')).toBeVisible()
 	await chip(page, 'Joining').click()
 	const approvals = row(page, /^Approve /)
 	await expect(approvals.first()).toBeVisible()

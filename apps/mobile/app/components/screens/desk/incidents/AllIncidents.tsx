@@ -4,7 +4,10 @@ import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 
 import { listMyIncidents } from '@crime-watch/contract/desk'
-import type { IncidentStatus } from '@crime-watch/contract/incidents'
+import {
+	INCIDENT_STATUS_LABELS,
+	type IncidentStatus
+} from '@crime-watch/contract/incidents'
 import { listMyOrganisations } from '@crime-watch/contract/organisations'
 
 import { TablePage } from '@/components/layout/table/TablePage'
@@ -23,7 +26,6 @@ import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { counted, sayWhen } from '@/utils/words'
 
 import { StatusChips } from '../../incidents/StatusChips'
-import { StatusTag } from '../../incidents/StatusTag'
 import { incidentTitle } from '../../incidents/describe-incident'
 import { FromScheme } from '../FromScheme'
 import { LeftOut } from '../LeftOut'
@@ -164,10 +166,7 @@ export function AllIncidents(): ReactNode {
 						{choosing ? (
 							<TickRow
 								label={incidentTitle(incident)}
-								hint={sayWhen(incident.occurredAt)}
-								trailing={
-									<StatusTag status={incident.status} />
-								}
+								hint={`${sayWhen(incident.occurredAt)} · ${INCIDENT_STATUS_LABELS[incident.status]}`}
 								{...ticks.one(incident)}
 							/>
 						) : (
