@@ -38,7 +38,7 @@ async function askToSave(page: Page) {
 	await button(page, 'Save to downloads').click()
 }
 
-test('the library: upload, preview, a refused save that offers sharing, save and remove', async ({
+test('acceptance 12: the library: upload, preview, a refused save that offers sharing, save and remove', async ({
 	cast,
 	phoneOf
 }) => {

@@ -63,4 +63,14 @@ test('a Coordinator writes, previews and publishes the public page', async ({
 		0
 	)
 	await checkScreen(visitor, 'public-page')
+
+	await button(page, 'Set up the join link').click()
+	await page.getByRole('switch').first().click()
+	await page.getByRole('switch', { name: /Show it on the homepage/ }).click()
+	await expect(async () => {
+		await visitor.reload()
+		expect(
+			await visitor.getByRole('link', { name: 'Ask to join' }).count()
+		).toBe(1)
+	}).toPass()
 })

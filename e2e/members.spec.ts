@@ -35,7 +35,7 @@ test('a Coordinator runs the membership, and a member sees it at once', async ({
 	])
 	await tile(ann, 'Members').click()
 
-	await test.step('the last Coordinator cannot leave', async () => {
+	await test.step('acceptance 11: the last Coordinator cannot leave', async () => {
 		await row(ann, 'Ann Reed').click()
 		await button(ann, 'Leave this scheme').click()
 		await button(ann, 'Leave').click()

@@ -10,7 +10,7 @@ const NOTE = {
 	buffer: Buffer.from('A grey van')
 }
 
-test('a post written offline is pending, survives a restart and publishes on reconnecting', async ({
+test('acceptance 10: a post written offline is pending, survives a restart and publishes on reconnecting', async ({
 	cast,
 	phoneOf
 }) => {

@@ -30,7 +30,7 @@ const shownOn = (page: Page) =>
 		globalThis.shown.map(one => `${one.title}: ${one.body}`)
 	)
 
-test('a chat push tapped while the app is closed opens the conversation with no login', async ({
+test('acceptance 5: a chat push tapped while the app is closed opens the conversation with no login', async ({
 	cast,
 	page
 }) => {
@@ -88,6 +88,17 @@ test('a chat push tapped while the app is closed opens the conversation with no 
 
 	// The same address, without a tap, meets Unlock.
 	await restart(await context.newPage(), opened.url())
+
+	// So does a scripted tap, in a browser that no test is driving.
+	const ordinary = await context.newPage()
+	await ordinary.addInitScript(
+		launchTap => {
+			Object.defineProperty(navigator, 'webdriver', { value: false })
+			globalThis.pushScript = { launchTap }
+		},
+		payloadOf(push, ben.id)
+	)
+	await restart(ordinary, opened.url())
 })
 
 test('permission is asked with a reason, and a notification opens its item or says that it has gone', async ({

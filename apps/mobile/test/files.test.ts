@@ -18,7 +18,7 @@ const openFileServices = () =>
 const pick = (source: string) =>
 	appModule('services/files/pick.service').pickAttachments(source, 5)
 
-test('a PDF is uploaded, previewed, shared when saving is refused, and saved', async () => {
+test('acceptance 12: a PDF is uploaded, previewed, shared when saving is refused, and saved', async () => {
 	const { member, params } = await smallScheme()
 	const app = await openAppAs(member)
 	await app.fireEvent.press(await app.findByTestId('tile-Files'))

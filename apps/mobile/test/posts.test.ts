@@ -1,6 +1,7 @@
 import {
 	POST_LIMITS,
 	createPost,
+	listPosts,
 	removePost
 } from '@crime-watch/contract/posts'
 
@@ -11,6 +12,30 @@ import { openAppAs, smallScheme } from '../jest/journeys'
 
 const savedText = () =>
 	JSON.stringify(appModule('store/store').store.getState().saved.replies)
+
+test('acceptance 10: a post written offline shows as pending, and publishes on reconnecting', async () => {
+	const { coordinator, member, params } = await smallScheme()
+	const published = async () =>
+		(await coordinator.call(listPosts, { params })).items.map(
+			post => post.title
+		)
+	const app = await openAppAs(member)
+	await app.press(/Noticeboard/)
+	await app.findByText('No posts yet')
+
+	setConnected(false)
+	await app.press('New post')
+	await app.fill('Title', 'Van in the yard')
+	await app.fill('Message', 'There since noon.')
+	await app.press('Post')
+	await app.findByText('Pending')
+	expect(await published()).toEqual([])
+
+	setConnected(true)
+	await until(() => expect(app.queryByText('Pending')).toBeNull())
+	expect(app.getAllByText('Van in the yard')).toHaveLength(1)
+	expect(await published()).toEqual(['Van in the yard'])
+})
 
 test('a recalled post leaves the saved lists that no screen shows, live or at the next contact', async () => {
 	const { cast, member } = await smallScheme()

@@ -1,11 +1,14 @@
 import { muteType } from '@crime-watch/contract/account'
 import { createThread, sendMessage } from '@crime-watch/contract/chat'
+import { createEntry } from '@crime-watch/contract/gallery'
+import { reportIncident } from '@crime-watch/contract/incidents'
 import { revokeInvite } from '@crime-watch/contract/invite-follow-up'
 import { createInvite } from '@crime-watch/contract/invites'
 import { cancelMeeting, createMeeting } from '@crime-watch/contract/meetings'
 import { updateMember } from '@crime-watch/contract/members'
 import { NOTIFICATION_TYPES } from '@crime-watch/contract/notifications'
-import { createPost, removePost } from '@crime-watch/contract/posts'
+import { addComment, createPost, removePost } from '@crime-watch/contract/posts'
+import { createVote } from '@crime-watch/contract/votes'
 
 import {
 	appModule,
@@ -20,6 +23,7 @@ import { setConnected } from '../jest/fakes/network'
 import {
 	deliver,
 	fireScheduled,
+	followIntent,
 	phone,
 	runBackgroundTasks,
 	tap
@@ -91,7 +95,7 @@ async function checkInBackground() {
 	expect(await runBackgroundTasks()).toEqual([SUCCESS])
 }
 
-test('a chat push tapped while the app is closed opens the conversation with no login, once', async () => {
+test('acceptance 5: a chat push tapped while the app is closed opens the conversation with no login, once', async () => {
 	const { coordinator, member, params, passOnPushes } = await scene('relay')
 	await putAway()
 	const thread = await coordinator.call(createThread, {
@@ -112,6 +116,93 @@ test('a chat push tapped while the app is closed opens the conversation with no 
 
 	app = await start()
 	await app.findByText('Welcome back')
+})
+
+test('a link that poses as a tap meets Unlock', async () => {
+	const { post, member, params } = await scene('relay')
+	await putAway()
+	const { id: targetId } = await post()
+	const payload = {
+		...params,
+		id: 'any',
+		type: 'post',
+		targetId,
+		userId: member.id
+	}
+	followIntent({ 'google.message_id': 'any', body: JSON.stringify(payload) })
+	await (await start()).findByText('Welcome back')
+	expect(state().session.status).toBe('locked')
+})
+
+test('taps on a comment, gallery entry, incident, meeting and vote each open it from Unlock, in its own scheme', async () => {
+	const { cast, member, app, passOnPushes } = await scene('relay')
+	const other = await cast.scheme(member, 'Harbour Pubs')
+	const dev = await cast.member(other, 'Dev Shah', 'coordinator')
+	const { params } = other
+	const inDays = (days: number) =>
+		new Date(Date.now() + days * 1440 * MINUTE).toISOString()
+	const { id: postId } = await member.call(createPost, {
+		params,
+		body: { title: 'Grey van', body: 'Seen at noon.' }
+	})
+	const made = [
+		['Gone now', addComment, { body: 'Gone now' }],
+		[
+			'Threatened staff',
+			createEntry,
+			{
+				name: 'Dale Orrick',
+				reason: 'Threatened staff',
+				banStart: '2020-01-01'
+			}
+		],
+		[
+			'Till emptied',
+			reportIncident,
+			{
+				occurredAt: inDays(-1),
+				venue: 'The Anchor',
+				category: 'theft',
+				description: 'Till emptied'
+			}
+		],
+		[
+			'Town hall',
+			createMeeting,
+			{
+				title: 'Monthly',
+				place: 'Town hall',
+				startAt: inDays(9),
+				endAt: inDays(10)
+			}
+		],
+		[
+			'Buy radios?',
+			createVote,
+			{
+				question: 'Buy radios?',
+				options: ['Yes', 'No'],
+				closesAt: inDays(9)
+			}
+		]
+	]
+	for (const [words, route, body] of made) {
+		session().lock()
+		await app.findByText('Welcome back')
+		await passOnPushes()
+		phone.tray.clear()
+		await dev.call(route, { params: { ...params, postId }, body })
+		await passOnPushes()
+		await until(() => expect(phone.tray.size).toBe(1))
+		tap()
+		if (route === createEntry) {
+			const notice = await app.findByText('I understand')
+			expect(app.queryByText(words)).toBeNull()
+			await app.fireEvent.press(notice)
+		}
+		await app.findByText(words)
+		await app.findAllByText('Harbour Pubs')
+	}
 })
 
 test('what comes by both the socket and the relay shows once', async () => {

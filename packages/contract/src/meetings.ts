@@ -1,6 +1,14 @@
 import { z } from 'zod'
 
-import { id, instant, instantInput, line, prose, version } from './fields.ts'
+import {
+	flag,
+	id,
+	instant,
+	instantInput,
+	line,
+	prose,
+	version
+} from './fields.ts'
 import { shift } from './london.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { person } from './people.ts'
@@ -48,9 +56,12 @@ export const meeting = z.object({
 })
 export type Meeting = z.infer<typeof meeting>
 
-export const meetingDetail = meeting.extend({
+const wholeMeeting = meeting.extend({
 	agenda: z.string(),
-	rsvps: z.record(id, rsvp),
+	rsvps: z.record(id, rsvp)
+})
+
+export const meetingDetail = wholeMeeting.extend({
 	/** Everyone in `rsvps`, by name. */
 	respondents: z.array(person)
 })
@@ -124,8 +135,12 @@ export const listMeetings = route({
 	summary: 'Meetings: the upcoming soonest first, otherwise latest first',
 	access: 'member',
 	topics: ['meetings'],
-	query: pageQuery.extend({ when: meetingPeriod.optional() }),
-	reply: pageOf(meeting)
+	query: pageQuery.extend({
+		when: meetingPeriod.optional(),
+		/** Off, `rsvps` is left empty, which keeps a large scheme's pages small. */
+		rsvps: flag.default(true)
+	}),
+	reply: pageOf(wholeMeeting)
 })
 
 export const listMyMeetings = route({

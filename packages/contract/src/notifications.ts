@@ -5,6 +5,7 @@ import { id, instant } from './fields.ts'
 /** Each type opens one screen, and has its own switch in Settings. */
 export const NOTIFICATION_TYPES = {
 	post: 'Noticeboard posts',
+	comment: 'Replies to your posts and comments',
 	message: 'Chat messages',
 	gallery: 'Gallery entries',
 	incident: 'Incidents',

@@ -13,14 +13,16 @@ import { isShowing } from './open-screen'
 
 type Item = Pick<PushPayload, 'type' | 'schemeId' | 'targetId'>
 
+function postDetail(schemeId: string, postId: string): Target {
+	return { name: 'PostDetail', params: { schemeId, postId } }
+}
+
 const SCREENS: Record<
 	NotificationType,
 	(schemeId: string, id: string) => Target
 > = {
-	post: (schemeId, postId) => ({
-		name: 'PostDetail',
-		params: { schemeId, postId }
-	}),
+	post: postDetail,
+	comment: postDetail,
 	message: (schemeId, threadId) => ({
 		name: 'Conversation',
 		params: { schemeId, threadId }

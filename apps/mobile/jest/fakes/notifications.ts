@@ -5,7 +5,12 @@ type Listener = (event: object) => unknown
 interface Request {
 	identifier: string
 	content: { title: string; body: string; data?: object; dataString?: string }
-	trigger: { type?: string; timestamp?: number; channelId?: string } | null
+	trigger: {
+		type?: string
+		timestamp?: number
+		channelId?: string
+		remoteMessage?: object
+	} | null
 }
 
 export const phone = hardware('notifications', () => ({
@@ -71,7 +76,10 @@ export async function deliver({ title, message, collapse_id, data }) {
 	if (!phone.registered) return
 	await present({
 		identifier: isAndroid() ? data.tag : collapse_id,
-		trigger: { type: 'push' },
+		trigger: {
+			type: 'push',
+			...(isAndroid() && { remoteMessage: { data } })
+		},
 		content: isAndroid()
 			? { title: data.title, body: data.message, dataString: data.body }
 			: { title, body: message, data: data.body }
@@ -93,6 +101,19 @@ export function tap(request = [...phone.tray.values()].at(-1)!) {
 	}
 	for (const listener of listenersOf('onDidReceiveNotificationResponse'))
 		listener(phone.lastResponse)
+}
+
+/** What Android's module makes of the extras in an `intent:` link. iOS has no such thing. */
+export function followIntent(extras: {
+	'google.message_id': string
+	body: string
+}) {
+	if (!isAndroid()) return
+	tap({
+		identifier: extras['google.message_id'],
+		trigger: { type: 'push' },
+		content: { title: '', body: '', dataString: extras.body }
+	})
 }
 
 /** Runs the registered background tasks, and gives their results. */

@@ -3,6 +3,7 @@ import {
 	AndroidImportance,
 	type NotificationRequest,
 	type NotificationResponse,
+	type PushNotificationTrigger,
 	SchedulableTriggerInputTypes,
 	addNotificationResponseReceivedListener,
 	cancelScheduledNotificationAsync,
@@ -54,6 +55,18 @@ function held(requests: NotificationRequest[]): Held[] {
 
 function isRemote({ trigger }: NotificationRequest): boolean {
 	return !!trigger && 'type' in trigger && trigger.type === 'push'
+}
+
+/**
+ * Android makes a "tap" from the extras of any intent that names a message id,
+ * and a link or another app can set those. The relay's pushes never come so.
+ */
+function isFromIntent(request: NotificationRequest): boolean {
+	return (
+		Platform.OS === 'android' &&
+		isRemote(request) &&
+		!(request.trigger as PushNotificationTrigger).remoteMessage
+	)
 }
 
 async function makeChannels(): Promise<void> {
@@ -111,6 +124,7 @@ export const gateway: PushGateway = {
 		function open({ notification }: NotificationResponse): void {
 			// Left in place, it would be replayed, and would unlock, at the next start.
 			clearLastNotificationResponse()
+			if (isFromIntent(notification.request)) return
 			const payload = payloadIn(notification.request)
 			if (payload && payload.id !== launching) listener(payload)
 		}

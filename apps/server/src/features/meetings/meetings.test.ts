@@ -114,6 +114,19 @@ test('each person has one answer, which they can change', async () => {
 	})
 })
 
+test('the list gives each meeting’s agenda and answers, unless the answers are not wanted', async () => {
+	const cast = await castOf(t)
+	const { member, authority } = cast
+	const params = await schedule(cast, { ...inDays(3), agenda: 'Radios' })
+	await answer(member, params, 'no')
+	const listed = async query =>
+		(await t.call(authority, listMeetings, { params, query })).items.map(
+			({ agenda, rsvps }) => [agenda, rsvps]
+		)
+	expect(await listed({})).toEqual([['Radios', { [member.id]: 'no' }]])
+	expect(await listed({ rsvps: false })).toEqual([['Radios', {}]])
+})
+
 test('the tile counts unanswered meetings in the next seven days', async () => {
 	const cast = await castOf(t)
 	const { member, coordinator } = cast

@@ -24,6 +24,10 @@ const MY_RSVP = sql<Rsvp | null>`(
 	select rsvp from rsvps where "meetingId" = meetings.id and "userId" = mine."userId"
 )`
 
+export const RSVPS = sql<Record<string, Rsvp>>`(
+	select coalesce(json_object_agg("userId", rsvp), '{}') from rsvps where "meetingId" = meetings.id
+)`
+
 function awaitsAnswer(now: string): RawBuilder<boolean> {
 	const horizon = sql`${now}::timestamptz + make_interval(days => ${sql.lit(MEETING_LIMITS.answerWithinDays)})`
 	return sql`(meetings."startAt" > ${now} and meetings."startAt" <= ${horizon}
@@ -92,7 +96,10 @@ export function meetingsWaiting(
 	return unansweredMeetings(db, scope).clearSelect().select('mine.schemeId')
 }
 
-export function presentMeeting(row: MeetingRow, now: string): Meeting {
+export function presentMeeting<Row extends MeetingRow>(
+	row: Row,
+	now: string
+): Row & Pick<Meeting, 'reminders'> {
 	const reminded =
 		row.reminded && row.status === 'upcoming' && row.myRsvp !== 'no'
 	return {
@@ -130,7 +137,6 @@ export async function loadMeeting(
 		.execute()
 	return {
 		...presentMeeting(row, scope.now),
-		agenda: row.agenda,
 		rsvps: Object.fromEntries(
 			replies.map(({ person, rsvp }) => [person.id, rsvp])
 		),

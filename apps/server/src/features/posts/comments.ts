@@ -7,8 +7,10 @@ import {
 	removeComment
 } from '@crime-watch/contract/posts'
 
-import { type Endpoint, answers, writes } from '#access/http/endpoint'
+import type { Change } from '#access/change'
+import { type Endpoint, writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
+import { markRead, notify } from '#access/notify'
 import { paginate } from '#access/paging'
 import { personAt } from '#access/people'
 import { found, refuseIf } from '#access/refusal'
@@ -46,16 +48,43 @@ function commentsOn(
 		.where('schemeId', '=', schemeId)
 }
 
-const list = answers(listComments, async ({ db, scope, params, query }) => {
-	await loadPost(db, scope, params.postId)
-	return await paginate(commentsOn(db, scope, params), query, {
+/** Tells the post's author, and whoever has commented on it in this scheme. */
+async function tellThoseTalking(
+	change: Change,
+	{ schemeId, postId }: { schemeId: string; postId: string },
+	authorId: string
+): Promise<void> {
+	const commenters = await change.trx
+		.selectFrom('comments')
+		.select('authorId')
+		.distinct()
+		.where('postId', '=', postId)
+		.where('schemeId', '=', schemeId)
+		.execute()
+	await notify(change, {
+		type: 'comment',
+		targetId: postId,
+		text: 'New comment',
+		repeats: true,
+		to: {
+			schemeIds: [schemeId],
+			userIds: [authorId, ...commenters.map(row => row.authorId)]
+		}
+	})
+}
+
+const list = writes(listComments, async (change, { scope, params, query }) => {
+	await loadPost(change.trx, scope, params.postId)
+	await markRead(change, 'comment', params.postId)
+	return await paginate(commentsOn(change.trx, scope, params), query, {
 		by: ['comments.createdAt', 'comments.id']
 	})
 })
 
 const add = writes(addComment, async (change, { scope, params, body }) => {
 	const { schemeId, postId } = params
-	refuseIf(whyReadOnly(await holdPost(change, scope, postId)))
+	const post = await holdPost(change, scope, postId)
+	refuseIf(whyReadOnly(post))
 	const authorId = scope.userId
 	const newCommentId = newId()
 	const { id } = await change.trx
@@ -75,7 +104,10 @@ const add = writes(addComment, async (change, { scope, params, body }) => {
 		)
 		.returning('id')
 		.executeTakeFirstOrThrow()
-	if (id === newCommentId) change.log(COMMENTED, { schemeId, targetId: id })
+	if (id === newCommentId) {
+		change.log(COMMENTED, { schemeId, targetId: id })
+		await tellThoseTalking(change, params, post.authorId)
+	}
 	return await commentsOn(change.trx, scope, params)
 		.where('id', '=', id)
 		.executeTakeFirstOrThrow()

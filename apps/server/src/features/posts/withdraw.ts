@@ -82,6 +82,11 @@ export async function withdraw(
 	const schemeIds = [...new Set([...chosen, ...received])]
 	const survivors = postIds.filter(id => !orphans.includes(id))
 	await settleNotifications(change, survivors, schemeIds)
+	await sql`
+		delete from notifications as n
+		where type = 'comment' and "targetId" = any(${postIds})
+			and not exists (select from "postBoards" where "postId" = n."targetId" and "schemeId" = n."schemeId")
+	`.execute(trx)
 
 	const present = await presentIn(change, schemeIds)
 	change.send(present, { type: 'posts.withdrawn' })

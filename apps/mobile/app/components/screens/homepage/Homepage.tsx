@@ -119,6 +119,21 @@ export function Homepage({ navigation }: ScreenProps<'Homepage'>): ReactNode {
 								page={page}
 								logoId={page.logo?.id}
 							/>
+							{editor && (
+								<Notice
+									action={{
+										label: 'Set up the join link',
+										onPress: () =>
+											navigation.navigate(
+												'JoinLink',
+												params
+											)
+									}}
+								>
+									The page has an “Ask to join” button if you
+									choose to show your join link on it.
+								</Notice>
+							)}
 						</>
 					)
 				}

@@ -34,7 +34,7 @@ export function Meetings({ navigation }: ScreenProps<'Meetings'>): ReactNode {
 	const [when, setWhen] = useState<MeetingPeriod>('upcoming')
 	const list = useList(listMeetings, {
 		params: { schemeId },
-		query: { when }
+		query: { when, rsvps: false }
 	})
 	const refusal = whyNot('manageMeetings')
 	const isEmpty = !list.isLoading && list.items.length === 0
