@@ -23,7 +23,8 @@ const COMMANDS = {
 		['apps/mobile/checks/prebuild.ts']
 	],
 	'check-package': [['scripts/check-package.ts']],
-	bench: [['bench/main.ts']]
+	bench: [['bench/main.ts']],
+	faults: [['faults/main.ts']]
 }
 
 const env = {

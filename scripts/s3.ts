@@ -37,6 +37,8 @@ export async function startS3(): Promise<
 		'filer.localSocket': join(folder, 'filer.sock'),
 		's3.localSocket': join(folder, 's3.sock'),
 		's3.port.iceberg': 0,
+		// Otherwise a restart waits to elect its only master.
+		'master.peers': 'none',
 		'master.volumeSizeLimitMB': 64,
 		'volume.max': 200
 	}

@@ -7,6 +7,7 @@ import type { Server } from '#access/feature'
 import { serveApi } from '#access/http/api'
 import { sendError, sendNotFound } from '#access/http/errors'
 import { serveSockets } from '#access/sockets/socket-route'
+import { startInstanceSweeps } from '#access/sweeps'
 import { webApp } from '#platform/http/web-app'
 import { pageAssets } from '#platform/pages/page'
 import type { Platform } from '#platform/platform'
@@ -73,6 +74,11 @@ export async function buildApp(
 			})
 	await http.register(webApp, { config })
 
+	const stopSweeping = startInstanceSweeps(server)
+	http.addHook('onClose', (_, done) => {
+		stopSweeping()
+		done()
+	})
 	await platform.jobs.start(
 		features
 			.flatMap(feature => feature.jobs ?? [])

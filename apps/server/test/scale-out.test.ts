@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto'
+import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
 import { getAttachmentLink } from '@crime-watch/contract/attachments'
@@ -282,5 +284,16 @@ describe.runIf(onPostgres && hasS3)('two instances', () => {
 		await one.process.stop('SIGKILL')
 		expect(await socket.closed).toBe(SOCKET_CLOSE.catchUp)
 		expect(await statusOf(say(two, ann, 'Carrying on.'))).toBe(200)
+	})
+
+	test('each clear their own disk of uploads that a crash cut short', async () => {
+		await one.process.stop('SIGKILL')
+		const folder = join(one.settings.DATA_DIR, 'incoming')
+		await mkdir(folder, { recursive: true })
+		for (const name of ['old', 'new'])
+			await writeFile(join(folder, name), 'A')
+		await utimes(join(folder, 'old'), 0, 0)
+		await one.start()
+		await expect.poll(() => readdir(folder), PATIENTLY).toEqual(['new'])
 	})
 })

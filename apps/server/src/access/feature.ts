@@ -57,6 +57,8 @@ export interface Feature {
 	everyMinute?: Sweep[]
 	/** Runs just after midnight in London. */
 	daily?: Sweep[]
+	/** For what is on an instance's own disk. Each runs it at its start, then hourly. */
+	onEachInstance?: Sweep[]
 	counts?: TileCount[]
 	commands?: Command[]
 	/** The sections that it adds to a person's download of their own data. */

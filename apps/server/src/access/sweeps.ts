@@ -2,7 +2,9 @@ import type { Command, Feature, Job, Server, Sweep } from './feature.ts'
 import { badField } from './refusal.ts'
 import { sweepThrottles } from './throttle.ts'
 
-type Schedule = 'everyMinute' | 'daily'
+type Schedule = 'everyMinute' | 'daily' | 'onEachInstance'
+
+const HOUR_MS = 3_600_000
 
 /** Runs every feature's sweeps. One that fails does not hold up the rest. */
 export async function runSweeps(
@@ -17,6 +19,18 @@ export async function runSweeps(
 			(error: unknown) => failures.push(error)
 		)
 	if (failures.length > 0) throw failures[0]
+}
+
+/** A job goes to one instance alone, so these keep their own time. Gives the way to stop. */
+export function startInstanceSweeps(server: Server): () => void {
+	const sweep = (): void => {
+		runSweeps(server, 'onEachInstance').catch((err: unknown) => {
+			server.log.warn({ err }, 'Could not tidy the data folder')
+		})
+	}
+	sweep()
+	const timer = setInterval(sweep, HOUR_MS).unref()
+	return () => clearInterval(timer)
 }
 
 const jobs: Job[] = [

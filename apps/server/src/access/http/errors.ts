@@ -2,11 +2,16 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
 import type { ErrorReply } from '@crime-watch/contract/route'
 
+import { StorageError } from '#platform/storage/storage'
+
 import { Refusal } from '../refusal.ts'
 import { errorCode } from '../write.ts'
 
 const DISK_FULL = /^(53100|ENOSPC)$/
-const DATABASE_AWAY = /^(08|57P0|ECONN)/
+const DATABASE_AWAY = /^(08|57P0|ECONN|EPIPE)/
+/** pg gives these no code. */
+const CONNECTION_LOST =
+	/^(Connection terminated|Client .* not queryable|timeout exceeded when trying to connect)/
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
 	if (error instanceof Refusal) return error
@@ -34,7 +39,13 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
 			'disk_full',
 			'The server has run out of space, so nothing was saved. Tell whoever runs it.'
 		)
-	if (DATABASE_AWAY.test(code))
+	if (error instanceof StorageError)
+		return new Refusal(
+			503,
+			'unavailable',
+			'Files are not available just now. Try again in a moment.'
+		)
+	if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(error.message))
 		return new Refusal(
 			503,
 			'unavailable',

@@ -46,7 +46,8 @@ export const feature: Feature = {
 	endpoints: [upload, link, content],
 	reactions,
 	jobs: [removeFiles],
-	daily: [sweepAbandoned, sweepIncoming],
+	daily: [sweepAbandoned],
+	onEachInstance: [sweepIncoming],
 	exportUser: async (db, userId) => ({
 		uploads: await db
 			.selectFrom('attachments')

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { expect, test, vi } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 
 import { testClock } from '#test/clock'
 import { onPostgres } from '#test/database'
@@ -100,6 +100,25 @@ test('cron keeps London time, and missed runs become one', async () => {
 	expect(run).toHaveBeenCalledTimes(2)
 	await later(24 * HOUR)
 	expect(run).toHaveBeenCalledTimes(3)
+})
+
+test('a cron job whose next run was never booked carries on, with no restart', async () => {
+	vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
+	onTestFinished(() => void vi.useRealTimers())
+	const { db } = await started({ poll: true, queue: { cron: '0 3 * * *' } })
+	const booked = sql`from pgboss.job where name = 'work'`
+	for (let loss = 0; loss < 2; loss++) {
+		await sql`delete ${booked}`.execute(db)
+		await expect
+			.poll(
+				async () => {
+					vi.advanceTimersByTime(30_000)
+					return (await sql`select ${booked}`.execute(db)).rows
+				},
+				{ timeout: 10_000 }
+			)
+			.toHaveLength(1)
+	}
 })
 
 test('a woken queue works through its backlog', async () => {

@@ -85,6 +85,11 @@ export async function openJobs(
 		if (polling) runnerFor(queue).run().catch(report)
 	}
 
+	// Each run books the next, so a fault between the two would end the chain.
+	async function keepCronsBooked(): Promise<void> {
+		for (const runner of runners.values()) await runner.bookNextRun()
+	}
+
 	function repeat(chore: () => Promise<void>, everyMs: number): void {
 		let running = false
 		const tick = () => {
@@ -130,6 +135,7 @@ export async function openJobs(
 			polling = true
 			repeat(async () => (await dueQueues()).forEach(wake), POLL_MS)
 			repeat(() => boss.supervise(), SUPERVISE_SECONDS * 1000)
+			repeat(keepCronsBooked, SUPERVISE_SECONDS * 1000)
 		},
 		async enqueue(trx, queue, items, { startAfter } = {}) {
 			runnerFor(queue)

@@ -3,11 +3,9 @@ import { readFile } from 'node:fs/promises'
 import { Readable } from 'node:stream'
 
 import type { S3Config } from '#platform/config'
-import { type Storage, checkKey } from '#platform/storage/storage'
+import { type Storage, StorageError, checkKey } from '#platform/storage/storage'
 
 const REPLY_TIMEOUT_MS = 60_000
-
-export class StorageError extends Error {}
 
 const elements = (xml: string, name: string) =>
 	Array.from(

@@ -18,3 +18,6 @@ export function checkKey(key: string): string {
 	if (!KEY.test(key)) throw new Error('That is not a valid storage key.')
 	return key
 }
+
+/** The store could not be reached, or refused. */
+export class StorageError extends Error {}
