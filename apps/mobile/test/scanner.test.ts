@@ -10,7 +10,7 @@ test('the scanner refuses a stray QR code, and opens a poster’s request to joi
 		body: { enabled: true }
 	})
 	const app = await openApp()
-	await app.press(/invite code/i)
+	await app.press('Enter a code', 'tab')
 	await app.press('Scan a QR code')
 	const scan = async data =>
 		app.fireEvent(await app.findByTestId('viewfinder'), 'barcodeScanned', {
