@@ -1,5 +1,3 @@
-import { sql } from 'kysely'
-
 import {
 	ASKING_MESSAGES,
 	answerJoinRequests,
