@@ -1,7 +1,13 @@
 import { z } from 'zod'
 
 import { email, id, instant } from './fields.ts'
-import { inviteCode, inviteProof, tidyCode } from './invites.ts'
+import {
+	acceptances,
+	inviteCode,
+	inviteIds,
+	inviteProof,
+	tidyCode
+} from './invites.ts'
 import { membership } from './membership.ts'
 import { badge } from './people.ts'
 import { role } from './roles.ts'
@@ -14,6 +20,8 @@ export const ADDRESS_NEEDED = 'address_needed'
 /** An invitation as the person invited sees it. */
 export const invitation = z.object({
 	id,
+	/** Shared by invitations that came in one email. */
+	letterId: id,
 	schemeId: id,
 	schemeName: z.string(),
 	schemeType,
@@ -53,6 +61,8 @@ export const codePreview = invitation.extend({
 	emailHint: z.string(),
 	/** Whether the address given, or else the caller's, is the one invited. */
 	addressMatches: z.boolean(),
+	/** The rest of that email’s invitations, for someone known to read the mailbox. */
+	others: z.array(invitation),
 	/** Only for the holder of the emailed link. */
 	invitee: z
 		.object({
@@ -82,7 +92,7 @@ export const declineCode = route({
 	access: 'public',
 	logs: true,
 	topics: ['invites'],
-	body: heldCode
+	body: heldCode.extend({ alsoIds: inviteIds.optional() })
 })
 
 export const listMyInvites = route({
@@ -102,6 +112,17 @@ export const acceptMyInvite = route({
 	logs: true,
 	topics: ['schemes', 'invites'],
 	reply: z.object({ membership })
+})
+
+export const acceptMyInvites = route({
+	method: 'POST',
+	path: '/me/invites/accept',
+	summary: 'Accept several waiting invitations, with an outcome for each',
+	access: 'user',
+	logs: true,
+	topics: ['schemes', 'invites'],
+	body: z.object({ inviteIds: inviteIds.min(1) }),
+	reply: z.object({ items: acceptances })
 })
 
 export const declineMyInvite = route({

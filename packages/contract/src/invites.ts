@@ -8,6 +8,7 @@ import { route } from './route.ts'
 
 export const INVITE_LIMITS = {
 	rows: 5000,
+	schemes: 100,
 	bytes: 5 * 1024 * 1024,
 	name: 80,
 	note: 500,
@@ -184,6 +185,43 @@ export const inviteInBulk = route({
 	})
 })
 
+export const inviteToSeveral = route({
+	method: 'POST',
+	path: '/me/invites-to-several',
+	summary:
+		'Invite one person to several schemes by one email, with an outcome for each',
+	access: 'user',
+	logs: true,
+	topics: ['invites'],
+	body: createInvite.body.omit({ presetId: true, premisesId: true }).extend({
+		schemeIds: z
+			.array(id)
+			.min(1, 'Choose at least one scheme.')
+			.max(
+				INVITE_LIMITS.schemes,
+				`Choose no more than ${INVITE_LIMITS.schemes} schemes at a time.`
+			)
+	}),
+	reply: z.object({
+		items: z.array(
+			z.object({
+				schemeId: id,
+				outcome: z.enum(['new', 'member', 'invited', 'refused']),
+				reason: z.string().nullable(),
+				invite: issuedInvite.optional()
+			})
+		)
+	})
+})
+
+export const inviteIds = z.array(id).max(INVITE_LIMITS.schemes)
+
+/** How each of several invitations fared. The reason is null for one that was accepted. */
+export const acceptances = z.array(
+	z.object({ inviteId: id, reason: z.string().nullable() })
+)
+export type Acceptances = z.infer<typeof acceptances>
+
 export const redeemInvite = route({
 	method: 'POST',
 	path: '/auth/invite-redeem',
@@ -191,8 +229,11 @@ export const redeemInvite = route({
 	access: 'public',
 	logs: true,
 	topics: ['schemes', 'invites'],
-	body: newAccount
-		.partial()
-		.extend({ code: inviteCode, proof: inviteProof.optional() }),
-	reply: signedIn.partial().extend({ membership })
+	body: newAccount.partial().extend({
+		code: inviteCode,
+		proof: inviteProof.optional(),
+		/** Others that came in the same email, to accept with it. */
+		alsoIds: inviteIds.optional()
+	}),
+	reply: signedIn.partial().extend({ membership, others: acceptances })
 })

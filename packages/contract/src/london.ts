@@ -20,6 +20,11 @@ export function sayDay(moment: Moment): string {
 	return format(inLondon(moment), 'd MMMM yyyy')
 }
 
+/** Takes 2027-03, and gives March 2027. */
+export function sayMonth(month: string, pattern: string = 'MMMM yyyy'): string {
+	return format(inLondon(`${month}-01`), pattern)
+}
+
 /** 28 March 2027 at 10:00 */
 export function sayDayAndTime(moment: Moment): string {
 	return format(inLondon(moment), "d MMMM yyyy 'at' HH:mm")

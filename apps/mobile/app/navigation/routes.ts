@@ -1,5 +1,6 @@
 import type { ScreenRoute } from './area'
 import { accountRoutes } from './routes/account.routes'
+import { areaReportRoutes } from './routes/area-report.routes'
 import { chatRoutes } from './routes/chat.routes'
 import { contactListsRoutes } from './routes/contact-lists.routes'
 import { deskRoutes } from './routes/desk.routes'
@@ -46,6 +47,7 @@ export const ROUTES: readonly ScreenRoute[] = [
 	...meetingsRoutes,
 	...votesRoutes,
 	...reportsRoutes,
+	...areaReportRoutes,
 	...homepageRoutes,
 	...deskRoutes
 ]

@@ -2,16 +2,9 @@ import { format } from 'date-fns/format'
 
 import { inLondon, londonDay } from '@crime-watch/contract/london'
 
-const DAY_MS = 86_400_000
+export { counted } from '@crime-watch/contract/counted'
 
-/** "1 member", "1,200 members" */
-export function counted(
-	count: number,
-	one: string,
-	many: string = `${one}s`
-): string {
-	return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`
-}
+const DAY_MS = 86_400_000
 
 /** As short as a list needs: "14:05", "Yesterday", "3 Mar" or "3 Mar 2025". */
 export function sayWhen(moment: string, now: Date = new Date()): string {

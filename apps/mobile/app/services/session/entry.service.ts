@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 
 import { signIn, signUp, signedIn } from '@crime-watch/contract/auth'
-import { redeemInvite } from '@crime-watch/contract/invites'
+import { type Acceptances, redeemInvite } from '@crime-watch/contract/invites'
 
 import { callApi } from '@/services/api/call-api.service'
 import { DEVICE_NAME } from '@/services/device/device-name.service'
@@ -35,7 +35,7 @@ export async function enterWithNewAccount(
 /** Joins a scheme, as the signed-in person or else with a new account. */
 export async function enterWithCode(
 	given: z.output<typeof redeemInvite.body>
-): Promise<void> {
+): Promise<Acceptances> {
 	const body = { ...given, deviceName: DEVICE_NAME }
 	const reply = await callApi(redeemInvite, { body })
 	if (reply.accessToken) {
@@ -43,4 +43,5 @@ export async function enterWithCode(
 		if (given.password) await keepOfflinePassword(given.password)
 	}
 	store.dispatch(schemeChosen(reply.membership.schemeId))
+	return reply.others
 }

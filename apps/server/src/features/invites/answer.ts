@@ -1,9 +1,11 @@
 import { whyNotInvite } from '@crime-watch/contract/invite-policy'
+import type { Acceptances } from '@crime-watch/contract/invites'
 import { defaultPermissions } from '@crime-watch/contract/roles'
 
 import type { Change } from '#access/change'
 import { admit } from '#access/membership'
 import { notify, withdrawNotifications } from '#access/notify'
+import { Refusal, found } from '#access/refusal'
 import type { MembershipRow } from '#access/tables'
 import { attachToPremises } from '#features/premises'
 import { loadPreset } from '#features/presets'
@@ -29,15 +31,13 @@ async function claim(
 	return invite
 }
 
-/** `whose` gives the account, and is called only once the code is known to be good. */
-export async function accept(
+/** The invitation with what it grants today, or a refusal. Nobody has joined yet. */
+async function vet(
 	change: Change,
-	seen: FullInvitation,
-	whose: () => Promise<string> | string
-): Promise<MembershipRow> {
+	seen: FullInvitation
+): Promise<FullInvitation> {
 	const invite = await claim(change, seen)
-	const { id, schemeId, role, presetId, premisesId, endsAt, invitedBy } =
-		invite
+	const { schemeId, role, presetId, invitedBy } = invite
 	// An inviter's end date can pass before any sweep has revoked what they sent.
 	const inviter = await presentInviter(change, schemeId, invitedBy)
 	if (!inviter || whyNotInvite(inviter, invite)) throw withdrawn(invite)
@@ -47,8 +47,24 @@ export async function accept(
 		? (await loadPreset(change.trx, schemeId, presetId)).permissions
 		: defaultPermissions(role, inviter.roleDefaults)
 	const permissions = invite.permissions.filter(name => usual.includes(name))
+	return { ...invite, permissions }
+}
 
-	const userId = await whose()
+async function join(
+	change: Change,
+	invite: FullInvitation,
+	userId: string
+): Promise<MembershipRow> {
+	const {
+		id,
+		schemeId,
+		role,
+		permissions,
+		presetId,
+		premisesId,
+		endsAt,
+		invitedBy
+	} = invite
 	change.actor = { kind: 'user', userId }
 	await change.trx
 		.updateTable('invites')
@@ -69,6 +85,45 @@ export async function accept(
 		to: { schemeIds: [schemeId], userIds: [invitedBy] }
 	})
 	return membership
+}
+
+/** `whose` gives the account, and is called only once the code is known to be good. */
+export async function accept(
+	change: Change,
+	seen: FullInvitation,
+	whose: () => Promise<string> | string
+): Promise<MembershipRow> {
+	const invite = await vet(change, seen)
+	return await join(change, invite, await whose())
+}
+
+/** One that no longer works is reported, and holds up no other. `theirs` are those that the person may accept. */
+export async function acceptEach(
+	change: Change,
+	inviteIds: readonly string[],
+	theirs: readonly FullInvitation[],
+	userId: string
+): Promise<Acceptances> {
+	const results: Acceptances = []
+	for (const inviteId of new Set(inviteIds)) {
+		let invite
+		try {
+			invite = await vet(
+				change,
+				found(
+					theirs.find(({ id }) => id === inviteId),
+					'invitation'
+				)
+			)
+		} catch (error) {
+			if (!(error instanceof Refusal)) throw error
+			results.push({ inviteId, reason: error.message })
+			continue
+		}
+		await join(change, invite, userId)
+		results.push({ inviteId, reason: null })
+	}
+	return results
 }
 
 export async function decline(

@@ -10,6 +10,7 @@ import {
 } from '@crime-watch/contract/invite-follow-up'
 import {
 	acceptMyInvite,
+	acceptMyInvites,
 	declineCode,
 	declineMyInvite,
 	listMyInvites,
@@ -18,6 +19,7 @@ import {
 import {
 	createInvite,
 	inviteInBulk,
+	inviteToSeveral,
 	redeemInvite
 } from '@crime-watch/contract/invites'
 
@@ -53,6 +55,17 @@ async function mine(t: TestServer, cast: Cast) {
 }
 
 export const examples = [
+	example(inviteToSeveral, (_, { schemeId }) => ({
+		body: {
+			email: 'sam@example.com',
+			role: 'member' as const,
+			schemeIds: [schemeId]
+		}
+	})),
+	example(acceptMyInvites, async (t, cast) => {
+		const { invitee, id } = await invited(t, cast)
+		return { as: invitee, body: { inviteIds: [id] } }
+	}),
 	example(createInvite, (_, { params }) => ({
 		params,
 		body: { email: 'sam@example.com', role: 'member' }

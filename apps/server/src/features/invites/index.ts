@@ -11,6 +11,7 @@ import { awaitingReissue } from './queries.ts'
 import { reactions } from './reactions.ts'
 import { reads } from './reads.ts'
 import { redeeming } from './redeem.ts'
+import { invitingToSeveral } from './several.ts'
 import { serveStopPage } from './stop-mail.ts'
 import { eraseOldInvites, releaseHeldMail, sendReminders } from './sweeps.ts'
 import { waiting } from './waiting.ts'
@@ -24,6 +25,7 @@ export { invitesWithCodes } from './reads.ts'
 export const feature: Feature = {
 	endpoints: [
 		...inviting,
+		invitingToSeveral,
 		...reads,
 		...followingUp,
 		...redeeming,

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely'
+import { type SelectQueryBuilder, sql } from 'kysely'
 
 import type { Invitation } from '@crime-watch/contract/invite-replies'
 
@@ -22,6 +22,9 @@ export function invitations(
 		.innerJoin('users', 'users.id', 'invites.invitedBy')
 		.selectAll('invites')
 		.select([
+			sql<string>`md5(concat_ws(' ', invites.email, "invitedBy", "issuedAt"))`.as(
+				'letterId'
+			),
 			'schemes.name as schemeName',
 			'schemes.type as schemeType',
 			'schemes.town',

@@ -15,7 +15,7 @@ import { loadPreset } from '#features/presets'
 
 import { INVITED } from './activities.ts'
 import { type Inviter, loadInviter } from './inviter.ts'
-import { type Issued, issueInvites } from './issue.ts'
+import { type Issued, type Posted, issueInvites } from './issue.ts'
 import { type Candidate, type Verdict, markTaken, readRow } from './judge.ts'
 import { queueLetters } from './mail.ts'
 
@@ -31,7 +31,8 @@ export interface Batch {
 
 async function store(
 	change: Change,
-	{ inviter, rows, terms = {} }: Batch
+	{ inviter, rows, terms = {} }: Batch,
+	posted: Posted
 ): Promise<{ outcomes: Outcome[]; issued: Issued[] }> {
 	const { trx, now } = change
 	const { schemeId } = inviter
@@ -82,7 +83,8 @@ async function store(
 				note: note || null,
 				createdAt: now
 			})
-		)
+		),
+		posted
 	)
 	for (const { row } of issued)
 		change.log(INVITED, {
@@ -109,7 +111,9 @@ export async function inviteAcross(
 	batches: readonly Batch[]
 ): Promise<Outcome[][]> {
 	const results = []
-	for (const batch of batches) results.push(await store(change, batch))
+	const posted: Posted = new Map()
+	for (const batch of batches)
+		results.push(await store(change, batch, posted))
 	await queueLetters(
 		change,
 		results.flatMap(({ issued }) => issued.map(({ row }) => row))

@@ -30,7 +30,10 @@ const inviterFacts = preparedRows(({ membershipId }: Standing, db) =>
 		.where('memberships.id', '=', membershipId)
 )
 
-async function describeInviter(db: Db, standing: Standing): Promise<Inviter> {
+export async function describeInviter(
+	db: Db,
+	standing: Standing
+): Promise<Inviter> {
 	const [row] = await inviterFacts(db, standing)
 	const { workplaces, ...facts } = found(row, 'member')
 	return {

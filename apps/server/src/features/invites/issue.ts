@@ -34,6 +34,9 @@ export interface Issued {
 	invite: IssuedInvite
 }
 
+/** What became of each address's email so far in one go. A further scheme's code travels in it. */
+export type Posted = Map<string, Delivery>
+
 /** A reissue overwrites these, so that nothing of the old code or its delivery is left. */
 const REPLACED: readonly (keyof StoredInvite)[] = [
 	'email',
@@ -75,13 +78,14 @@ const storeInvites = preparedRows(
 /** An invitation that reaches an account's verified address also waits in its app. */
 async function tellInvitees(
 	change: Change,
-	invitees: (DescribedInvite & { inviteeId: string | null })[]
+	invitees: (DescribedInvite & { inviteeId: string | null })[],
+	posted: Posted
 ): Promise<void> {
-	for (const { id, role, delivery, inviteeId } of invitees) {
+	for (const { id, email, role, delivery, inviteeId } of invitees) {
 		if (!inviteeId) continue
 		change.refresh([inviteeId], ['invites'])
 		// Phones ring within the allowance, and once however often it is resent.
-		if (delivery === 'queued')
+		if (delivery === 'queued' && !posted.has(email))
 			await notify(change, {
 				type: 'invite',
 				targetId: id,
@@ -95,17 +99,20 @@ async function tellInvitees(
 export async function issueInvites(
 	change: Change,
 	inviter: Inviter,
-	drafts: readonly Draft[]
+	drafts: readonly Draft[],
+	posted: Posted = new Map()
 ): Promise<Issued[]> {
 	if (drafts.length === 0) return []
 	const { server, now } = change
-	const mailed = inviter.emailVerified
-		? await takeAllowance(change, inviter, drafts.length)
-		: 0
+	const letters = drafts.filter(draft => !posted.has(draft.email)).length
+	let allowed =
+		inviter.emailVerified && letters > 0
+			? await takeAllowance(change, inviter, letters)
+			: 0
 	const unmailed: Delivery = inviter.emailVerified ? 'held' : 'unverified'
 
 	const codes = new Map<string, string>()
-	const stored = drafts.map((draft, index) => {
+	const stored = drafts.map(draft => {
 		const { code, ...issue } = newIssue(server.keys, now)
 		codes.set(draft.id, code)
 		return {
@@ -118,7 +125,8 @@ export async function issueInvites(
 					: issue.expiresAt,
 			schemeId: inviter.schemeId,
 			invitedBy: inviter.userId,
-			delivery: index < mailed ? 'queued' : unmailed
+			delivery:
+				posted.get(draft.email) ?? (allowed-- > 0 ? 'queued' : unmailed)
 		}
 	})
 	const rows = await storeInvites(change.trx, {
@@ -126,7 +134,8 @@ export async function issueInvites(
 		now,
 		mails: Boolean(server.config.smtpUrl)
 	})
-	await tellInvitees(change, rows)
+	await tellInvitees(change, rows, posted)
+	for (const { email, delivery } of rows) posted.set(email, delivery)
 	return rows.map(row => ({
 		row,
 		invite: presentIssued(server, row, codes.get(row.id) ?? '')

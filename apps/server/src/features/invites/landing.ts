@@ -10,8 +10,10 @@ import { Refusal } from '#access/refusal'
 import { type Page, sendPage } from '#platform/pages/page'
 
 import { joinPath } from './codes.ts'
+import type { FullInvitation } from './invitations.ts'
 import { sayOffer } from './letter.ts'
 import { type Held, lookUpCode } from './look-up.ts'
+import { sentWith } from './together.ts'
 
 const WAYS_ON = `<a class="button" href="crimewatch://app<%= it.path %>">Open the app</a>
 <a class="button outline" href="/app<%= it.path %>">Carry on in the browser</a>`
@@ -20,6 +22,7 @@ const INVITATION = `<h1>Join <%= it.schemeName %></h1>
 <div class="card">
 <p><strong><%= it.inviterName %></strong><% if (it.badge) { %> (<%= it.badge %>)<% } %> has invited you to join <%= it.offer %>.</p>
 <p class="quiet"><%= it.meaning %></p>
+<% if (it.others.length) { %><p>You can join these at the same time: <%= it.others.join(', ') %>.</p><% } %>
 <% if (it.note) { %><p class="typed">“<%= it.note %>”</p><% } %>
 </div>
 ${WAYS_ON}
@@ -33,6 +36,7 @@ const REFUSED = `<h1><%= it.heading %></h1>
 
 function invitationPage(
 	{ invite, proven }: Held,
+	others: FullInvitation[],
 	code: string,
 	proof?: string
 ): Page {
@@ -42,6 +46,7 @@ function invitationPage(
 		data: {
 			...invite,
 			badge: invite.inviterBadge?.label,
+			others: others.map(other => other.schemeName),
 			offer: sayOffer(invite),
 			meaning: ROLE_MEANINGS[invite.role],
 			lastDay: sayDay(invite.expiresAt),
@@ -79,10 +84,20 @@ export function serveLandingPage(http: FastifyInstance, server: Server): void {
 				.header('cache-control', 'no-store')
 				.header('x-robots-tag', 'noindex')
 			try {
+				const held = await lookUpCode(server, request.ip, {
+					code,
+					proof
+				})
+				const others = await sentWith(
+					server.db,
+					server.clock.now().toISOString(),
+					held
+				)
 				return sendPage(
 					reply,
 					invitationPage(
-						await lookUpCode(server, request.ip, { code, proof }),
+						held,
+						others.filter(other => other.open),
 						code,
 						proof
 					)

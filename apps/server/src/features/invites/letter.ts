@@ -48,7 +48,7 @@ export function invitationLetter(
 								`${sayOffer(invite)}: code ${sayCode(codeOf(invite))}`
 						)
 						.join('\n'),
-					`Accept the first with the button before ${lastDay}, and the rest will be waiting in the app.`
+					`Use the button before ${lastDay} to accept them together. Or enter one code in the Crime Watch app, and the rest will be waiting once you have confirmed this address.`
 				]
 			: [
 					`${who} has invited you to join ${sayOffer(first)}.`,
@@ -62,7 +62,10 @@ export function invitationLetter(
 		quote: first.note ?? undefined,
 		code: codeOf(first),
 		action: {
-			label: 'See the invitation',
+			label:
+				others.length > 0
+					? 'See the invitations'
+					: 'See the invitation',
 			url: joinLink(config, codeOf(first), proofOf(keys, first))
 		},
 		footer: 'Crime Watch is where businesses, police and councils work together against local crime. This link is for you alone, so do not forward it. If you were not expecting this, you can ignore it.',

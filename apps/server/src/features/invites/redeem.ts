@@ -2,13 +2,15 @@ import type { FastifyRequest } from 'fastify'
 
 import { newAccount } from '@crime-watch/contract/auth'
 import { declineCode, previewCode } from '@crime-watch/contract/invite-replies'
-import { redeemInvite } from '@crime-watch/contract/invites'
+import { type Acceptances, redeemInvite } from '@crime-watch/contract/invites'
 
 import { type Caller, identify } from '#access/caller'
+import type { Change } from '#access/change'
 import type { Server } from '#access/feature'
 import { type Endpoint, answers, bearerOf } from '#access/http/endpoint'
 import { checked } from '#access/http/validation'
 import { conflict } from '#access/refusal'
+import type { MembershipRow } from '#access/tables'
 import { throttleFailures } from '#access/throttle'
 import {
 	EMAIL_TAKEN,
@@ -18,8 +20,9 @@ import {
 	takenEmailAllowance
 } from '#features/identity'
 
-import { accept, decline } from './answer.ts'
+import { accept, acceptEach, decline } from './answer.ts'
 import { lookUpCode } from './look-up.ts'
+import { sentWith } from './together.ts'
 
 /** These routes are open to all, but a token that is sent must be good. */
 async function callerOf(
@@ -46,12 +49,14 @@ function assertAddressed(invited: string, given: string | undefined): void {
 
 export const redeeming: Endpoint[] = [
 	answers(previewCode, async ({ server, db, now, request, body }) => {
-		const given =
-			body.email ?? (await callerOf(server, request, now))?.email
-		const { invite, proven } = await lookUpCode(server, request.ip, {
+		const caller = await callerOf(server, request, now)
+		const given = body.email ?? caller?.email
+		const held = await lookUpCode(server, request.ip, {
 			...body,
 			email: given
 		})
+		const { invite, proven } = held
+		const others = await sentWith(db, now, held, caller)
 		const { email, name } = invite
 		const account = db
 			.selectFrom('users')
@@ -60,6 +65,7 @@ export const redeeming: Endpoint[] = [
 		return {
 			...invite,
 			emailHint: hint(email),
+			others: others.filter(other => other.open),
 			addressMatches: email === given,
 			invitee: proven
 				? {
@@ -71,35 +77,56 @@ export const redeeming: Endpoint[] = [
 		}
 	}),
 
-	answers(declineCode, async ({ server, now, request, body, write }) => {
+	answers(declineCode, async ({ server, db, now, request, body, write }) => {
 		const caller = await callerOf(server, request, now)
-		const { invite } = await lookUpCode(server, request.ip, {
+		const held = await lookUpCode(server, request.ip, {
 			...body,
 			email: body.email ?? caller?.email
 		})
+		const others = (await sentWith(db, now, held, caller)).filter(
+			other => other.open && body.alsoIds?.includes(other.id)
+		)
+		const declined = [held.invite, ...others]
 		await write(async change => {
+			await change.lock(declined.map(invite => invite.schemeId))
 			if (caller) change.actor = { kind: 'user', userId: caller.userId }
-			await decline(change, invite)
+			for (const invite of declined) await decline(change, invite)
 		})
 	}),
 
-	answers(redeemInvite, async ({ server, now, request, body, write }) => {
+	answers(redeemInvite, async ({ server, db, now, request, body, write }) => {
 		const caller = await callerOf(server, request, now)
-		const { invite, proven } = await lookUpCode(server, request.ip, {
+		const held = await lookUpCode(server, request.ip, {
 			...body,
 			email: caller?.email ?? body.email
 		})
+		const { invite, proven } = held
+		const { alsoIds = [] } = body
+		const theirs =
+			alsoIds.length > 0 ? await sentWith(db, now, held, caller) : []
+
+		async function acceptAll(
+			change: Change,
+			whose: () => Promise<string> | string
+		): Promise<{ membership: MembershipRow; others: Acceptances }> {
+			await change.lock([invite, ...theirs].map(one => one.schemeId))
+			const membership = await accept(change, invite, whose)
+			return {
+				membership,
+				others: await acceptEach(
+					change,
+					alsoIds,
+					theirs,
+					membership.userId
+				)
+			}
+		}
+
 		if (caller) {
 			assertAddressed(invite.email, caller.email)
 			return await write(async change => {
 				change.refresh([caller.userId], redeemInvite.topics)
-				return {
-					membership: await accept(
-						change,
-						invite,
-						() => caller.userId
-					)
-				}
+				return await acceptAll(change, () => caller.userId)
 			})
 		}
 
@@ -118,7 +145,7 @@ export const redeeming: Endpoint[] = [
 			EMAIL_TAKEN,
 			() =>
 				write(async change => {
-					const membership = await accept(change, invite, () =>
+					const joined = await acceptAll(change, () =>
 						createAccount(change, {
 							email,
 							displayName,
@@ -127,10 +154,10 @@ export const redeeming: Endpoint[] = [
 						})
 					)
 					return {
-						membership,
+						...joined,
 						...(await startSession(
 							change,
-							membership.userId,
+							joined.membership.userId,
 							deviceName
 						))
 					}

@@ -49,8 +49,13 @@ async function release(change: Change, sender: Sender): Promise<void> {
 	const released = await change.trx
 		.updateTable('invites')
 		.set({ delivery: 'queued' })
+		.where('delivery', '=', 'held')
+		// With any to other schemes that belong in the same email.
 		.where(
-			sql<boolean>`id = any(${held.slice(0, count).map(invite => invite.id)})`
+			sql<boolean>`(email, "invitedBy", "issuedAt") in (
+				select email, "invitedBy", "issuedAt" from invites
+				where id = any(${held.slice(0, count).map(invite => invite.id)})
+			)`
 		)
 		.returning(['id', 'email', 'invitedBy', 'issuedAt', 'delivery'])
 		.execute()

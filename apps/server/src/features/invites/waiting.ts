@@ -2,6 +2,7 @@ import { sql } from 'kysely'
 
 import {
 	acceptMyInvite,
+	acceptMyInvites,
 	declineMyInvite,
 	listMyInvites
 } from '@crime-watch/contract/invite-replies'
@@ -12,7 +13,7 @@ import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { found } from '#access/refusal'
 import type { Db } from '#platform/database/tables'
 
-import { accept, decline } from './answer.ts'
+import { accept, acceptEach, decline } from './answer.ts'
 import { type FullInvitation, invitations } from './invitations.ts'
 import { isOpen } from './queries.ts'
 
@@ -58,6 +59,17 @@ export const waiting: Endpoint[] = [
 			() => caller.userId
 		)
 	})),
+
+	writes(acceptMyInvites, async (change, { caller, body: { inviteIds } }) => {
+		const theirs = await addressedTo(change.trx, change.now, caller)
+			.where(sql<boolean>`invites.id = any(${inviteIds})`)
+			.execute()
+		if (theirs.length > 0)
+			await change.lock(theirs.map(invite => invite.schemeId))
+		return {
+			items: await acceptEach(change, inviteIds, theirs, caller.userId)
+		}
+	}),
 
 	writes(declineMyInvite, async (change, { caller, params }) =>
 		decline(change, await loadMine(change, caller, params.inviteId))

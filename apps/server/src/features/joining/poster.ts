@@ -1,7 +1,7 @@
 import type { LinkedScheme } from '@crime-watch/contract/joining'
 import { sayPlace } from '@crime-watch/contract/schemes'
 
-import { A4, type Box, INKS, makePdf } from './paper.ts'
+import { A4, type Box, INKS, makePdf } from '#platform/paper'
 
 const MARGIN = 36
 const INSET = 64

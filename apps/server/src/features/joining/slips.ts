@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises'
 import { type IssuedInvite, sayCode } from '@crime-watch/contract/invites'
 import { sayDay } from '@crime-watch/contract/london'
 
-import { A4, type Box, INKS, type Paper, makePdf } from './paper.ts'
+import { A4, type Box, INKS, type Paper, makePdf } from '#platform/paper'
 
 const MARGIN = 36
 const PER_PAGE = 4

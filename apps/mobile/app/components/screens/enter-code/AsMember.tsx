@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 
 import type {
 	CodePreview,
-	HeldCode
+	HeldCode,
+	Invitation
 } from '@crime-watch/contract/invite-replies'
 
 import { Notice } from '@/components/ui/Notice'
 import { Button } from '@/components/ui/button/Button'
-import { toast } from '@/components/ui/toast'
 
 import { useMe } from '@/hooks/useMe'
 import { useSignOut } from '@/hooks/useSignOut'
@@ -16,20 +16,31 @@ import { openLater } from '@/navigation/open-screen'
 import { enterWithCode } from '@/services/session/entry.service'
 import { store } from '@/store/store'
 
+import { joinLabel, sayJoined } from './say-joined'
+
 interface Props {
 	held: HeldCode
 	preview: CodePreview
+	/** The same email's other invitations, to accept with it. */
+	also: Invitation[]
 }
 
 /** Joins with the account that is signed in, or offers a switch if it is not the one invited. */
-export function AsMember({ held: { code, proof }, preview }: Props): ReactNode {
+export function AsMember({
+	held: { code, proof },
+	preview,
+	also
+}: Props): ReactNode {
 	const { email } = useMe()
 	const stack = useStack()
 	const signOut = useSignOut()
 
 	async function join(): Promise<void> {
-		await enterWithCode({ code })
-		toast.success(`You have joined ${preview.schemeName}.`)
+		const alsoIds = also.map(({ id }) => id)
+		sayJoined(
+			[preview, ...also],
+			await enterWithCode({ code, proof, alsoIds })
+		)
 		stack.popToTop()
 	}
 
@@ -40,7 +51,7 @@ export function AsMember({ held: { code, proof }, preview }: Props): ReactNode {
 	}
 
 	if (preview.addressMatches)
-		return <Button label='Join scheme' onPress={join} />
+		return <Button label={joinLabel(also.length + 1)} onPress={join} />
 	return (
 		<>
 			<Notice tone='warning' title='This is for another address'>

@@ -3,7 +3,8 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { newAccount } from '@crime-watch/contract/auth'
 import type {
 	CodePreview,
-	HeldCode
+	HeldCode,
+	Invitation
 } from '@crime-watch/contract/invite-replies'
 
 import { NewAccountFields } from '@/components/screens/welcome/NewAccountFields'
@@ -17,18 +18,24 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { openLater } from '@/navigation/open-screen'
 import { enterWithCode } from '@/services/session/entry.service'
 
+import { joinLabel, sayJoined } from './say-joined'
+
 interface Props extends Drafting {
 	held: HeldCode
 	preview: CodePreview
+	/** The same email's other invitations, to accept with it. */
+	also: Invitation[]
 }
 
 /** Makes an account and joins in one step, or signs in and comes back to the invitation. */
 export function AsVisitor({
 	held: { code, proof },
-	preview: { invitee, emailHint },
+	preview,
+	also,
 	draft,
 	onDraft
 }: Props): ReactNode {
+	const { invitee, emailHint } = preview
 	const [signingIn, setSigningIn] = useState(invitee?.hasAccount ?? false)
 	const email = invitee?.email ?? draft.email
 	const form = useSchemaForm({
@@ -39,9 +46,16 @@ export function AsVisitor({
 			password: ''
 		},
 		guard: false,
-		onSubmit(values) {
+		async onSubmit(values) {
 			openLater(null)
-			return enterWithCode({ ...values, code, proof })
+			const alsoIds = also.map(({ id }) => id)
+			const others = await enterWithCode({
+				...values,
+				code,
+				proof,
+				alsoIds
+			})
+			if (also.length > 0) sayJoined([preview, ...also], others)
 		}
 	})
 
@@ -64,7 +78,10 @@ export function AsVisitor({
 			) : (
 				<>
 					<NewAccountFields form={form} onDraft={onDraft} />
-					<SubmitButton form={form} label='Join scheme' />
+					<SubmitButton
+						form={form}
+						label={joinLabel(also.length + 1)}
+					/>
 				</>
 			)}
 			{!invitee && (

@@ -9,23 +9,30 @@ import { useConfirm } from '@/hooks/useConfirm'
 
 interface Props {
 	offer: Invitation
+	/** How many invitations go with it, itself included. */
+	count: number
 	onDecline: () => Promise<void>
 }
 
-export function DeclineButton({ offer, onDecline }: Props): ReactNode {
+export function DeclineButton({ offer, count, onDecline }: Props): ReactNode {
 	const confirm = useConfirm()
+	const several = count > 1 && `${count} invitations`
 	async function decline(): Promise<void> {
 		const agreed = await confirm({
-			title: 'Decline this invitation?',
+			title: `Decline ${several || 'this invitation'}?`,
 			message: `${offer.inviterName} will see that you declined. To join later, you would need a new one.`,
 			action: 'Decline',
 			destructive: true
 		})
 		if (!agreed) return
 		await onDecline()
-		toast.success('Invitation declined.')
+		toast.success(`${several || 'Invitation'} declined.`)
 	}
 	return (
-		<Button label='Decline invitation' variant='quiet' onPress={decline} />
+		<Button
+			label={`Decline ${several || 'invitation'}`}
+			variant='quiet'
+			onPress={decline}
+		/>
 	)
 }

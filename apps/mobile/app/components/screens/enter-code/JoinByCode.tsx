@@ -26,6 +26,7 @@ import { DeclineButton } from './DeclineButton'
 import { OfferCard } from './OfferCard'
 import { ScanButton } from './ScanButton'
 import { useCodePreview } from './useCodePreview'
+import { useOfferTicks } from './useOfferTicks'
 
 const LENGTH_HINT = `The ${CODE_LENGTH} letters and numbers in your invitation. You can paste the whole message.`
 
@@ -47,6 +48,7 @@ export function JoinByCode({ proof, ...drafting }: Props): ReactNode {
 		proof: code === linked.code ? linked.proof : undefined
 	}
 	const { preview, error, retry } = useCodePreview(held || {})
+	const { ticked: also, list: others } = useOfferTicks(preview?.others ?? [])
 	const tooLong = !code && tidyCode(draft.code).length >= CODE_LENGTH
 	const codeError = tooLong
 		? `An invite code has ${CODE_LENGTH} letters and numbers.`
@@ -112,20 +114,28 @@ export function JoinByCode({ proof, ...drafting }: Props): ReactNode {
 			{held && preview ? (
 				<>
 					<OfferCard offer={preview} />
+					{others}
 					{signedIn ? (
-						<AsMember held={held} preview={preview} />
+						<AsMember held={held} preview={preview} also={also} />
 					) : (
 						<AsVisitor
 							held={held}
 							preview={preview}
+							also={also}
 							{...drafting}
 						/>
 					)}
 					{(!signedIn || preview.addressMatches) && (
 						<DeclineButton
 							offer={preview}
+							count={also.length + 1}
 							onDecline={async () => {
-								await callApi(declineCode, { body: held })
+								await callApi(declineCode, {
+									body: {
+										...held,
+										alsoIds: also.map(({ id }) => id)
+									}
+								})
 								openLater(null)
 								onDraft({ code: '' })
 							}}

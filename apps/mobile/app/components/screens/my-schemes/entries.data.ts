@@ -1,11 +1,13 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left'
 import Building2 from 'lucide-react-native/icons/building-2'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
 import Compass from 'lucide-react-native/icons/compass'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
 import Siren from 'lucide-react-native/icons/siren'
 import Ticket from 'lucide-react-native/icons/ticket'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search'
 import type { ComponentType } from 'react'
 
@@ -63,6 +65,20 @@ export const ENTRIES: Entry[] = [
 		icon: CalendarDays,
 		title: 'Diary',
 		preview: 'Every meeting to come, with clashes marked.',
+		fromSchemes: 2
+	},
+	{
+		screen: 'AreaReport',
+		icon: ChartColumn,
+		title: 'Area report',
+		preview: 'Charts of your schemes, and a page to hand over.',
+		fromSchemes: 1
+	},
+	{
+		screen: 'InviteToSeveral',
+		icon: UserPlus,
+		title: 'Invite to several schemes',
+		preview: 'One person, with one email.',
 		fromSchemes: 2
 	},
 	{

@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import type { ReactNode } from 'react'
 
-import { inLondon } from '@crime-watch/contract/london'
+import { sayMonth } from '@crime-watch/contract/london'
 import { countActivity } from '@crime-watch/contract/reports'
 
 import { BarChart } from '@/components/ui/BarChart'
@@ -48,10 +47,7 @@ export function MonthlyCounts({ filters }: { filters: Filters }): ReactNode {
 							<BarChart
 								label='Activity by month'
 								bars={months.map(({ month, count }) => ({
-									label: format(
-										inLondon(`${month}-01`),
-										'MMMM yyyy'
-									),
+									label: sayMonth(month),
 									value: count
 								}))}
 							/>

@@ -20,7 +20,7 @@ export interface Type {
 	size: number
 	bold?: boolean
 	colour?: string
-	align?: 'center'
+	align?: 'center' | 'right'
 }
 
 export interface Paper {

@@ -1,0 +1,1 @@
+export { AreaReport } from '@/components/screens/area-report/AreaReport'
