@@ -88,6 +88,15 @@ function wordScorer(typed: string): (word: string) => number {
 		first + OPENINGS.filter(group => group.includes(first)).join('')
 	const known = new Map<string, number>()
 
+	function soundsAlike(word: string): boolean {
+		if (
+			!openings.includes(word.charAt(0)) ||
+			Math.abs(word.length - length) > 3
+		)
+			return false
+		return withinSlips(sound, soundOf(word), sound.length >= 6 ? 1 : 0)
+	}
+
 	function score(word: string): number {
 		if (word === typed) return COST.same
 		if (word.startsWith(typed)) return COST.begins
@@ -95,11 +104,7 @@ function wordScorer(typed: string): (word: string) => number {
 		if (word.includes(typed)) return COST.within
 		if (length < 3) return Infinity
 		if (withinSlips(typed, word, 1)) return COST.slip
-		if (
-			openings.includes(word.charAt(0)) &&
-			withinSlips(sound, soundOf(word), sound.length >= 6 ? 1 : 0)
-		)
-			return COST.sounds
+		if (soundsAlike(word)) return COST.sounds
 		return length >= 7 && withinSlips(typed, word, 2)
 			? COST.slips
 			: Infinity

@@ -5,8 +5,9 @@ import { LONDON } from '@crime-watch/contract/london'
 import { GALLERY_FLOWS } from '#features/links'
 import type { Tables } from '#platform/database/tables'
 
+/** A subquery, so that it is worked out once and not for each row. */
 export function todayAt(now: string): RawBuilder<string> {
-	return sql`(${now}::timestamptz at time zone ${sql.lit(LONDON)})::date`
+	return sql`(select (${now}::timestamptz at time zone ${sql.lit(LONDON)})::date)`
 }
 
 export type ShownRow = Selectable<Tables['galleryEntries']> & {

@@ -36,7 +36,7 @@ export function EntryBody({ entry }: { entry: OpenedEntry }): ReactNode {
 			)}
 			{source && (
 				<Notice title={`Shared by ${source.name}`}>
-					{`It is here to read only, since ${sayDay(entry.createdAt)}, and must not be passed on.${entry.kind === 'ban' ? ' The ban is theirs, and does not cover this scheme’s premises.' : ''}`}
+					{`Received on ${sayDay(entry.createdAt)}, to read only. Do not pass it on.${entry.kind === 'ban' ? ' The ban is theirs, and does not cover this scheme’s premises.' : ''}`}
 				</Notice>
 			)}
 			<Card>

@@ -11,13 +11,15 @@ import { useLargeText } from '@/hooks/useLargeText'
 
 const LABEL = 'Name or alias'
 
-/** Each search is logged, so it waits to be asked rather than following the keys. */
-export function SearchForm({
-	onSearch
-}: {
+interface Props {
+	/** The search on show. The form is made afresh when the page becomes a table. */
+	q: string
 	onSearch: (q: string) => void
-}): ReactNode {
-	const [text, setText] = useState('')
+}
+
+/** Each search is logged, so it waits to be asked rather than following the keys. */
+export function SearchForm({ q, onSearch }: Props): ReactNode {
+	const [text, setText] = useState(q)
 	const stacked = useLargeText()
 	const submit = (): void => onSearch(text.trim())
 	return (

@@ -62,6 +62,7 @@ export function SearchResults(): ReactNode {
 			header={
 				<>
 					<SearchForm
+						q={q}
 						onSearch={asked =>
 							asked === q ? void read.refresh() : setQ(asked)
 						}
