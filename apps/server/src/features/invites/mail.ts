@@ -24,7 +24,11 @@ interface Envelope {
 	reminder: boolean
 }
 
-const INVITE_MAIL: Queue<Envelope> = { name: 'invite-mail', retries: 10 }
+const INVITE_MAIL: Queue<Envelope> = {
+	name: 'invite-mail',
+	retries: 10,
+	givesWay: true
+}
 const REASON_LENGTH = 300
 
 type Mailable = Pick<

@@ -46,6 +46,17 @@ test('a job exists only if its transaction commits', async () => {
 	expect(itemsRun(run)).toEqual([2])
 })
 
+test('a queue that gives way still finishes on a server that is never idle', async () => {
+	const { jobs, run, enqueue } = await started({ queue: { givesWay: true } })
+	await enqueue(numbered(20))
+	let busy = true
+	const spin = () => busy && setImmediate(spin)
+	spin()
+	await jobs.drain()
+	busy = false
+	expect(run).toHaveBeenCalledTimes(20)
+})
+
 test('drain runs the jobs that jobs queue', async () => {
 	const { jobs, run, enqueue } = await started()
 	run.mockImplementation(({ n }) => enqueue(n < 2 ? [{ n: n + 1 }] : []))

@@ -6,6 +6,8 @@ export interface Queue<Data> {
 	retries?: number
 	/** In London time. Runs missed while the server was stopped become one. */
 	cron?: string
+	/** Slows down while the server is busy with anything else. */
+	givesWay?: true
 	/** Never set: it carries the type of the queue's items. */
 	readonly data?: Data
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises'
 import type { Job, PgBoss, QueueOptions } from 'pg-boss'
 import { v5 as uuidFromName } from 'uuid'
 
@@ -12,6 +13,16 @@ const BATCH_SIZE = 8
 const DEFAULT_RETRIES = 8
 /** A job whose process has been silent for this long is given to another. */
 const HEARTBEAT_SECONDS = 30
+
+const GIVING_WAY = { watchMs: 10, busyShare: 0.5, waitMs: 500 }
+
+/** Waits a little if the event loop stays busy without this queue's help. */
+async function giveWay(): Promise<void> {
+	const before = performance.eventLoopUtilization()
+	await setTimeout(GIVING_WAY.watchMs)
+	const { utilization } = performance.eventLoopUtilization(before)
+	if (utilization > GIVING_WAY.busyShare) await setTimeout(GIVING_WAY.waitMs)
+}
 
 export function queueOptions(
 	queue: Queue<unknown>
@@ -84,7 +95,7 @@ export class Runner {
 	}
 
 	async #runDue(): Promise<void> {
-		const { name, cron } = this.#worker.queue
+		const { name, cron, givesWay } = this.#worker.queue
 		while (this.#askedAgain && !this.#stopped) {
 			this.#askedAgain = false
 			const jobs = await this.#boss.fetch(name, {
@@ -97,6 +108,7 @@ export class Runner {
 			const due = new Date(first.startAfter).getTime()
 			await this.bookNextRun(new Date(Math.max(due, +this.#clock.now())))
 			await this.#runBatch(jobs)
+			if (givesWay && jobs.length === BATCH_SIZE) await giveWay()
 			this.#askedAgain = true
 		}
 	}
