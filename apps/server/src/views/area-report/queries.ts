@@ -41,7 +41,7 @@ export async function tallyIncidents(
 	chosen: Chosen
 ): Promise<Tally[]> {
 	const starts = monthsOf(chosen).map(startOf)
-	const incidents = incidentsMatching(db, scope, chosen)
+	const incidents = incidentsMatching(db, scope, { ...chosen, ours: false })
 		.clearSelect()
 		.select([
 			'incidents.schemeId',
@@ -54,9 +54,18 @@ export async function tallyIncidents(
 				'month'
 			)
 		])
+	// The offset keeps this one index look-up for each premises.
+	const atOurs = incidents
+		.where(
+			sql<boolean>`incidents."premisesId" = claimed."premisesId" and mine."schemeId" = claimed."schemeId"`
+		)
+		.offset(sql.lit(0))
+	const found = chosen.ours
+		? sql`(select own.* from ${claimedPremises(db, scope)} as claimed, lateral ${atOurs} as own)`
+		: incidents
 	const { rows } = await sql<Tally>`
 		select "schemeId", "premisesId", month, category, count(*) as count
-		from ${incidents} as found
+		from ${found} as found
 		group by "schemeId", "premisesId", grouping sets (month, category)
 	`.execute(db)
 	return rows
@@ -112,7 +121,7 @@ export async function describeSchemes(
 	const reads = holds('readReports')
 	const quietSince = startOf(monthAfter(chosen.to, -AREA_LIMITS.quietMonths))
 	const withOurs = chosen.ours
-		? sql`where schemes.id in (select "schemeId" from ${claimedPremises(db, scope)} as claimed)`
+		? sql`where schemes.id = any(array(select "schemeId" from ${claimedPremises(db, scope)} as claimed))`
 		: sql``
 	const { rows } = await sql<Omit<SchemeFigures, keyof IncidentFigures>>`
 		with bans as materialized ${bans}

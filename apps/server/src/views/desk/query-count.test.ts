@@ -1,6 +1,11 @@
 import pg from 'pg'
 import { expect, test, vi } from 'vitest'
 
+import {
+	exportAreaReport,
+	getAreaReport,
+	printAreaReport
+} from '@crime-watch/contract/area-report'
 import { listMyIncidents, listMyPremises } from '@crime-watch/contract/desk'
 import { searchGalleries } from '@crime-watch/contract/gallery-search'
 import { listMyMeetings } from '@crime-watch/contract/meetings'
@@ -25,6 +30,10 @@ test.each([
 	{ view: listMyIncidents },
 	{ view: listMyIncidents, query: { town: 'Avonbridge', ours: true } },
 	{ view: listMyPremises },
+	{ view: getAreaReport },
+	{ view: getAreaReport, query: { ours: true } },
+	{ view: exportAreaReport },
+	{ view: printAreaReport },
 	{ view: listMyMeetings },
 	{ view: searchGalleries, query: { q: 'Orrick' } }
 ])(

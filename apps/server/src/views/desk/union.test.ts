@@ -5,6 +5,7 @@ import {
 	acceptAgreement,
 	publishAgreement
 } from '@crime-watch/contract/agreements'
+import { getAreaReport } from '@crime-watch/contract/area-report'
 import { listThreads } from '@crime-watch/contract/chat'
 import { listMyIncidents, listMyPremises } from '@crime-watch/contract/desk'
 import { listGallery } from '@crime-watch/contract/gallery'
@@ -188,6 +189,18 @@ async function expectUnion(viewer) {
 			idsOf(union)
 		)
 	}
+
+	const { totals } = await t.call(viewer, getAreaReport, {
+		query: { to: '2020-12-31' }
+	})
+	const incidents = await inEach(({ params }) =>
+		allOf(t, viewer, listIncidents, { params })
+	)
+	expect(totals).toMatchObject({
+		incidents: incidents.length,
+		// Each scheme has one of each. A ban that it is shown over a link is not its own.
+		activeBans: incidents.length
+	})
 
 	const needs = await allOf(t, viewer, listNeeds, { query: { limit: 7 } })
 	expect(
