@@ -162,7 +162,6 @@ export const myJoinRequest = z.object({
 	declined: z.boolean(),
 	createdAt: instant
 })
-export type MyJoinRequest = z.infer<typeof myJoinRequest>
 
 export const listMyJoinRequests = route({
 	method: 'GET',

@@ -160,7 +160,6 @@ export const historyEntry = z.object({
 	/** What differed afterwards, such as "Role: Member to Authority". */
 	changes: z.array(z.string())
 })
-export type HistoryEntry = z.infer<typeof historyEntry>
 
 export const listMemberHistory = route({
 	method: 'GET',

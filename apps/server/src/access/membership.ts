@@ -173,6 +173,20 @@ export function findMembership(
 		.executeTakeFirst()
 }
 
+export async function activeCoordinatorIds(
+	change: Change,
+	schemeId: string
+): Promise<string[]> {
+	const rows = await change.trx
+		.selectFrom('memberships')
+		.select('userId')
+		.where('schemeId', '=', schemeId)
+		.where('role', '=', 'coordinator')
+		.where('status', '=', 'active')
+		.execute()
+	return rows.map(row => row.userId)
+}
+
 /** Whether the scheme is closed or has a lasting Coordinator besides this person. */
 export async function coordinatorRemains(
 	change: { trx: Db },

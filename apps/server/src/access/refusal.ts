@@ -21,6 +21,10 @@ export function badField(field: string, message: string): Refusal {
 	return new Refusal(400, 'invalid', message, { [field]: message })
 }
 
+export function tooLarge(message: string): Refusal {
+	return new Refusal(413, 'too_large', message)
+}
+
 export function signedOut(): Refusal {
 	return new Refusal(401, 'signed_out', 'Sign in to carry on.')
 }

@@ -16,7 +16,7 @@ import { id } from '@crime-watch/contract/fields'
 
 import type { Server, Sweep } from '#access/feature'
 import { checked } from '#access/http/validation'
-import { Refusal, badField } from '#access/refusal'
+import { Refusal, badField, tooLarge } from '#access/refusal'
 import { ifPresent } from '#platform/disk'
 
 export interface Received {
@@ -48,10 +48,6 @@ export function incomingFolder({ config }: Server): string {
 	return join(config.dataDir, 'incoming')
 }
 
-function tooLarge(): Refusal {
-	return new Refusal(413, 'too_large', FILE_TOO_LARGE)
-}
-
 function unreadable(error: unknown): never {
 	if (error instanceof Refusal || (error as NodeJS.ErrnoException).syscall)
 		throw error
@@ -63,7 +59,8 @@ async function readForm(
 	path: string
 ): Promise<Received> {
 	const declared = Number(request.headers['content-length'])
-	if (declared > ATTACHMENT_LIMITS.bytes + ROOM_FOR_FIELDS) throw tooLarge()
+	if (declared > ATTACHMENT_LIMITS.bytes + ROOM_FOR_FIELDS)
+		throw tooLarge(FILE_TOO_LARGE)
 	const fields: Record<string, unknown> = {}
 	let filename: string | undefined
 	for await (const part of request.parts(PARSING)) {
@@ -74,7 +71,7 @@ async function readForm(
 		// Browsers write a quotation mark in a file's name this way.
 		filename = String(part.filename ?? '').replaceAll('%22', '"')
 		await pipeline(part.file, createWriteStream(path, { mode: 0o600 }))
-		if (part.file.truncated) throw tooLarge()
+		if (part.file.truncated) throw tooLarge(FILE_TOO_LARGE)
 	}
 	if (filename === undefined) throw badField('file', 'Choose a file.')
 	const { size } = await stat(path)

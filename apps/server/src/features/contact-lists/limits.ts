@@ -1,14 +1,10 @@
 import { LIST_TOO_LONG } from '@crime-watch/contract/contact-lists'
 import { INVITE_LIMITS } from '@crime-watch/contract/invites'
 
-import { Refusal } from '#access/refusal'
+import { Refusal, tooLarge } from '#access/refusal'
 
 /** How many filled rows may stand above the headings. */
 export const TITLE_ROWS = 30
-
-export function tooLarge(message: string): Refusal {
-	return new Refusal(413, 'too_large', message)
-}
 
 export function unreadable(cause: string): Refusal {
 	return new Refusal(

@@ -6,10 +6,10 @@ import {
 	WORKBOOK_TOO_LARGE
 } from '@crime-watch/contract/contact-lists'
 
-import { Refusal } from '#access/refusal'
+import { Refusal, tooLarge } from '#access/refusal'
 
 import type { GridRow } from './grid.ts'
-import { tidy, tooLarge, unreadable } from './limits.ts'
+import { tidy, unreadable } from './limits.ts'
 import { wrongKind } from './text.ts'
 
 const SLICE = 4096

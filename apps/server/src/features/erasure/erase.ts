@@ -10,7 +10,7 @@ import type { Server, Sweep } from '#access/feature'
 import { changeMembership } from '#access/membership'
 import type { UserRow } from '#access/tables'
 import { JOB, write } from '#access/write'
-import { endSessions, forgetPastAddresses } from '#features/identity'
+import { forgetPastAddresses, signOutDevices } from '#features/identity'
 import type { Db } from '#platform/database/tables'
 
 import {
@@ -87,15 +87,7 @@ async function erase(
 		// Their name is on whatever they wrote.
 		change.announce(membership.schemeId, TOPICS)
 	}
-	const sessions = await trx
-		.selectFrom('sessions')
-		.select('id')
-		.where('userId', '=', userId)
-		.execute()
-	await endSessions(
-		change,
-		sessions.map(session => session.id)
-	)
+	await signOutDevices(change, userId)
 	await change.emit('userErased', { userId, email })
 
 	await forgetConfirmations(change, userId)

@@ -7,10 +7,10 @@ import {
 	ROLE_LABELS
 } from '@crime-watch/contract/roles'
 
-import { knownActivities } from '#access/activity'
 import { answers } from '#access/http/endpoint'
 import { paginate } from '#access/paging'
 import { refuseIf } from '#access/refusal'
+import { sayActivity } from '#access/sentence'
 import type { MembershipRow } from '#access/tables'
 
 import { loadMember } from './directory.ts'
@@ -67,7 +67,7 @@ export const historyEndpoint = answers(listMemberHistory, async call => {
 				'action',
 				'actorKind',
 				'detail',
-				'displayName'
+				'displayName as actorName'
 			])
 			.where('subjectId', '=', member.userId)
 			.where('schemeId', '=', standing.schemeId)
@@ -84,21 +84,11 @@ export const historyEndpoint = answers(listMemberHistory, async call => {
 
 	return {
 		next,
-		items: items.map(
-			({ id, at, action, actorKind, displayName, detail }) => {
-				const actor =
-					displayName ??
-					(actorKind === 'operator'
-						? 'The server’s operator'
-						: 'Crime Watch')
-				const says = knownActivities().get(action)?.says ?? action
-				return {
-					id,
-					at,
-					text: `${actor} ${says.split('{subject}').join(member.displayName)}`,
-					changes: sayChanges(detail ?? {}, presetNames)
-				}
-			}
-		)
+		items: items.map(row => ({
+			id: row.id,
+			at: row.at,
+			text: sayActivity({ ...row, subjectName: member.displayName }),
+			changes: sayChanges(row.detail ?? {}, presetNames)
+		}))
 	}
 })

@@ -1,6 +1,5 @@
 import { londonDay } from '@crime-watch/contract/london'
 import { type Member, exportMembers } from '@crime-watch/contract/members'
-import type { Page } from '@crime-watch/contract/paging'
 import {
 	PERMISSIONS,
 	PERMISSION_WORDS,
@@ -8,6 +7,7 @@ import {
 } from '@crime-watch/contract/roles'
 
 import { answers } from '#access/http/endpoint'
+import { everyRow } from '#access/paging'
 import { type Columns, csvStream } from '#platform/csv'
 
 import { EXPORTED } from './activities.ts'
@@ -34,17 +34,6 @@ const COLUMNS: Columns<Member> = {
 			(row: Member) => (row.permissions.includes(name) ? 'Yes' : 'No')
 		])
 	)
-}
-
-async function* everyRow(
-	read: (cursor?: string) => Promise<Page<Member>>
-): AsyncIterable<Member> {
-	let cursor: string | undefined
-	do {
-		const { items, next } = await read(cursor)
-		yield* items
-		cursor = next ?? undefined
-	} while (cursor)
 }
 
 export const exportMembersEndpoint = answers(exportMembers, async call => {

@@ -11,7 +11,6 @@ export { matchOrCreatePremises } from './match.ts'
 export {
 	isPremisesManager,
 	loadPremises,
-	managedPremisesIds,
 	visiblePremises,
 	workplacesAt
 } from './queries.ts'

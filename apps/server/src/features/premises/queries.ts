@@ -113,19 +113,6 @@ export function isPremisesManager(column: string): RawBuilder<boolean> {
 	)`
 }
 
-export async function managedPremisesIds(
-	db: Db,
-	membershipId: string
-): Promise<string[]> {
-	const rows = await db
-		.selectFrom('premisesStaff')
-		.select('premisesId')
-		.where('membershipId', '=', membershipId)
-		.where('manager', '=', true)
-		.execute()
-	return rows.map(row => row.premisesId)
-}
-
 export async function visibleStaff(
 	db: Db,
 	viewer: Holder,

@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import { activity } from '#access/activity'
 import type { Change } from '#access/change'
 import type { Sweep } from '#access/feature'
+import { activeCoordinatorIds } from '#access/membership'
 import { JOB, write } from '#access/write'
 import { tellMembers } from '#features/notices'
 
@@ -23,14 +24,7 @@ async function prompt(change: Change, schemeId: string): Promise<void> {
 			clash.column('schemeId').doUpdateSet({ promptedAt })
 		)
 		.execute()
-	const coordinators = await change.trx
-		.selectFrom('memberships')
-		.select('userId')
-		.where('schemeId', '=', schemeId)
-		.where('role', '=', 'coordinator')
-		.where('status', '=', 'active')
-		.execute()
-	const userIds = coordinators.map(row => row.userId)
+	const userIds = await activeCoordinatorIds(change, schemeId)
 	change.log(PROMPTED, { schemeId, targetId: schemeId })
 	change.refresh(userIds, ['schemes'])
 	await tellMembers(change, {

@@ -1,5 +1,6 @@
 import type { Activity } from '#access/activity'
 import type { Change } from '#access/change'
+import { activeCoordinatorIds } from '#access/membership'
 import { tellMembers } from '#features/notices'
 import { updateScheme } from '#features/schemes'
 
@@ -22,16 +23,9 @@ export async function markVerified(
 	change.log(kind, { schemeId, targetId: schemeId })
 	change.announce(schemeId, ['schemes', 'posts'])
 	if (!verified) await change.emit('verificationWithdrawn', { schemeId })
-	const coordinators = await change.trx
-		.selectFrom('memberships')
-		.select('userId')
-		.where('schemeId', '=', schemeId)
-		.where('role', '=', 'coordinator')
-		.where('status', '=', 'active')
-		.execute()
 	await tellMembers(change, {
 		schemeId,
-		userIds: coordinators.map(row => row.userId),
+		userIds: await activeCoordinatorIds(change, schemeId),
 		text: verified ? NEWS.given : NEWS.withdrawn,
 		alwaysEmail: !verified
 	})

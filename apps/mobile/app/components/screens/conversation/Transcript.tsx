@@ -8,8 +8,8 @@ import { SHAPE } from '@crime-watch/contract/theme'
 
 import { EmptyState } from '@/components/ui/EmptyState'
 import { LoadFailure } from '@/components/ui/LoadFailure'
-import { Notice } from '@/components/ui/Notice'
 import { Spinner } from '@/components/ui/Spinner'
+import { RetryNotice } from '@/components/ui/list/RetryNotice'
 
 import type { List } from '@/hooks/useList'
 
@@ -102,15 +102,10 @@ export function Transcript({ list, pending, seats }: Props): ReactNode {
 			ListFooterComponent={
 				error && !error.offline ? (
 					<View className='pt-3'>
-						<Notice
-							tone='danger'
-							action={{
-								label: 'Try again',
-								onPress: list.refresh
-							}}
-						>
-							{error.message}
-						</Notice>
+						<RetryNotice
+							message={error.message}
+							onRetry={list.refresh}
+						/>
 					</View>
 				) : null
 			}

@@ -7,14 +7,13 @@ import {
 
 import { Notice } from '@/components/ui/Notice'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useMe } from '@/hooks/useMe'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useStack } from '@/hooks/useStack'
 import { callApi } from '@/services/api/call-api.service'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props {
 	scheme: ListedScheme

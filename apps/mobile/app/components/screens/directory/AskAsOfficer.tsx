@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { accessForm } from '@/schemas/network.schema'
 
-import { FormSheet } from '../member-edit/FormSheet'
 import {
 	type AccessRequest,
 	NOTE_FIELD,

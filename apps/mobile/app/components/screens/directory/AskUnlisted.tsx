@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { unlistedForm } from '@/schemas/network.schema'
 
-import { FormSheet } from '../member-edit/FormSheet'
 import { NOTE_FIELD, sendAccessRequest } from './ask-for-access'
 
 export function AskUnlisted({ onClose }: { onClose: () => void }): ReactNode {

@@ -9,13 +9,12 @@ import type { Params } from '@crime-watch/contract/route'
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/field/TextField'
 import { TickListField } from '@/components/ui/field/TickListField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { callApi } from '@/services/api/call-api.service'
 import { counted } from '@/utils/words'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props extends Pick<EntrySharing, 'offered'> {
 	params: Params<typeof shareEntry>

@@ -8,12 +8,11 @@ import {
 
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { optionsFrom } from '@/utils/options'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 const STATUSES = optionsFrom(INCIDENT_STATUS_LABELS, {
 	open: 'Nobody has taken it up yet.',

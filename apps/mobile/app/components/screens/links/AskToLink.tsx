@@ -4,6 +4,7 @@ import { askToLink } from '@crime-watch/contract/links'
 
 import { SwitchField } from '@/components/ui/field/SwitchField'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -11,7 +12,6 @@ import { useScheme } from '@/hooks/useScheme'
 import { linkForm } from '@/schemas/network.schema'
 import { callApi } from '@/services/api/call-api.service'
 
-import { FormSheet } from '../member-edit/FormSheet'
 import { DIRECTIONS, type Direction } from './directions.data'
 
 interface Props {

@@ -4,11 +4,11 @@ import { londonDay, shift } from '@crime-watch/contract/london'
 
 import { Text } from '@/components/ui/Text'
 import { DateField } from '@/components/ui/field/DateField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { endDateForm } from '@/schemas/member-edit.schema'
 
-import { FormSheet } from './FormSheet'
 import type { EditSheetProps } from './edit.types'
 
 export function EndDateSheet({

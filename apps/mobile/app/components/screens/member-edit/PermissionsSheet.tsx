@@ -6,13 +6,13 @@ import { permissions } from '@crime-watch/contract/roles'
 
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { TickListField } from '@/components/ui/field/TickListField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { optionsFrom } from '@/utils/options'
 
 import { PERMISSION_OPTIONS } from '../members/describe-member'
-import { FormSheet } from './FormSheet'
 import type { EditSheetProps } from './edit.types'
 
 export function PermissionsSheet({

@@ -6,6 +6,7 @@ import { type Preset, listPresets } from '@crime-watch/contract/presets'
 
 import { Loaded } from '@/components/ui/Loaded'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useRead } from '@/hooks/useRead'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -13,7 +14,6 @@ import { useScheme } from '@/hooks/useScheme'
 import type { Option } from '@/types/option.types'
 
 import { sayPermissions } from '../members/describe-member'
-import { FormSheet } from './FormSheet'
 import type { EditSheetProps } from './edit.types'
 
 export function PresetSheet({

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react'
 
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { removalForm } from '@/schemas/member-edit.schema'
 
-import { FormSheet } from './FormSheet'
 import type { EditSheetProps } from './edit.types'
 
 export function RemoveSheet({

@@ -4,11 +4,11 @@ import { memberEdit } from '@crime-watch/contract/members'
 import { ROLE_LABELS, ROLE_MEANINGS } from '@crime-watch/contract/roles'
 
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { optionsFrom } from '@/utils/options'
 
-import { FormSheet } from './FormSheet'
 import type { EditSheetProps } from './edit.types'
 
 export function RoleSheet({

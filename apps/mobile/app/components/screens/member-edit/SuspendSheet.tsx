@@ -5,11 +5,11 @@ import { londonDay, shift } from '@crime-watch/contract/london'
 import { Text } from '@/components/ui/Text'
 import { DateField } from '@/components/ui/field/DateField'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { suspensionForm } from '@/schemas/member-edit.schema'
 
-import { FormSheet } from './FormSheet'
 import type { EditSheetProps } from './edit.types'
 
 export function SuspendSheet({

@@ -6,12 +6,11 @@ import {
 } from '@crime-watch/contract/organisations'
 
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props {
 	organisationId: string

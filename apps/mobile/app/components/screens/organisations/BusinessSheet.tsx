@@ -7,11 +7,10 @@ import {
 } from '@crime-watch/contract/organisations'
 
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props {
 	/** Given to rename it. */

@@ -7,13 +7,12 @@ import {
 } from '@crime-watch/contract/premises'
 
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useEditVersion } from '@/hooks/useEditVersion'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useWrite } from '@/hooks/useWrite'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props {
 	/** Left out, a new one is added. */

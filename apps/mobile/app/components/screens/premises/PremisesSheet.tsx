@@ -1,12 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus'
-import Store from 'lucide-react-native/icons/store'
 import { type ReactNode, useState } from 'react'
 
 import { type Premises, listPremises } from '@crime-watch/contract/premises'
 
-import { SearchBox } from '@/components/ui/SearchBox'
 import { Button } from '@/components/ui/button/Button'
-import { PagedList } from '@/components/ui/list/PagedList'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 import { toast } from '@/components/ui/toast'
 
@@ -15,6 +12,7 @@ import { useScheme } from '@/hooks/useScheme'
 
 import { PremisesForm } from './PremisesForm'
 import { PremisesRow } from './PremisesRow'
+import { PremisesSearch } from './PremisesSearch'
 
 interface Props {
 	title: string
@@ -72,16 +70,10 @@ export function PremisesSheet({
 				)
 			}
 		>
-			<PagedList
+			<PremisesSearch
 				list={list}
-				keyOf={premises => premises.id}
-				header={<SearchBox label='Search premises' onSearch={setQ} />}
-				empty={{
-					icon: Store,
-					title: q
-						? 'No premises match'
-						: 'No premises are listed yet'
-				}}
+				search={q}
+				onSearch={setQ}
 				renderItem={premises => (
 					<PremisesRow
 						premises={premises}

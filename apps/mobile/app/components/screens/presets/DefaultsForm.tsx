@@ -6,12 +6,12 @@ import { type RoleDefaults, aRole } from '@crime-watch/contract/roles'
 import { permissions } from '@crime-watch/contract/roles'
 
 import { TickListField } from '@/components/ui/field/TickListField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { callApi } from '@/services/api/call-api.service'
 
-import { FormSheet } from '../member-edit/FormSheet'
 import { PERMISSION_OPTIONS } from '../members/describe-member'
 
 interface Props {

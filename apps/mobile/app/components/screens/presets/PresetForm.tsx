@@ -8,13 +8,13 @@ import {
 
 import { TextField } from '@/components/ui/field/TextField'
 import { TickListField } from '@/components/ui/field/TickListField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useEditVersion } from '@/hooks/useEditVersion'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { callApi } from '@/services/api/call-api.service'
 
-import { FormSheet } from '../member-edit/FormSheet'
 import { PERMISSION_OPTIONS } from '../members/describe-member'
 
 interface Props {

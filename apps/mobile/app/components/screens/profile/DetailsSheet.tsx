@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 
 import { profile, updateProfile } from '@crime-watch/contract/account'
 
-import { FormSheet } from '@/components/screens/member-edit/FormSheet'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useMe } from '@/hooks/useMe'

@@ -5,11 +5,11 @@ import {
 	confirmEmailChange
 } from '@crime-watch/contract/account'
 
-import { FormSheet } from '@/components/screens/member-edit/FormSheet'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 import { PasswordField } from '@/components/ui/field/PasswordField'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useMe } from '@/hooks/useMe'

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react'
 
 import { changePassword } from '@crime-watch/contract/account'
 
-import { FormSheet } from '@/components/screens/member-edit/FormSheet'
 import { NEW_PASSWORD_HINT } from '@/components/screens/welcome/password-hint.data'
 import { Text } from '@/components/ui/Text'
 import { PasswordField } from '@/components/ui/field/PasswordField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'

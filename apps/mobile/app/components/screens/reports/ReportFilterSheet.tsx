@@ -4,13 +4,10 @@ import { type ReactNode, useState } from 'react'
 import { londonDay } from '@crime-watch/contract/london'
 import { ACTIVITY_TYPES } from '@crime-watch/contract/reports'
 
-import { Card } from '@/components/ui/Card'
-import { Button } from '@/components/ui/button/Button'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateField } from '@/components/ui/field/DateField'
-import { FieldFrame } from '@/components/ui/field/FieldFrame'
+import { FilterPicker } from '@/components/ui/field/FilterPicker'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -69,22 +66,14 @@ export function ReportFilterSheet({
 			footer={<SubmitButton form={form} label='Show activity' />}
 		>
 			{may('readReports') && (
-				<FieldFrame label='Person'>
-					<Card rows>
-						<Row
-							icon={UserRound}
-							title={person?.displayName ?? 'Everyone'}
-							onPress={() => setPicking(true)}
-						/>
-						{person && (
-							<Button
-								label='Show everyone'
-								variant='quiet'
-								onPress={() => setPerson(undefined)}
-							/>
-						)}
-					</Card>
-				</FieldFrame>
+				<FilterPicker
+					label='Person'
+					icon={UserRound}
+					picked={person?.displayName}
+					none='Everyone'
+					onPick={() => setPicking(true)}
+					onClear={() => setPerson(undefined)}
+				/>
 			)}
 			<ChoiceField
 				dropDown

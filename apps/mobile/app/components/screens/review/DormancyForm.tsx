@@ -4,12 +4,11 @@ import { REVIEW_LIMITS, setDormancy } from '@crime-watch/contract/reviews'
 
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { callApi } from '@/services/api/call-api.service'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 const SUGGESTED_DAYS = 90
 

@@ -8,12 +8,11 @@ import {
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useWrite } from '@/hooks/useWrite'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 export function CloseSchemeSheet({
 	onClose

@@ -4,6 +4,7 @@ import { handOverScheme } from '@crime-watch/contract/schemes'
 
 import { Text } from '@/components/ui/Text'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 import { toast } from '@/components/ui/toast'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -11,8 +12,6 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 import { optionsFrom } from '@/utils/options'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 const AFTERWARDS = optionsFrom(
 	{

@@ -6,10 +6,9 @@ import { bothSteps } from '@crime-watch/contract/two-step'
 import { Text } from '@/components/ui/Text'
 import { PasswordField } from '@/components/ui/field/PasswordField'
 import { TextField } from '@/components/ui/field/TextField'
+import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
-
-import { FormSheet } from '../member-edit/FormSheet'
 
 interface Props {
 	title: string

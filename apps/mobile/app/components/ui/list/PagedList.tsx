@@ -10,8 +10,8 @@ import { cn } from '@/utils/cn'
 import { EmptyState, type EmptyStateProps } from '../EmptyState'
 import { Heading } from '../Heading'
 import { LoadFailure } from '../LoadFailure'
-import { Notice } from '../Notice'
 import { Spinner } from '../Spinner'
+import { RetryNotice } from './RetryNotice'
 
 type Source<Item> = Pick<List<Item>, 'isLoading' | 'error' | 'refresh'> &
 	Partial<Pick<List<Item>, 'loadMore' | 'isLoadingMore'>> & {
@@ -137,15 +137,10 @@ export function PagedList<Item>({
 				>
 					{list.isLoadingMore && <Spinner />}
 					{error && !error.offline && items.length > 0 && (
-						<Notice
-							tone='danger'
-							action={{
-								label: 'Try again',
-								onPress: list.refresh
-							}}
-						>
-							{error.message}
-						</Notice>
+						<RetryNotice
+							message={error.message}
+							onRetry={list.refresh}
+						/>
 					)}
 					{footer}
 				</View>

@@ -4,13 +4,10 @@ import { type ReactNode, useState } from 'react'
 import { CATEGORY_LABELS } from '@crime-watch/contract/incidents'
 import { londonDay } from '@crime-watch/contract/london'
 
-import { Card } from '@/components/ui/Card'
-import { Button } from '@/components/ui/button/Button'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateField } from '@/components/ui/field/DateField'
-import { FieldFrame } from '@/components/ui/field/FieldFrame'
+import { FilterPicker } from '@/components/ui/field/FilterPicker'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useOpenSchemes } from '@/hooks/useOpenSchemes'
@@ -90,22 +87,14 @@ export function IncidentFilterSheet({
 				none='Every category'
 				options={optionsFrom(CATEGORY_LABELS)}
 			/>
-			<FieldFrame label='Premises'>
-				<Card rows>
-					<Row
-						icon={Store}
-						title={premises?.name ?? 'All premises'}
-						onPress={() => setPicking(true)}
-					/>
-					{premises && (
-						<Button
-							label='Show all premises'
-							variant='quiet'
-							onPress={() => setPremises(null)}
-						/>
-					)}
-				</Card>
-			</FieldFrame>
+			<FilterPicker
+				label='Premises'
+				icon={Store}
+				picked={premises?.name}
+				none='All premises'
+				onPick={() => setPicking(true)}
+				onClear={() => setPremises(null)}
+			/>
 			<DateField
 				form={form}
 				name='from'

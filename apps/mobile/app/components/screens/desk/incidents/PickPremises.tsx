@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react'
 
 import { listMyPremises } from '@crime-watch/contract/desk'
 
-import { SearchBox } from '@/components/ui/SearchBox'
-import { PagedList } from '@/components/ui/list/PagedList'
 import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useList } from '@/hooks/useList'
 import { useOpenSchemes } from '@/hooks/useOpenSchemes'
+
+import { PremisesSearch } from '../../premises/PremisesSearch'
 
 interface Props {
 	onChoose: (premises: { id: string; name: string }) => void
@@ -22,16 +22,10 @@ export function PickPremises({ onChoose, onClose }: Props): ReactNode {
 	const schemes = useOpenSchemes()
 	return (
 		<Sheet title='Which premises?' scroll={false} onClose={onClose}>
-			<PagedList
+			<PremisesSearch
 				list={list}
-				keyOf={premises => premises.id}
-				header={<SearchBox label='Search premises' onSearch={setQ} />}
-				empty={{
-					icon: Store,
-					title: q
-						? 'No premises match'
-						: 'No premises are listed yet'
-				}}
+				search={q}
+				onSearch={setQ}
 				renderItem={premises => (
 					<Row
 						icon={Store}

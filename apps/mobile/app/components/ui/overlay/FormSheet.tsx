@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 import type { FieldValues } from 'react-hook-form'
 
-import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { Sheet } from '@/components/ui/overlay/Sheet'
-
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import type { SchemaForm } from '@/hooks/useSchemaForm'
 
-import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
+import { SubmitButton } from '../field/SubmitButton'
+import { Sheet } from './Sheet'
 
 interface Props<Values extends FieldValues, Parsed> {
 	title: string
