@@ -1,8 +1,9 @@
-import { type RawBuilder, sql } from 'kysely'
+import { sql } from 'kysely'
 
 import { SIGN_IN_LIMITS } from '@crime-watch/contract/auth'
 import { shift } from '@crime-watch/contract/london'
 
+import { inBatches } from '#platform/batches'
 import { preparedRows } from '#platform/database/prepared'
 import type { Db } from '#platform/database/tables'
 
@@ -29,33 +30,54 @@ type CallerRow = Omit<Caller, keyof Bearer> &
 
 interface Asking {
 	sessionId: string
-	cutoff: string
 	now: string
 	schemeId?: string
 }
 
-function callerQuery(
-	{ sessionId, cutoff, now, schemeId }: Asking,
-	inScheme: boolean
-): RawBuilder<CallerRow> {
-	return sql`
-		select u.email, u."emailVerifiedAt" is not null as "emailVerified", u."displayName", d."lastSeenAt"
-			${inScheme ? sql`, standing.*` : sql``}
-		from sessions d join users u on u.id = d."userId"
-		${
-			inScheme
-				? sql`left join ${standings(now)} as standing
-					on standing."userId" = d."userId" and standing."schemeId" = ${schemeId}`
-				: sql``
-		}
-		where d.id = ${sessionId} and d."lastSeenAt" > ${cutoff}
-	`
+const findCallers = preparedRows(
+	({ askings }: { askings: string }) => sql<CallerRow & { place: number }>`
+		select place, found.*
+		from json_to_recordset(${askings}) as asking (place int, "sessionId" text, "schemeId" text, now timestamptz, cutoff timestamptz),
+		lateral (
+			select u.email, u."emailVerifiedAt" is not null as "emailVerified", u."displayName", d."lastSeenAt", standing.*
+			from sessions d join users u on u.id = d."userId"
+			left join lateral (
+				select * from ${standings(sql`asking.now`)} as standing
+				where "userId" = d."userId" and "schemeId" = asking."schemeId" offset 0
+			) as standing on true
+			where d.id = asking."sessionId" and d."lastSeenAt" > cutoff offset 0
+		) as found`
+)
+
+async function findEach(
+	db: Db,
+	askings: Asking[]
+): Promise<(CallerRow | undefined)[]> {
+	const rows = await findCallers(db, {
+		askings: JSON.stringify(
+			askings.map((asking, place) => ({
+				...asking,
+				place,
+				cutoff: lapseCutoff(asking.now)
+			}))
+		)
+	})
+	const found = new Map(rows.map(({ place, ...row }) => [place, row]))
+	return askings.map((_, place) => found.get(place))
 }
 
-const findCaller = preparedRows((asking: Asking) => callerQuery(asking, false))
-const findCallerInScheme = preparedRows((asking: Asking) =>
-	callerQuery(asking, true)
-)
+type Find = (asking: Asking) => Promise<CallerRow | undefined>
+
+const finders = new WeakMap<Db, Find>()
+
+/** Requests that come together share a query, which starts after the last of them came. */
+async function find(db: Db, asking: Asking): ReturnType<Find> {
+	if (db.isTransaction) return (await findEach(db, [asking]))[0]
+	const shared: Find =
+		finders.get(db) ?? inBatches(askings => findEach(db, askings))
+	finders.set(db, shared)
+	return await shared(asking)
+}
 
 /** Checks that the sign-in still stands and, in the same query, its standing in a scheme. */
 export async function identify(
@@ -64,16 +86,9 @@ export async function identify(
 	now: string,
 	schemeId?: string
 ): Promise<{ caller: Caller; standing?: Standing }> {
-	const find = schemeId === undefined ? findCaller : findCallerInScheme
-	const rows = await find(db, {
-		sessionId: bearer.sessionId,
-		cutoff: lapseCutoff(now),
-		now,
-		schemeId
-	})
-	if (!rows[0]) throw signedOut()
-	const { email, emailVerified, displayName, lastSeenAt, ...standing } =
-		rows[0]
+	const row = await find(db, { sessionId: bearer.sessionId, now, schemeId })
+	if (!row) throw signedOut()
+	const { email, emailVerified, displayName, lastSeenAt, ...standing } = row
 	return {
 		caller: { ...bearer, email, emailVerified, displayName, lastSeenAt },
 		standing: standing.membershipId ? standing : undefined

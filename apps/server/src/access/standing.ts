@@ -27,6 +27,8 @@ export interface Standing extends Holder {
 	barrier: Barrier | null
 }
 
+type Moment = string | RawBuilder<string>
+
 export type SchemeAccess = 'member' | 'enrolled' | Ability
 
 /** When membership `m` must accept the rules of scheme `s` again. Null if never. */
@@ -35,7 +37,7 @@ export const AGREEMENT_LAPSES = sql<
 >`(m."agreedAt" + make_interval(months => s."agreementRenewMonths"))`
 
 /** Whether membership `m` has yet to accept the rules of scheme `s`. */
-export function owesAgreement(now: string): RawBuilder<boolean> {
+export function owesAgreement(now: Moment): RawBuilder<boolean> {
 	return sql`(m."agreedVersion" < s."agreementVersion"
 		or (s."agreementVersion" > 0 and coalesce(${AGREEMENT_LAPSES} <= ${now}, false)))`
 }
@@ -44,7 +46,7 @@ export function owesAgreement(now: string): RawBuilder<boolean> {
  * Every membership with what keeps its holder out. This is the only test of
  * who has access: requests, sockets, notifications and file links all use it.
  */
-export function standings(now: string): RawBuilder<Standing> {
+export function standings(now: Moment): RawBuilder<Standing> {
 	return sql<Standing>`(
 		select m.id as "membershipId", m."schemeId", m."userId", m.role, m.permissions,
 			m."joinedAt", m.muted, s."advisersOnly",

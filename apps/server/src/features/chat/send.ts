@@ -16,9 +16,9 @@ import { assertStorable } from '#access/http/validation'
 import { newId } from '#access/ids'
 import { found } from '#access/refusal'
 import type { Scope } from '#access/standing'
+import { inBatches } from '#platform/batches'
 import type { Db } from '#platform/database/tables'
 
-import { inBatches } from './batches.ts'
 import { present } from './messages.ts'
 import { type MessageRow, loadOwn, messageRows, ownThreads } from './queries.ts'
 import { type Draft, storeMessages } from './store.ts'
@@ -36,8 +36,8 @@ async function store(server: Server, draft: Draft): ReturnType<Store> {
 	const shared =
 		stores.get(server) ??
 		inBatches(
-			({ threadId }: Draft) => threadId,
-			drafts => storeMessages(server, drafts)
+			(drafts: Draft[]) => storeMessages(server, drafts),
+			({ threadId }) => threadId
 		)
 	stores.set(server, shared)
 	return await shared(draft)

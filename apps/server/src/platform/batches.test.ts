@@ -6,8 +6,7 @@ import { inBatches } from './batches.ts'
 function held() {
 	const batches = []
 	const submit = inBatches(
-		(item: string) => item[0],
-		items => {
+		(items: string[]) => {
 			const { promise, resolve, reject } =
 				Promise.withResolvers<string[]>()
 			batches.push({
@@ -16,7 +15,8 @@ function held() {
 				finish: () => resolve(items.map(item => item.toUpperCase()))
 			})
 			return promise
-		}
+		},
+		item => item[0]
 	)
 	const started = count =>
 		vi.waitFor(() => expect(batches.length).toBeGreaterThanOrEqual(count))

@@ -14,14 +14,14 @@ interface Waiting<Item, Result> {
  * in order and with at most one of each key. `run` gives a result for each.
  */
 export function inBatches<Item, Result>(
-	keyOf: (item: Item) => string,
-	run: (items: Item[]) => Promise<Result[]>
+	run: (items: Item[]) => Promise<Result[]>,
+	keyOf: (item: Item) => unknown = item => item
 ): (item: Item) => Promise<Result> {
 	let waiting: Waiting<Item, Result>[] = []
 	let draining = false
 
 	function takeBatch(): Waiting<Item, Result>[] {
-		const batch = new Map<string, Waiting<Item, Result>>()
+		const batch = new Map<unknown, Waiting<Item, Result>>()
 		waiting = waiting.filter(entry => {
 			const key = keyOf(entry.item)
 			if (batch.size === MOST || batch.has(key)) return true
