@@ -176,3 +176,31 @@ test.each(['chosen', 'lapsed'])(
 		expect(storage.files.size).toBe(0)
 	}
 )
+
+test('an item stored by 0.1.0 is sent, and a newer release’s is left alone', async () => {
+	const { params, titles } = await scene()
+	const stored = () => appModule('services/storage/vault.service').vault
+	// Never edit this shape: phones hold items in it.
+	const asReleased = (clientId: string, version: number) =>
+		JSON.stringify({
+			version,
+			item: {
+				clientId,
+				schemeId: params.schemeId,
+				route: { method: 'POST', access: 'member', topics: ['posts'] },
+				url: `/schemes/${params.schemeId}/posts`,
+				body: { title: clientId, body: 'Text' },
+				files: [],
+				uploadIds: {},
+				place: 1,
+				queuedAt: '2027-01-06T12:00:00.000Z',
+				failure: null
+			}
+		})
+	await stored().setItem('outbox:old', asReleased('old', 1))
+	await stored().setItem('outbox:newer', asReleased('newer', 1000))
+	await restart()
+	await until(async () => expect(await titles()).toEqual(['old']))
+	await untilEmpty()
+	expect(await stored().names('outbox:')).toEqual(['outbox:newer'])
+})

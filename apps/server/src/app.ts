@@ -35,6 +35,8 @@ export interface AppOptions {
 }
 
 const BODY_BYTES = 256 * 1024
+/** Long enough for the largest upload on a poor signal. Fastify's default is for ever. */
+const REQUEST_MS = 15 * 60_000
 
 export async function buildApp(
 	platform: Platform,
@@ -53,6 +55,7 @@ export async function buildApp(
 		loggerInstance: platform.log as FastifyBaseLogger,
 		trustProxy: config.trustProxy,
 		bodyLimit: BODY_BYTES,
+		requestTimeout: REQUEST_MS,
 		routerOptions: { maxParamLength: 1000 },
 		frameworkErrors: sendError
 	})

@@ -6,6 +6,8 @@ import { route } from './route.ts'
 export const ATTACHMENT_LIMITS = {
 	bytes: 20 * 1024 * 1024,
 	nameLength: 120,
+	/** For one person. */
+	uploadsADay: 500,
 	longEdge: 2048,
 	thumbnailEdge: 480,
 	/** Stops a small file that unpacks to gigabytes. */

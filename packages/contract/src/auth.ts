@@ -135,5 +135,8 @@ export const getMe = route({
 	summary: 'The caller’s account',
 	access: 'user',
 	topics: ['me'],
-	reply: user
+	reply: user.extend({
+		/** A signed link, which lapses as any other does. */
+		photoUrl: z.string().nullable()
+	})
 })

@@ -64,6 +64,8 @@ export function sayPlace({
 	return type === 'other' ? town : `${SCHEME_TYPE_LABELS[type]} · ${town}`
 }
 
+export const SCHEME_LIMITS = { startedADay: 100 } as const
+
 export const KEPT_AFTER_CLOSING_DAYS = 30
 
 /** When a closed scheme is erased, unless it is reopened first. */

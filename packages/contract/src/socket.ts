@@ -9,7 +9,9 @@ export const SOCKET_LIMITS = {
 	frameBytes: 4096,
 	signInSeconds: 10,
 	heartbeatSeconds: 30,
-	unreadBytes: 1024 * 1024
+	unreadBytes: 1024 * 1024,
+	/** Open at once, on one instance. */
+	eachPerson: 50
 } as const
 
 export const SOCKET_CLOSE = {

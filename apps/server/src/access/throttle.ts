@@ -30,10 +30,11 @@ function stored({ keys }: Server, { key }: Allowance): string {
 }
 
 function tooOften({ minutes }: Allowance): Refusal {
+	const wait = minutes > 60 ? `${minutes / 60} hours` : `${minutes} minutes`
 	return new Refusal(
 		429,
 		'too_often',
-		`That has been tried too often. Wait up to ${minutes} minutes and try again.`
+		`That has been tried too often. Wait up to ${wait} and try again.`
 	)
 }
 

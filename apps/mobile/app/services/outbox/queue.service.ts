@@ -17,9 +17,20 @@ const OUTBOX = 'outbox'
 const PREFIX = `${OUTBOX}:`
 const files = sealedFiles(OUTBOX)
 
+/** Unsent words cannot be fetched again, so whoever raises this converts older items in `readItem`. */
+const QUEUE_VERSION = 1
+
+interface Stored {
+	version: number
+	item: Queued
+}
+
+/** A newer release's item is left as it is, for that release to send. */
 async function readItem(clientId: string): Promise<Queued | null> {
 	const text = await vault.getItem(PREFIX + clientId)
-	return text === null ? null : (JSON.parse(text) as Queued)
+	if (text === null) return null
+	const { version, item } = JSON.parse(text) as Stored
+	return version <= QUEUE_VERSION ? item : null
 }
 
 async function readItems(): Promise<Queued[]> {
@@ -31,7 +42,8 @@ async function readItems(): Promise<Queued[]> {
 }
 
 async function writeItem(item: Queued): Promise<void> {
-	await vault.setItem(PREFIX + item.clientId, JSON.stringify(item))
+	const stored: Stored = { version: QUEUE_VERSION, item }
+	await vault.setItem(PREFIX + item.clientId, JSON.stringify(stored))
 	// A closed vault keeps nothing, and says nothing.
 	if (!(await readItem(item.clientId)))
 		throw new Error('Sign in again to carry on.')
@@ -43,6 +55,8 @@ export function loadQueue(): Promise<void> {
 	return exclusively(OUTBOX, async () => {
 		const items = await readItems()
 		outboxStore.dispatch(itemsRead(items))
+		// An item that was not read may name any of them.
+		if (items.length < (await vault.names(PREFIX)).length) return
 		const named = items.flatMap(item => item.files.map(file => file.id))
 		await files.keepOnly(id => named.includes(id))
 	})

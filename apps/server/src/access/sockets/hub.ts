@@ -56,6 +56,10 @@ export class Hub {
 		})
 	}
 
+	isFullFor(userId: string): boolean {
+		return (this.#byUser.get(userId)?.size ?? 0) >= SOCKET_LIMITS.eachPerson
+	}
+
 	add(connection: Connection): void {
 		const own = this.#byUser.get(connection.userId) ?? new Set()
 		this.#byUser.set(connection.userId, own.add(connection))

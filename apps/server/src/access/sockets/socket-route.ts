@@ -62,6 +62,12 @@ function attend(
 			if (connection.sessionId !== bearer.sessionId) throw signedOut()
 			return
 		}
+		if (hub.isFullFor(bearer.userId))
+			throw new Refusal(
+				429,
+				'too_many',
+				'Crime Watch is open in too many places. Close some.'
+			)
 		// Listed before it is checked, so that a sign-out in between still finds it.
 		connection = { ...bearer, socket, stream, ready: false }
 		hub.add(connection)

@@ -135,3 +135,21 @@ test('an ended sign-in loses its socket and cannot open another', async () => {
 	)
 	expect(await again.closed).toBe(SOCKET_CLOSE.signedOut)
 })
+
+test('one person’s sockets are limited, and closing one makes room', async () => {
+	const [person, other] = [await newPerson(t), await newPerson(t)]
+	const first = await connect(person)
+	for (let open = 1; open < SOCKET_LIMITS.eachPerson; open++)
+		await connect(person)
+	const extra = await connect(null)
+	extra.socket.send(
+		JSON.stringify({ type: 'auth', token: person.accessToken })
+	)
+	expect((await extra.next('error')).message).toContain('too many places')
+	expect(await extra.closed).toBe(SOCKET_CLOSE.badFrame)
+	await connect(other)
+
+	first.socket.close()
+	await first.dropped
+	await connect(person)
+})

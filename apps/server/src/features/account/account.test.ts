@@ -70,6 +70,8 @@ test('a photo is the person’s own image, seen only in their schemes, and erase
 		await setPhoto(member, (await upload(t, member, schemeId)).id)
 	).toBeGreaterThanOrEqual(400)
 	expect(await setPhoto(member, id)).toBe(200)
+	const { pathname, search } = new URL((await t.call(member, getMe)).photoUrl)
+	expect((await t.app.http.inject(pathname + search)).statusCode).toBe(200)
 
 	await editMembership(t, schemeId, authority, { status: 'suspended' })
 	expect(await canOpen(t, member, id)).toBe(true)
@@ -79,6 +81,7 @@ test('a photo is the person’s own image, seen only in their schemes, and erase
 
 	await setPhoto(member, null)
 	expect(await isStored(t, id)).toBe(false)
+	expect((await t.call(member, getMe)).photoUrl).toBeNull()
 })
 
 test('a type that is switched off arrives silently', async () => {

@@ -2,7 +2,10 @@ import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import pLimit from 'p-limit'
 
-import { uploadAttachment } from '@crime-watch/contract/attachments'
+import {
+	ATTACHMENT_LIMITS,
+	uploadAttachment
+} from '@crime-watch/contract/attachments'
 import { shift } from '@crime-watch/contract/london'
 
 import { activity } from '#access/activity'
@@ -10,6 +13,7 @@ import type { Server } from '#access/feature'
 import { type Endpoint, answers } from '#access/http/endpoint'
 import { newId } from '#access/ids'
 import { badField } from '#access/refusal'
+import { spend } from '#access/throttle'
 import { makeFolder } from '#platform/disk'
 
 import { REMOVE_FILES, removeUnlessKept, storageKey } from './erase.ts'
@@ -48,6 +52,11 @@ async function store(
 export const upload: Endpoint = answers(
 	uploadAttachment,
 	async ({ server, request, caller, write }) => {
+		await spend(server, {
+			key: `uploads ${caller.userId}`,
+			most: ATTACHMENT_LIMITS.uploadsADay,
+			minutes: 24 * 60
+		})
 		const id = newId()
 		const path = join(incomingFolder(server), id)
 		await makeFolder(incomingFolder(server))

@@ -20,6 +20,7 @@ import {
 import { loadUser } from '#access/people'
 import { signedOut } from '#access/refusal'
 import { throttleFailures } from '#access/throttle'
+import { signLink } from '#features/attachments'
 
 import {
 	EMAIL_TAKEN,
@@ -141,5 +142,8 @@ export const endpoints: Endpoint[] = [
 		}
 	),
 
-	answers(getMe, ({ db, caller, now }) => loadUser(db, caller.userId, now))
+	answers(getMe, async call => {
+		const me = await loadUser(call.db, call.caller.userId, call.now)
+		return { ...me, photoUrl: me.photoId && signLink(call, me.photoId).url }
+	})
 ]

@@ -1,0 +1,46 @@
+import { format } from 'date-fns/format'
+import { expect, test, vi } from 'vitest'
+
+import { inLondon, londonDay, londonInstant, sayDayAndTime } from './london.ts'
+
+const zoneData = new Intl.DateTimeFormat('sv-SE', {
+	timeZone: 'Europe/London',
+	dateStyle: 'short',
+	timeStyle: 'short'
+})
+
+test('agrees with the time zone database around every change of the clocks', () => {
+	for (let year = 1996; year <= 2050; year++)
+		for (const month of [2, 9])
+			for (let date = 24; date <= 32; date++)
+				for (const minutes of [-30, 59, 60, 150]) {
+					const moment = new Date(
+						Date.UTC(year, month, date, 0, minutes)
+					)
+					const shown = zoneData.format(moment)
+					const [day, time] = shown.split(' ')
+					expect(format(inLondon(moment), 'yyyy-MM-dd HH:mm')).toBe(
+						shown
+					)
+					expect(londonDay(moment)).toBe(day)
+					expect(
+						zoneData.format(new Date(londonInstant(day, time)))
+					).toBe(shown)
+				}
+})
+
+test('a time that the clocks skip or repeat is taken as GMT', () => {
+	expect(londonInstant('2027-03-28', '01:30')).toBe(
+		'2027-03-28T01:30:00.000Z'
+	)
+	expect(londonInstant('2027-10-31', '01:30')).toBe(
+		'2027-10-31T01:30:00.000Z'
+	)
+})
+
+test('needs no Intl, which a phone has only in part', () => {
+	vi.stubGlobal('Intl', undefined)
+	const said = sayDayAndTime('2027-06-30T23:30:00.000Z')
+	vi.unstubAllGlobals()
+	expect(said).toBe('1 July 2027 at 00:30')
+})
