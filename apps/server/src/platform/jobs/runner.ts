@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks'
 import { setTimeout } from 'node:timers/promises'
 import type { Job, PgBoss, QueueOptions } from 'pg-boss'
 import { v5 as uuidFromName } from 'uuid'
