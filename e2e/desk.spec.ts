@@ -164,6 +164,20 @@ test('an area manager goes through her morning on a phone, and then loses a sche
 	await checkScreen(page, 'desk-diary')
 	await button(page, 'Back').click()
 
+	async function expectReportOf(incidents: number) {
+		await row(page, /^Area report/).click()
+		await page.getByRole('switch', { name: 'Our premises only' }).click()
+		await expect(
+			page
+				.getByRole('list', { name: 'Totals' })
+				.getByRole('listitem')
+				.first()
+		).toHaveText(`Incidents${incidents}at our premises`)
+	}
+	await expectReportOf(4)
+	await checkScreen(page, 'desk-report')
+	await button(page, 'Back').click()
+
 	await row(page, /^All incidents/).click()
 	await expect(row(page, 'at The Three Herons').first()).toBeVisible()
 	await page.getByRole('switch', { name: 'Our premises only' }).click()
@@ -187,6 +201,9 @@ test('an area manager goes through her morning on a phone, and then loses a sche
 	})
 	await expect(row(page, 'at Copper Kettle Tap Room')).toHaveCount(2)
 	await expect(row(page, 'Corn Hill')).toHaveCount(0)
+	await button(page, 'Back').click()
+	await expectReportOf(2)
+	await expect(page.getByText('Corn Hill')).toHaveCount(0)
 })
 
 test('a Coordinator answers requests in place', async ({ newPhone }) => {

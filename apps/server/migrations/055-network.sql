@@ -30,3 +30,6 @@ create table listings (
 );
 
 alter table users add "schemeGrouping" text not null default 'pressing';
+
+-- Each share over a link asks whether either scheme has closed.
+create index on schemes (id) where "closedAt" is not null;

@@ -18,5 +18,7 @@ create table "galleryEntries" (
 );
 create index on "galleryEntries" ("schemeId", "createdAt", id);
 create index on "galleryEntries" ("schemeId", "createdAt", id) where status = 'pending';
+-- A search across schemes reads every name, and needs nothing beyond this index.
+create index on "galleryEntries" ("schemeId") include (id, status, "banEnd", "createdBy", "searchKey");
 create index on "galleryEntries" ("banEnd") where status = 'active';
 create index on "galleryEntries" ("createdBy");

@@ -33,6 +33,9 @@ import {
 } from './queries.ts'
 import { endShares } from './share-ends.ts'
 
+/** Folding spells out ligatures, and a key must still fit in its index. */
+const KEY_LENGTH = 800
+
 function columnsOf(fields: EntryFields) {
 	const { kind, name, alias, reason, banStart, banEnd } = fields
 	const venues = new Map(
@@ -42,7 +45,10 @@ function columnsOf(fields: EntryFields) {
 		kind,
 		name,
 		alias: alias || null,
-		searchKey: fold(alias ? `${name}\n${alias}` : name),
+		searchKey: fold(alias ? `${name}\n${alias}` : name).slice(
+			0,
+			KEY_LENGTH
+		),
 		reason,
 		venues: [...venues.values()],
 		venueKeys: [...venues.keys()],

@@ -40,6 +40,22 @@ const SPELLINGS: [RegExp, string][] = [
 /** First letters that can make one sound. Any other word is not worth sounding out. */
 const OPENINGS = ['ckq', 'csz', 'fpv', 'gj', 'aeiouy', 'kn', 'rw']
 
+/** Which letters a word has, as bits. Letters that share a bit only rule out fewer words. */
+function lettersOf(word: string): number {
+	let letters = 0
+	for (let at = 0; at < word.length; at++) letters |= 1 << word.charCodeAt(at)
+	return letters
+}
+
+function countOf(letters: number): number {
+	let count = 0
+	for (let left = letters; left; left &= left - 1) count++
+	return count
+}
+
+/** No rule in `SPELLINGS` adds one of these to a word, or leaves it without. */
+const ALWAYS_SOUNDED = lettersOf('bdlmnrtx')
+
 function soundOf(word: string): string {
 	return SPELLINGS.reduce(
 		(sound, [from, to]) => sound.replace(from, to),
@@ -47,10 +63,8 @@ function soundOf(word: string): string {
 	)
 }
 
-function wordsOf(folded: string): string[] {
-	return (
-		folded.replace(UNPLAIN, letter => PLAIN[letter] ?? '').match(WORD) ?? []
-	)
+function plainOf(folded: string): string {
+	return folded.replace(UNPLAIN, letter => PLAIN[letter] ?? '')
 }
 
 /** Whether so many letters added, dropped, changed or swapped turn one word into the other. */
@@ -78,42 +92,47 @@ function withinSlips(
 	)
 }
 
-/** Scores words against one that was typed, each only once. */
+/** Scores words against one that was typed. Its letters alone rule out most words, cheaply. */
 function wordScorer(typed: string): (word: string) => number {
 	const { length } = typed
+	const letters = lettersOf(typed)
 	const unspaced = /\p{Script=Han}/u.test(typed)
 	const sound = soundOf(typed)
+	const soundSlips = sound.length >= 6 ? 1 : 0
 	const first = typed.charAt(0)
 	const openings =
 		first + OPENINGS.filter(group => group.includes(first)).join('')
-	const known = new Map<string, number>()
+	const sounded = new Map<string, boolean>()
 
-	function soundsAlike(word: string): boolean {
+	function soundsAlike(word: string, held: number): boolean {
 		if (
-			!openings.includes(word.charAt(0)) ||
-			Math.abs(word.length - length) > 3
+			Math.abs(word.length - length) > 3 ||
+			countOf(letters & ~held & ALWAYS_SOUNDED) > soundSlips ||
+			countOf(held & ~letters & ALWAYS_SOUNDED) > soundSlips ||
+			!openings.includes(word.charAt(0))
 		)
 			return false
-		return withinSlips(sound, soundOf(word), sound.length >= 6 ? 1 : 0)
-	}
-
-	function score(word: string): number {
-		if (word === typed) return COST.same
-		if (word.startsWith(typed)) return COST.begins
-		if (length < 3 && !unspaced) return Infinity
-		if (word.includes(typed)) return COST.within
-		if (length < 3) return Infinity
-		if (withinSlips(typed, word, 1)) return COST.slip
-		if (soundsAlike(word)) return COST.sounds
-		return length >= 7 && withinSlips(typed, word, 2)
-			? COST.slips
-			: Infinity
+		const alike =
+			sounded.get(word) ?? withinSlips(sound, soundOf(word), soundSlips)
+		sounded.set(word, alike)
+		return alike
 	}
 
 	return word => {
-		let cost = known.get(word)
-		if (cost === undefined) known.set(word, (cost = score(word)))
-		return cost
+		const held = lettersOf(word)
+		const lacking = countOf(letters & ~held)
+		if (lacking === 0) {
+			if (word === typed) return COST.same
+			if (word.startsWith(typed)) return COST.begins
+			if ((length >= 3 || unspaced) && word.includes(typed))
+				return COST.within
+		}
+		if (length < 3) return Infinity
+		if (lacking <= 1 && withinSlips(typed, word, 1)) return COST.slip
+		if (soundsAlike(word, held)) return COST.sounds
+		return length >= 7 && lacking <= 2 && withinSlips(typed, word, 2)
+			? COST.slips
+			: Infinity
 	}
 }
 
@@ -128,13 +147,15 @@ export function isSimilar(score: number): boolean {
  */
 export function nameScorer(search: string): (searchKey: string) => number {
 	if (!search) return () => COST.same
-	const typed = wordsOf(fold(search))
+	const typed = plainOf(fold(search)).match(WORD) ?? []
 	if (typed.length === 0) return () => Infinity
 	const scorers = typed.map(wordScorer)
 	const joined = typed.join('')
+	const letters = lettersOf(joined)
 
 	return searchKey => {
-		const words = wordsOf(searchKey)
+		const plain = plainOf(searchKey)
+		const words = plain.match(WORD) ?? []
 		let spare = typed.length >= 3
 		let total = 0
 		for (const scoreWord of scorers) {
@@ -147,6 +168,7 @@ export function nameScorer(search: string): (searchKey: string) => number {
 		// "Mc Donald" finds McDonald, and "annemarie" finds Anne-Marie.
 		return total > COST.within &&
 			joined.length >= 5 &&
+			(letters & ~lettersOf(plain)) === 0 &&
 			words.join('').includes(joined)
 			? COST.within
 			: total

@@ -1,13 +1,14 @@
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 
-import { removeEntry } from '@crime-watch/contract/gallery'
+import { GALLERY_LIMITS, removeEntry } from '@crime-watch/contract/gallery'
 import {
 	recheckEntries,
 	searchGalleries
 } from '@crime-watch/contract/gallery-search'
 
 import { castOf, editMembership, enrol, newPerson } from '#test/cast'
+import { allOf } from '#test/desk'
 import { addEntry, linkGalleries, share } from '#test/gallery'
 import { startTestServer } from '#test/server'
 
@@ -78,6 +79,47 @@ test('hits come from the person’s own schemes, best first, each with its schem
 	expect(
 		(await search(person, `%' or ''='`)).items.map(hit => hit.name)
 	).not.toContain('Lorna Pethick')
+})
+
+test('pages of any size hold the same hits, and a shared entry comes from its own scheme', async () => {
+	const casts = [
+		await castOf(t, 'Abbey'),
+		await castOf(t, 'Mill'),
+		await castOf(t, 'Wharf')
+	]
+	const [abbey, , wharf] = casts
+	const person = await personIn(...casts)
+	await linkGalleries(t, wharf, abbey)
+	for (const name of [
+		'Dael Orick',
+		'Dale Orrickson',
+		'Dale Orick',
+		'Dale Orrick'
+	])
+		for (const cast of casts) {
+			const entry = await add(cast, { name })
+			if (cast === wharf) await share(t, wharf.coordinator, entry, abbey)
+		}
+
+	const q = 'dale orrick'
+	const { items } = await search(person, q)
+	expect(items.map(hit => hit.source)).toEqual(Array(12).fill(null))
+	for (const limit of [1, 2, 5])
+		expect(
+			await allOf(t, person, searchGalleries, { query: { q, limit } })
+		).toEqual(items)
+})
+
+test('a name that grows many times longer when folded is saved and found', async () => {
+	const shops = await castOf(t)
+	const ligatures = step =>
+		Array.from({ length: GALLERY_LIMITS.name }, (_, at) =>
+			String.fromCharCode(0x3300 + ((at * step) % 88))
+		).join('')
+	const { id } = await add(shops, { name: ligatures(1), alias: ligatures(7) })
+	expect(
+		(await search(shops.member, ligatures(1).slice(0, 3))).items
+	).toMatchObject([{ id }])
 })
 
 test('every scheme that could not be searched is named, and one that was left is not', async () => {

@@ -40,11 +40,14 @@ test.each([
 	'$view.path makes as many queries for five schemes as for one',
 	async ({ view, query }) => {
 		async function queriesFor(who) {
-			// A first request also records that the person was seen.
-			await t.call(who, view, { query })
-			using sent = vi.spyOn(pg.Client.prototype, 'query')
-			await t.call(who, view, { query })
-			return sent.mock.calls.length
+			// The fewest of several, as a first request records that the person was seen, and job workers poll.
+			const counts = []
+			for (let turn = 0; turn < 4; turn++) {
+				using sent = vi.spyOn(pg.Client.prototype, 'query')
+				await t.call(who, view, { query })
+				counts.push(sent.mock.calls.length)
+			}
+			return Math.min(...counts)
 		}
 		const forOne = await queriesFor(inOne)
 		expect(forOne).toBeGreaterThan(1)

@@ -91,14 +91,17 @@ export const SOURCES: Record<NeedKind, Source> = {
 		schemeId: item.scheme.id,
 		item
 	})),
-	link: source(
-		(db, scope) =>
-			visibleLinks(db, scope).where(
-				sql<boolean>`(links.id, links."schemeId") in (select id, "schemeId" from ${waitingLinks(db, scope)} as waiting)`
-			),
-		{ by: ['links.id'] },
-		item => ({ kind: 'link', schemeId: item.schemeId, item })
-	),
+	link: {
+		...source(
+			(db, scope) =>
+				visibleLinks(db, scope).where(
+					sql<boolean>`(links.id, links."schemeId") in (select id, "schemeId" from ${waitingLinks(db, scope)} as waiting)`
+				),
+			{ by: ['links.id'] },
+			item => ({ kind: 'link', schemeId: item.schemeId, item })
+		),
+		waiting: waitingLinks
+	},
 	claim: source(
 		(db, scope) => visibleClaims(db, scope).where(AWAITS_VIEWER),
 		{ by: ['premisesClaims.id'] },

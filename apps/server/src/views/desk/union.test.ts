@@ -259,6 +259,22 @@ test.each(['suspended', 'removed'] as const)(
 					),
 					view.path
 				).toEqual(new Set(casts.map(cast => cast.schemeId)))
+			// Naming the lost scheme does not bring it back.
+			for (const schemeIds of [
+				undefined,
+				schemes.map(cast => cast.schemeId)
+			]) {
+				const report = await t.call(viewer, getAreaReport, {
+					query: { schemeIds, to: '2020-12-31' }
+				})
+				expect(report.schemes.map(row => row.schemeId).sort()).toEqual(
+					casts.map(cast => cast.schemeId).sort()
+				)
+				expect(report.totals).toMatchObject({
+					incidents: casts.length,
+					activeBans: casts.length
+				})
+			}
 		}
 
 		await expectRowsFrom(schemes)
