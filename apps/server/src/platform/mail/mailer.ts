@@ -19,6 +19,11 @@ export class MailError extends Error {
 	}
 }
 
+/** For a job's `catch`: a letter refused for good is dropped, and any other failure is tried again. */
+export function dropIfRefused(error: unknown): void {
+	if (!(error instanceof MailError && error.permanent)) throw error
+}
+
 export interface Mailer {
 	/** Throws a MailError that holds the mail server's reason. */
 	send(letter: Letter): Promise<void>
