@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util'
-
 import {
 	HANDOVER_LIMITS,
 	cancelHandover
@@ -9,69 +7,15 @@ import { shift } from '@crime-watch/contract/london'
 import type { Change } from '#access/change'
 import type { Sweep } from '#access/feature'
 import { type Endpoint, writes } from '#access/http/endpoint'
-import { changeMembership, findMembership } from '#access/membership'
 import { found } from '#access/refusal'
 import { JOB, write } from '#access/write'
-import { tellMembers } from '#features/notices'
-import { isLastCoordinator, keepingHolding } from '#features/organisations'
 
-import { CANCELLED, COVER_ENDED } from './activities.ts'
+import { CANCELLED } from './activities.ts'
 import { undateLeaver } from './leaver.ts'
-import {
-	editPart,
-	lockParts,
-	logPart,
-	moveTo,
-	refreshProgress
-} from './progress.ts'
+import { endCover } from './loans.ts'
+import { lockParts, logPart, moveTo, refreshProgress } from './progress.ts'
 import { controlledBy, parts, stillOpen } from './queries.ts'
-import type { Loan, Part } from './tables.ts'
-
-/** Takes back what cover lent, and leaves alone whatever the scheme has since decided for itself. */
-async function endCover(
-	change: Change,
-	part: Part,
-	{ before, during }: Loan
-): Promise<void> {
-	await editPart(change, part, { loan: null })
-	const own = await findMembership(
-		change,
-		part.schemeId,
-		part.successorId ?? ''
-	)
-	if (
-		!own ||
-		own.status === 'removed' ||
-		(await isLastCoordinator(change, own))
-	)
-		return
-	const sameEnd = own.endsAt === during.endsAt
-	if (before ? isDeepStrictEqual(before, during) : !sameEnd) return
-	const edit = before
-		? {
-				role: own.role === during.role ? before.role : own.role,
-				permissions:
-					own.role === during.role
-						? own.permissions.filter(
-								name =>
-									before.permissions.includes(name) ||
-									!during.permissions.includes(name)
-							)
-						: own.permissions,
-				presetId:
-					before.presetId === own.presetId ? own.presetId : null,
-				endsAt: sameEnd ? before.endsAt : own.endsAt
-			}
-		: { status: 'removed' as const }
-	await keepingHolding(change, own.id, () =>
-		changeMembership(change, own, edit, COVER_ENDED)
-	)
-	await tellMembers(change, {
-		schemeId: part.schemeId,
-		userIds: [own.userId],
-		text: 'The cover that you were giving in this scheme has ended.'
-	})
-}
+import type { Part } from './tables.ts'
 
 export async function cancel(change: Change, part: Part): Promise<void> {
 	await moveTo(change, part, 'cancelled')
@@ -82,7 +26,7 @@ export async function cancel(change: Change, part: Part): Promise<void> {
 export async function callOff(change: Change, open: Part[]): Promise<void> {
 	for (const part of open) {
 		await cancel(change, part)
-		if (part.loan) await endCover(change, part, part.loan)
+		if (part.loan) await endCover(change, part)
 		await undateLeaver(change, part)
 	}
 	await refreshProgress(change, open)
@@ -115,7 +59,7 @@ export const endCoverOnDate: Sweep = async (server, now) => {
 			)
 			for (const part of open)
 				await (part.loan
-					? endCover(change, part, part.loan)
+					? endCover(change, part)
 					: cancel(change, part))
 			await refreshProgress(change, open)
 		})

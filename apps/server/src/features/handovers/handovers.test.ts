@@ -263,6 +263,20 @@ test('a request outlives a leaver whom the force takes out, but not one whom the
 	}
 })
 
+test('a late approval neither passes on nor ends a place that the leaver has since been given afresh', async () => {
+	const { cast, officer, successor } = await posting()
+	await t.call(
+		officer,
+		startHandover,
+		plan(t, successor, [cast], { endsOn: inDays(t, 0) })
+	)
+	await enrol(t, cast.schemeId, officer, 'coordinator')
+	await answer(cast)
+	expect((await placeOf(officer, cast))?.role).toBe('coordinator')
+	expect(await placeOf(successor, cast)).toBeUndefined()
+	expect(await progress(officer)).toEqual(['cancelled'])
+})
+
 test('a last Coordinator stays until the successor is approved', async () => {
 	const cast = await castOf(t)
 	const { coordinator, member } = cast

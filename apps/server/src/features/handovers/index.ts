@@ -10,6 +10,7 @@ import { scopeOf } from '#access/standing'
 
 import { answering } from './answer.ts'
 import { cancelling, endCoverOnDate, eraseOldHandovers } from './cancel.ts'
+import { writeOffLoans } from './loans.ts'
 import { followPremises } from './premises.ts'
 import {
 	handoverRequests,
@@ -44,7 +45,7 @@ export const feature: Feature = {
 		cancelling,
 		...answering
 	],
-	reactions: [...reactions, ...followPremises],
+	reactions: [...reactions, ...followPremises, writeOffLoans],
 	everyMinute: [endCoverOnDate],
 	daily: [eraseOldHandovers],
 	counts: [{ tile: 'members', waiting: waitingHandovers }],

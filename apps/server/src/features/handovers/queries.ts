@@ -62,11 +62,11 @@ export const IS_COLLEAGUE = sql<boolean>`exists (
 	where post."organisationId" = "handoverParts"."organisationId" and post."userId" = handovers."successorId"
 )`
 
-/** Whether the leaver is themselves a stand-in there, or this would be their second at once. */
+/** Whether the leaver or the successor is a stand-in there, or this would be the leaver’s second at once. */
 export const ALREADY_LENT = sql<boolean>`exists (
 	select from "handoverParts" as lent join handovers as cover on cover.id = lent."handoverId"
 	where lent."schemeId" = "handoverParts"."schemeId" and lent.loan is not null
-		and (cover."successorId" = handovers."leaverId"
+		and (cover."successorId" in (handovers."leaverId", handovers."successorId")
 			or (handovers.kind = 'cover' and cover."leaverId" = handovers."leaverId"))
 )`
 

@@ -26,9 +26,18 @@ async function standDown(change: Change, unanswered: Part[]): Promise<void> {
 }
 
 export const reactions: Reaction[] = [
-	// Someone whom the scheme shuts out has no place left to hand over.
+	// Someone whom the scheme shuts out, or lets in afresh, no longer has the place that they were handing over.
 	on('membershipChanged', async (change, { before, after }) => {
-		if (after.status === 'active' || before?.status === after.status) return
+		if (!before) return
+		const rejoined =
+			before.status === 'removed'
+				? after.status !== 'removed'
+				: after.joinedAt !== before.joinedAt
+		if (
+			!rejoined &&
+			(after.status === 'active' || before.status === after.status)
+		)
+			return
 		const movedOn =
 			after.status === 'removed' &&
 			(change.actor.userId === after.userId ||
@@ -38,7 +47,10 @@ export const reactions: Reaction[] = [
 			.where('state', 'in', UNANSWERED)
 			.execute()
 		const lapsed = open.filter(
-			part => part.kind === 'cover' || !(movedOn || part.outlivesLeaver)
+			part =>
+				rejoined ||
+				part.kind === 'cover' ||
+				!(movedOn || part.outlivesLeaver)
 		)
 		for (const part of lapsed) await cancel(change, part)
 		await refreshProgress(change, lapsed)

@@ -2,53 +2,28 @@ import { sql } from 'kysely'
 import { isDeepStrictEqual } from 'node:util'
 
 import { sayEnd } from '@crime-watch/contract/member-rules'
-import { PERMISSIONS, ROLES, aRole } from '@crime-watch/contract/roles'
+import { aRole } from '@crime-watch/contract/roles'
 
 import type { Change } from '#access/change'
 import { admit, changeMembership, findMembership } from '#access/membership'
 import { notify } from '#access/notify'
-import type { MembershipRow } from '#access/tables'
 import { tellMembers } from '#features/notices'
 import { hold } from '#features/organisations'
 import { attachToPremises, setManager } from '#features/premises'
 
 import { APPROVED, TRUSTED } from './activities.ts'
 import { dateLeaver } from './leaver.ts'
+import { recordLoans } from './loans.ts'
 import { premisesPassed } from './premises.ts'
-import { editPart, leaverIn, moveTo } from './progress.ts'
+import { leaverIn, moveTo } from './progress.ts'
 import {
 	ALREADY_LENT,
 	IS_COLLEAGUE,
 	SHUT_OUT_BEFORE,
 	parts
 } from './queries.ts'
-import type { Loan, Part, Terms } from './tables.ts'
-
-function termsOf({ role, permissions, presetId, endsAt }: Terms): Terms {
-	return { role, permissions, presetId, endsAt }
-}
-
-/** The leaver's terms. Someone who is already a member loses nothing by taking over. */
-function termsFor(part: Part, leaver: MembershipRow, own: Terms | null): Terms {
-	const endsAt = part.kind === 'cover' ? part.endsAt : null
-	if (!own) return { ...termsOf(leaver), endsAt }
-	const permissions = PERMISSIONS.filter(
-		name =>
-			own.permissions.includes(name) || leaver.permissions.includes(name)
-	)
-	return {
-		role:
-			ROLES.find(role => role === own.role || role === leaver.role) ??
-			own.role,
-		permissions,
-		presetId:
-			[own, leaver].find(one =>
-				isDeepStrictEqual(one.permissions, permissions)
-			)?.presetId ?? null,
-		endsAt:
-			own.endsAt && endsAt && (own.endsAt > endsAt ? own.endsAt : endsAt)
-	}
-}
+import type { Part } from './tables.ts'
+import { combined, termsOf } from './terms.ts'
 
 async function weigh(change: Change, part: Part, successorId: string) {
 	const leaver = await leaverIn(change, part)
@@ -72,8 +47,12 @@ async function weigh(change: Change, part: Part, successorId: string) {
 		])
 		.where('handoverParts.id', '=', part.id)
 		.executeTakeFirstOrThrow()
-	const before = present && termsOf(present)
-	const terms = termsFor(part, leaver, before)
+	const had = present && termsOf(present)
+	const given = {
+		...termsOf(leaver),
+		endsAt: part.kind === 'cover' ? part.endsAt : null
+	}
+	const terms = combined(had, given)
 
 	// Trust never undoes what the scheme itself decided: an end date, or a member's own terms.
 	const limit =
@@ -93,9 +72,9 @@ async function weigh(change: Change, part: Part, successorId: string) {
 		!outlasts &&
 		(!membership ||
 			membership.status === 'removed' ||
-			(isDeepStrictEqual(before, terms) &&
+			(isDeepStrictEqual(had, terms) &&
 				!premises.some(one => one.manager)))
-	return { present, before, terms, premises, colleague, onTrust }
+	return { present, had, given, terms, premises, colleague, onTrust }
 }
 
 type Weighed = Awaited<ReturnType<typeof weigh>>
@@ -108,7 +87,7 @@ async function bringIn(
 	weighed: Weighed
 ): Promise<void> {
 	const { schemeId } = part
-	const { present, before, terms, premises, colleague } = weighed
+	const { present, terms, premises, colleague } = weighed
 	const kind = state === 'trusted' ? TRUSTED : APPROVED
 	await moveTo(change, part, state)
 	const membership = present
@@ -124,10 +103,7 @@ async function bringIn(
 		await attachToPremises(change, membership, place.id)
 		if (place.manager) await setManager(change, place, membership, true)
 	}
-	if (part.kind === 'cover')
-		await editPart(change, part, {
-			loan: JSON.stringify({ before, during: terms } satisfies Loan)
-		})
+	await recordLoans(change, part, membership, weighed)
 
 	await tellMembers(change, {
 		schemeId,

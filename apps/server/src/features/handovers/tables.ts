@@ -14,10 +14,13 @@ export type Terms = Pick<
 	'role' | 'permissions' | 'presetId' | 'endsAt'
 >
 
-/** What cover lent to the stand-in, and what they had before if they were already a member. */
 export interface Loan {
+	/** What the stand-in has in their own right. Null if they are there only as cover. */
 	before: Terms | null
+	/** What they have with all the cover that they are giving. */
 	during: Terms
+	/** What this cover gives. */
+	lent: Terms
 }
 
 declare module '#platform/database/tables' {
