@@ -8,8 +8,10 @@ export const BADGE_LIMITS = { proofDays: 180, warningDays: 14 } as const
 
 const POLICE = /(^|\.)police\.uk$/
 const COUNCIL = /(^|\.)(gov\.uk|gov\.wales|llyw\.cymru|gov\.scot)$/
-const LOOKS_OFFICIAL =
-	/p[o0][l1i][i1l]ce|heddlu|constabulary|council|cyngor|llyw|(^|[.-])(g[o0]v(uk)?|xn-)[.-]|\.gov$/
+const LOOKS_OFFICIAL = /(^|[.-])(g[o0]v|llyw|xn-)[.-]|\.gov$/
+// Tried without the dots and hyphens, which can split a word or join two.
+const SOUNDS_OFFICIAL =
+	/p[o0][l1i]{1,3}ce|p[o0]l[i1]se|heddlu|c[o0]nstabulary|c[o0]unc[i1l]{2}|cyng[o0]r|llyw(cymru|odraeth)|g[o0]v((co|org)?uk|wales|scot)/
 // Anyone can have a mailbox with these, so one says nothing of an employer.
 const OPEN_TO_ALL =
 	/^(aol|blueyonder|btinternet|btopenworld|duck|fastmail|gmail|gmx|googlemail|hey|hotmail|icloud|live|mac|mail|mailinator|me|msn|ntlworld|outlook|pm|proton|protonmail|rocketmail|sky|talktalk|tiscali|tuta|tutanota|virgin|virginmedia|yahoo|yandex|ymail|zoho|zohomail)\.(co\.)?[a-z]+$/
@@ -22,7 +24,9 @@ export function domainOf(address: string): string {
 export function badgeKindFor(domain: string): Badge['kind'] | null {
 	if (POLICE.test(domain)) return 'police'
 	if (COUNCIL.test(domain)) return 'council'
-	return LOOKS_OFFICIAL.test(domain) || OPEN_TO_ALL.test(domain)
+	return LOOKS_OFFICIAL.test(domain) ||
+		SOUNDS_OFFICIAL.test(domain.replace(/[.-]/g, '')) ||
+		OPEN_TO_ALL.test(domain)
 		? null
 		: 'business'
 }

@@ -53,11 +53,27 @@ test.each([
 	'wexshire.police.co.uk',
 	'wexcombe.gov.uk.example.com',
 	'wexcombe-gov.uk',
+	'wexcombegov.uk',
+	'wexcombegov.co.uk',
+	'inverwexgov.scot',
+	'aberwex-llyw.cymru',
+	'wexcombe-counci1.uk',
+	'wexshire.polce.uk',
+	'wexshire.poliice.uk',
+	'wexshire.pol-ice.uk',
 	'xn--plice-jua.uk',
 	'gmail.com',
 	'hotmail.co.uk'
 ])('%s can earn no badge, not even a business’s', domain => {
 	expect(badgeKindFor(domain)).toBeNull()
+})
+
+test.each([
+	'hollywood-bowl.example.com',
+	'liverpoolcentral.example.com',
+	'govan-arms.example.com'
+])('%s is no look-alike, and can earn a business’s badge', domain => {
+	expect(badgeKindFor(domain)).toBe('business')
 })
 
 test('a company address, a look-alike and a link in an email earn nothing', async () => {
