@@ -52,9 +52,16 @@ export const feature: Feature = {
 			.execute(),
 		postsRead: await db
 			.selectFrom('postReads')
-			.innerJoin('posts', 'posts.id', 'postId')
-			.select(['postId', 'posts.schemeId'])
-			.where('userId', '=', userId)
+			.innerJoin('postBoards', 'postBoards.postId', 'postReads.postId')
+			// A post to several is stored under one scheme, which may not be the reader's.
+			.innerJoin(
+				'memberships',
+				'memberships.schemeId',
+				'postBoards.schemeId'
+			)
+			.select(['postBoards.postId', 'postBoards.schemeId'])
+			.where('postReads.userId', '=', userId)
+			.where('memberships.userId', '=', userId)
 			.execute(),
 		comments: await db
 			.selectFrom('comments')

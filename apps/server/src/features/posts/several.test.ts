@@ -17,6 +17,8 @@ import { WORDS, postHelpers } from '#test/posts'
 import { startTestServer } from '#test/server'
 import { canOpen, upload } from '#test/uploads'
 
+import { feature } from './index.ts'
+
 const t = await startTestServer()
 const { post, board, unread, notificationsOf } = postHelpers(t)
 
@@ -98,6 +100,10 @@ test('each scheme has the files, and learns nothing of the other', async () => {
 	expect((await t.call(pubs.member, listComments, { params })).items).toEqual(
 		[]
 	)
+	await t.call(pubs.member, readPost, { params })
+	expect((await feature.exportUser(t.db, pubs.member.id)).postsRead).toEqual([
+		params
+	])
 })
 
 test('a take-down is for one scheme, and the author’s delete for all', async () => {
