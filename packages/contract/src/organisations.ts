@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { email, flag, id, instant, search } from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
-import { displayName, person } from './people.ts'
+import { displayName, person, soundsOfficial } from './people.ts'
 import { role } from './roles.ts'
 import { route } from './route.ts'
 
@@ -44,7 +44,12 @@ export const colleague = z.object({
 	email: z.string(),
 	admin: z.boolean(),
 	/** Only those held for the organisation. */
-	schemes: z.array(schemeLabel.extend({ role }))
+	schemes: z.array(
+		schemeLabel.extend({
+			role /** Whether they have access now. */,
+			present: z.boolean()
+		})
+	)
 })
 export type Colleague = z.infer<typeof colleague>
 
@@ -79,9 +84,8 @@ const changing = {
 
 const businessDetails = z.object({
 	name: displayName.refine(
-		name =>
-			!/\b(police|constabulary|heddlu)\b/i.test(name.normalize('NFKC')),
-		'A business cannot be named as the police. The server’s operator sets up forces.'
+		name => !soundsOfficial(name),
+		'A business cannot be named as the police or a council. The server’s operator sets those up.'
 	)
 })
 

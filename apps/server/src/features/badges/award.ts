@@ -118,3 +118,15 @@ export async function expireOfficialBadge(
 	await trx.deleteFrom('domainProofs').where('userId', '=', userId).execute()
 	await announceBadges(change, [userId])
 }
+
+/** Likewise for a company's, or its leaver could set up another business under the same badge. */
+export async function expireProofOf(
+	{ trx }: Change,
+	userId: string,
+	domain: string
+): Promise<void> {
+	await trx
+		.deleteFrom('domainProofs')
+		.where(eb => eb.and({ userId, domain }))
+		.execute()
+}

@@ -12,7 +12,7 @@ import { announceBadges, awardBadge, relabelBadges } from './award.ts'
 import { officerAt } from './officers.ts'
 import { warnOfLapses } from './renewal.ts'
 
-export { expireOfficialBadge } from './award.ts'
+export { expireOfficialBadge, expireProofOf } from './award.ts'
 export { announceBadges, officerAt }
 
 const DETAILS_SET = activity(

@@ -15,11 +15,13 @@ import {
 	setJoinLink
 } from '@crime-watch/contract/joining'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
+import { removeColleague } from '@crime-watch/contract/organisations'
 import { STARTING_DEFAULTS } from '@crime-watch/contract/roles'
 import { closeScheme, editScheme } from '@crime-watch/contract/schemes'
 
 import { castOf, editMembership, enrol, newPerson } from '#test/cast'
 import { newOfficer } from '#test/officers'
+import { newForce } from '#test/organisations'
 import { startTestServer } from '#test/server'
 
 const t = await startTestServer()
@@ -199,4 +201,18 @@ test('nobody without a badge can ask the whole directory', async () => {
 	for (let n = 0; n < DIRECTORY_LIMITS.waitingAsMember; n++)
 		await join(person, await scheme(`Parade ${n}`))
 	expect((await join(person, abbey)).error.code).toBe('too_many_asked')
+})
+
+test('a force’s leaver has their requests to be an Authority withdrawn, and keeps any other', async () => {
+	const [work, home] = [await scheme('Work'), await scheme('Home')]
+	const officer = await newOfficer(t)
+	const { admin, params } = await newForce(t, officer)
+	await access(officer, { schemeIds: [work.schemeId] })
+	await join(officer, home)
+	expect(await requestsOf(work)).toHaveLength(1)
+	await t.call(admin, removeColleague, {
+		params: { ...params, userId: officer.id }
+	})
+	expect(await requestsOf(work)).toEqual([])
+	expect(await requestsOf(home)).toHaveLength(1)
 })

@@ -234,6 +234,31 @@ test('a last Coordinator’s scheme is reported, the rest go through, and they g
 	})
 })
 
+test('a last Coordinator who is taken back keeps their scheme when it gains another', async () => {
+	const { later, officer, force } = await officerInThree()
+	const { schemeId } = later
+	await editMembership(t, schemeId, officer, { role: 'coordinator' })
+	await editMembership(t, schemeId, later.coordinator, { status: 'removed' })
+	await leave(force, officer)
+	await bringInto(t, force, officer)
+	await editMembership(t, schemeId, later.member, { role: 'coordinator' })
+	await t.operate('run-jobs', 'daily')
+	expect(await opens(officer, later)).toBe(true)
+})
+
+test('an administrator is told which of a colleague’s schemes cannot be handed over', async () => {
+	const { later, officer, force } = await officerInThree()
+	await editMembership(t, later.schemeId, officer, { status: 'suspended' })
+	const { items } = await t.call(force.admin, listColleagues, {
+		params: force.params,
+		query: { userId: officer.id }
+	})
+	expect(items[0].schemes).toMatchObject([
+		{ name: 'Earlier', present: true },
+		{ name: 'Later', present: false }
+	])
+})
+
 test('a claim waits on the Coordinator, beats its rivals once confirmed, and goes when the premises is sold', async () => {
 	const cast = await castOf(t, 'Shops')
 	const { coordinator, member, authority } = cast

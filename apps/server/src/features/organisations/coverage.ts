@@ -13,7 +13,7 @@ import { found } from '#access/refusal'
 import type { Db } from '#platform/database/tables'
 
 import { GAP_DISMISSED } from './activities.ts'
-import { assertAdministers, heldMemberships } from './queries.ts'
+import { assertAdministers, heldMemberships, isPresent } from './queries.ts'
 
 /** Schemes that it holds or held, that have its premises, or that are listed in a force’s area. No personal membership is read. */
 function coverageOf(db: Db, organisationId: string, now: string) {
@@ -22,9 +22,7 @@ function coverageOf(db: Db, organisationId: string, now: string) {
 		'memberships.userId',
 		'memberships.joinedAt',
 		'endsAt',
-		sql`status = 'active' or coalesce("suspendedUntil" <= ${now}, false)`.as(
-			'present'
-		)
+		isPresent(now).as('present')
 	])
 	return sql<CoveredScheme & { gap: boolean }>`(
 		with held as materialized ${held},

@@ -50,6 +50,13 @@ export async function enlist(
 		)
 		.execute()
 	await assertOnePublicBody(change, userId)
+	// A leaver who is taken back no longer needs replacing.
+	await trx
+		.deleteFrom('strandedLeavers')
+		.using('memberships')
+		.whereRef('memberships.id', '=', 'membershipId')
+		.where(eb => eb.and({ organisationId, userId }))
+		.execute()
 	await settleBusinessBadges(change, userId)
 	await refreshOrganisation(change, organisationId, userId)
 }

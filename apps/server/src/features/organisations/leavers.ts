@@ -9,7 +9,7 @@ import { type Endpoint, writes } from '#access/http/endpoint'
 import { changeMembership } from '#access/membership'
 import { notify } from '#access/notify'
 import type { MembershipRow } from '#access/tables'
-import { expireOfficialBadge } from '#features/badges'
+import { expireOfficialBadge, expireProofOf } from '#features/badges'
 import { forEachLocked } from '#features/members'
 import { alertPerson, tellMembers } from '#features/notices'
 import { warnNeedsCoordinator } from '#features/schemes'
@@ -90,7 +90,7 @@ export async function strikeOff(
 	userId: string
 ): Promise<void> {
 	const { trx } = change
-	const { kind } = await loadPlace(trx, organisationId, userId)
+	const { kind, domain } = await loadPlace(trx, organisationId, userId)
 	await trx
 		.deleteFrom('organisationPeople')
 		.where('organisationId', '=', organisationId)
@@ -101,7 +101,11 @@ export async function strikeOff(
 		.where('organisationId', '=', organisationId)
 		.where('invitedBy', '=', userId)
 		.execute()
-	if (kind !== 'business') return await expireOfficialBadge(change, userId)
+	if (kind !== 'business') {
+		await expireOfficialBadge(change, userId)
+		return await change.emit('leftPublicBody', { userId })
+	}
+	if (domain) await expireProofOf(change, userId, domain)
 	const senior = await trx
 		.selectFrom('organisationPeople')
 		.select('userId')

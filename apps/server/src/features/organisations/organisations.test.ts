@@ -152,15 +152,31 @@ test('a force’s leaver needs fresh proof of their badge', async () => {
 	expect((await proveAddress(t, officer)).badge.kind).toBe('police')
 })
 
-test('a business cannot pass for the police', async () => {
+test('a business’s leaver cannot set up another under its badge', async () => {
+	const domain = 'teapot.example.com'
+	const chain = await newBusiness(t, await provenPerson(t, domain))
+	const leaver = await bringInto(t, chain, await provenPerson(t, domain))
+	await t.call(chain.admin, removeColleague, {
+		params: { ...chain.params, userId: leaver.id }
+	})
+	await newBusiness(t, leaver)
+	expect([
+		await badgeOf(leaver),
+		(await mine(leaver)).items[0].domain
+	]).toEqual([null, null])
+	expect((await proveAddress(t, leaver)).badge.label).toBe(domain)
+})
+
+test('a business cannot pass for the police or a council', async () => {
 	const imitator = await provenPerson(t, 'wexshire-police.example.com')
-	expect(
-		(
-			await t.send(imitator, createBusiness, {
-				body: { name: 'Wexshire Police' }
-			})
-		).status
-	).toBe(400)
+	for (const name of [
+		'Wexshire Police',
+		'Wexshire P0lice',
+		'Wexcombe Council'
+	])
+		expect(
+			(await t.send(imitator, createBusiness, { body: { name } })).status
+		).toBe(400)
 	expect(
 		await t.call(imitator, createBusiness, {
 			body: { name: 'Wexshire Force' }

@@ -29,6 +29,7 @@ import {
 	assertAdministers,
 	heldFor,
 	heldMemberships,
+	isPresent,
 	loadPlace,
 	lockOrganisation,
 	organisationAt,
@@ -139,7 +140,8 @@ export const people: Endpoint[] = [
 					'schemes.id',
 					'schemes.name',
 					'schemes.town',
-					'memberships.role'
+					'memberships.role',
+					isPresent(now).as('present')
 				])
 				.where('schemes.closedAt', 'is', null)
 				.where(sql<boolean>`holder."userId" = users.id`)

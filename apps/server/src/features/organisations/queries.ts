@@ -69,6 +69,11 @@ export function heldMemberships(
 		.where(heldFor('memberships'), '=', organisationId)
 }
 
+/** Whether a row of `heldMemberships` is free of any suspension. */
+export function isPresent(now: string): RawBuilder<boolean> {
+	return sql`(memberships.status = 'active' or coalesce(memberships."suspendedUntil" <= ${now}, false))`
+}
+
 /** The ids of a person's organisations, as a subquery. */
 export function organisationsOf(
 	userId: string,
@@ -84,12 +89,12 @@ export async function loadPlace(
 	organisationId: string,
 	userId: string,
 	what: string = 'organisation'
-): Promise<{ admin: boolean; kind: Organisation['kind'] }> {
+): Promise<Pick<Organisation, 'kind' | 'domain'> & { admin: boolean }> {
 	return found(
 		await db
 			.selectFrom('organisationPeople')
 			.innerJoin('organisations', 'organisations.id', 'organisationId')
-			.select(['admin', 'kind'])
+			.select(['admin', 'kind', 'domain'])
 			.where('organisationId', '=', organisationId)
 			.where('userId', '=', userId)
 			.executeTakeFirst(),

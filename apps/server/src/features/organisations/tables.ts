@@ -47,5 +47,7 @@ declare module '#access/events' {
 		holdingChanged: { membershipId: string; organisationId: string | null }
 		/** Raised before the memberships held for the organisation end. */
 		leavingOrganisation: { organisationId: string; userId: string }
+		/** Someone is no longer in their force or council. */
+		leftPublicBody: { userId: string }
 	}
 }
