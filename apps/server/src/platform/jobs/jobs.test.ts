@@ -94,6 +94,17 @@ test('a failing job is retried alone, and told of its last try', async () => {
 	])
 })
 
+test('a job outlasts an outage of days, and runs within an hour of its end', async () => {
+	const { run, enqueue, later } = await started()
+	run.mockRejectedValue(new Error('Down'))
+	await enqueue([{ n: 1 }])
+	for (let hour = 0; hour < 5 * 24; hour++) await later(HOUR + 1000)
+
+	run.mockReset()
+	await later(HOUR + 1000)
+	expect(itemsRun(run)).toEqual([1])
+})
+
 test('cron keeps London time, and missed runs become one', async () => {
 	const clock = testClock()
 	const year = new Date().getUTCFullYear() + 1

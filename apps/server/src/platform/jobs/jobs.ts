@@ -2,7 +2,7 @@ import type { Trx } from '#platform/database/tables'
 
 export interface Queue<Data> {
 	name: string
-	/** Further tries after a failure, with backoff from 30 seconds. Default 8. */
+	/** Further tries after a failure, from 30 seconds to an hour apart. By default, a week's worth. */
 	retries?: number
 	/** In London time. Runs missed while the server was stopped become one. */
 	cron?: string

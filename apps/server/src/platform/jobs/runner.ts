@@ -11,7 +11,8 @@ import type { Log } from '#platform/log'
 export const CRON_KEY = 'cron'
 
 const BATCH_SIZE = 8
-const DEFAULT_RETRIES = 8
+/** About a week, so that mail and erasures outlast a bank holiday's outage. */
+const DEFAULT_RETRIES = 175
 /** A job whose process has been silent for this long is given to another. */
 const HEARTBEAT_SECONDS = 30
 
@@ -32,6 +33,7 @@ export function queueOptions(
 		retryLimit: queue.retries ?? DEFAULT_RETRIES,
 		retryDelay: 30,
 		retryBackoff: true,
+		retryDelayMax: 3600,
 		heartbeatSeconds: HEARTBEAT_SECONDS,
 		expireInSeconds: 3600,
 		deleteAfterSeconds: 3600,
