@@ -14,7 +14,7 @@ import type { Platform } from '#platform/platform'
 
 import { loadFeatures } from './features.ts'
 
-export interface OperatorCommand {
+interface OperatorCommand {
 	name: string
 	usage: string
 	summary: string

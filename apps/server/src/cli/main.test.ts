@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { readFile, stat } from 'node:fs/promises'
+import { readFile, readdir, stat, writeFile } from 'node:fs/promises'
 import { get } from 'node:https'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
@@ -50,6 +50,24 @@ test('a bad setting, or an empty folder, is one line and a failure', async () =>
 	})
 	expect(empty.status).toBe(1)
 	expect(empty.err).toMatch(/^DATA_DIR .* holds no database.*\n$/)
+	const file = join(await freshFolder(), 'file')
+	await writeFile(file, '')
+	const notAFolder = await run(['serve'], { DATA_DIR: file, PORT: '0' })
+	expect(notAFolder.status).toBe(1)
+	expect(notAFolder.err).toMatch(/^DATA_DIR cannot be used: .*\n$/)
+	const flagged = await run(['serve', '--port', '3000'], {})
+	expect(flagged.status).toBe(1)
+	expect(flagged.err).toMatch(/^The server takes its settings from the env/)
+})
+
+test('a newer release’s folder is refused, and gains no file', async () => {
+	const DATA_DIR = await freshFolder()
+	await writeFile(join(DATA_DIR, 'lock'), '')
+	await writeFile(join(DATA_DIR, 'release.json'), '{"format":2}')
+	const { status, err } = await run(['serve'], { DATA_DIR, PORT: '0' })
+	expect(status).toBe(1)
+	expect(err).toMatch(/^DATA_DIR .* newer release .*\n$/)
+	expect(await readdir(DATA_DIR)).toEqual(['lock', 'release.json'])
 })
 
 test(

@@ -11,6 +11,7 @@ import { hasCode } from '#platform/disk'
 import { loadCredentials } from '#platform/http/tls'
 import { Parts } from '#platform/parts'
 import { type Overrides, type Platform, openPlatform } from '#platform/platform'
+import { checkBucket } from '#platform/storage/check-bucket'
 
 import { type App, buildApp } from '../app.ts'
 import { runCommand } from './commands.ts'
@@ -40,6 +41,13 @@ function explainListening(error: unknown, { host, port }: Config): unknown {
 	return error
 }
 
+function explainDisk(error: unknown, { dataDir }: Config): unknown {
+	const { path, message } = error as NodeJS.ErrnoException
+	return path?.startsWith(dataDir)
+		? new ConfigError(`DATA_DIR cannot be used: ${message}.`)
+		: error
+}
+
 /** The port is part of a private server's address, so it is needed early. */
 async function holdPort(
 	config: Config
@@ -65,11 +73,13 @@ export async function startServer(
 	env: Env,
 	{ poll, ...overrides }: ServerOverrides = {}
 ): Promise<RunningServer> {
+	const asked = readConfig(env)
 	const parts = new Parts()
 	try {
-		const held = parts.keep(await holdPort(readConfig(env)))
+		const held = parts.keep(await holdPort(asked))
 		const config = readConfig({ ...env, PORT: String(held.port) })
 		const platform = parts.keep(await openPlatform(config, overrides))
+		if (config.s3) await checkBucket(config.s3, platform.log)
 		const https = await loadCredentials(config)
 		const app = parts.keep(await buildApp(platform, { https, poll }))
 		await app.http.ready()
@@ -86,7 +96,7 @@ export async function startServer(
 		return { url, platform, app, close: () => parts.close() }
 	} catch (error) {
 		await parts.close()
-		throw error
+		throw explainDisk(error, asked)
 	}
 }
 

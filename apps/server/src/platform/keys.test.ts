@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises'
+import { rename, stat } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 
 import { readConfig } from '#platform/config'
@@ -42,5 +42,11 @@ test('a database refuses a secret other than its first', async () => {
 	await expect(
 		quietPlatform({ ...env, SECRET: 'x'.repeat(32) })
 	).rejects.toThrow(/^SECRET must be the one/)
+
+	const file = secretFile(readConfig(env))
+	await rename(file, `${file}.mislaid`)
+	await expect(quietPlatform(env)).rejects.toThrow(/^SECRET must be the one/)
+	await expect(stat(file)).rejects.toThrow(/ENOENT/)
+	await rename(`${file}.mislaid`, file)
 	await expect(quietPlatform(env)).resolves.toBeDefined()
 })

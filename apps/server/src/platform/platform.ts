@@ -2,15 +2,15 @@ import { hasUnfinishedRestore } from '#platform/backup/unfinished'
 import { type Clock, systemClock } from '#platform/clock'
 import { type Config, ConfigError } from '#platform/config'
 import { openDatabase } from '#platform/database/database'
-import { migrate } from '#platform/database/migrate'
+import { appliedMigrations, migrate } from '#platform/database/migrate'
 import type { Db } from '#platform/database/tables'
 import { makeFolder } from '#platform/disk'
 import { type Bus, createLocalBus } from '#platform/events/bus'
 import { openSharedBus } from '#platform/events/shared-bus'
-import { checkSecret } from '#platform/installation'
+import { openKeys } from '#platform/installation'
 import type { Jobs } from '#platform/jobs/jobs'
 import { openJobs } from '#platform/jobs/open-jobs'
-import { type Keys, createKeys, loadSecret } from '#platform/keys'
+import type { Keys } from '#platform/keys'
 import { type Log, createLog } from '#platform/log'
 import { type Mailer, createMailer } from '#platform/mail/mailer'
 import { Parts } from '#platform/parts'
@@ -37,7 +37,7 @@ export type Overrides = Partial<Pick<Platform, 'clock' | 'print' | 'log'>>
 /** Locks, opens and migrates the database, and starts what stands on it. */
 export async function openPlatform(
 	config: Config,
-	overrides: Overrides & { restoring?: boolean } = {}
+	overrides: Overrides & { restoring?: boolean; mustExist?: boolean } = {}
 ): Promise<Platform> {
 	const {
 		clock = systemClock,
@@ -53,9 +53,12 @@ export async function openPlatform(
 		const { db } = database
 		if (!overrides.restoring && (await hasUnfinishedRestore(db)))
 			throw new ConfigError('A restore did not finish. Run it again.')
+		if (overrides.mustExist && (await appliedMigrations(db)).length === 0)
+			throw new ConfigError(
+				'DATABASE_URL names an empty database. Use the same settings as the server.'
+			)
 		await migrate(db)
-		const keys = createKeys(await loadSecret(config))
-		await checkSecret(db, keys)
+		const keys = await openKeys(db, config)
 		const bus = config.databaseUrl
 			? parts.keep(await openSharedBus(config.databaseUrl, log))
 			: createLocalBus(log)

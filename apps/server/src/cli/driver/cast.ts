@@ -34,7 +34,7 @@ export interface CastScheme extends Scheme {
 	params: { schemeId: string }
 }
 
-export interface PersonOptions {
+interface PersonOptions {
 	email?: string
 	/** Whether they have entered the emailed six digits. True by default. */
 	verified?: boolean

@@ -23,9 +23,7 @@ export function readCertificate(dataDir: string): Promise<string> {
 }
 
 /** A file reply comes as its bytes. */
-export type Answer<R extends Route> = R extends { reply: string }
-	? Buffer
-	: Reply<R>
+type Answer<R extends Route> = R extends { reply: string } ? Buffer : Reply<R>
 
 export type Call = <R extends Route>(
 	route: R,

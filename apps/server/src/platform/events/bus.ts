@@ -1,6 +1,6 @@
 import type { Log } from '#platform/log'
 
-export interface BusListener {
+interface BusListener {
 	message(message: unknown): void
 	/** A connection was lost, so messages may have been too. */
 	missed(): void

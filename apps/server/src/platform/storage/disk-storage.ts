@@ -3,7 +3,7 @@ import { open, opendir, rm } from 'node:fs/promises'
 import { join, relative } from 'node:path'
 
 import { ifPresent, writeDurably } from '#platform/disk'
-import { type Storage, checkKey } from '#platform/storage/storage'
+import { type Storage, checkKey, isKey } from '#platform/storage/storage'
 
 export function createDiskStorage(folder: string): Storage {
 	const pathOf = (key: string) => join(folder, checkKey(key))
@@ -24,9 +24,14 @@ export function createDiskStorage(folder: string): Storage {
 			const entries = await ifPresent(
 				opendir(folder, { recursive: true })
 			)
-			for await (const entry of entries ?? [])
-				if (entry.isFile() && !entry.name.endsWith('.draft'))
-					yield relative(folder, join(entry.parentPath, entry.name))
+			for await (const entry of entries ?? []) {
+				const name = relative(
+					folder,
+					join(entry.parentPath, entry.name)
+				)
+				if (entry.isFile() && isKey(name) && !name.endsWith('.draft'))
+					yield name
+			}
 		}
 	}
 }

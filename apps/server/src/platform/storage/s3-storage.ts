@@ -3,7 +3,13 @@ import { readFile } from 'node:fs/promises'
 import { Readable } from 'node:stream'
 
 import type { S3Config } from '#platform/config'
-import { type Storage, StorageError, checkKey } from '#platform/storage/storage'
+import {
+	type Storage,
+	StorageError,
+	StorageRefusal,
+	checkKey,
+	isKey
+} from '#platform/storage/storage'
 
 const REPLY_TIMEOUT_MS = 60_000
 
@@ -13,7 +19,7 @@ const elements = (xml: string, name: string) =>
 		match => match[1] ?? ''
 	)
 
-/** Addresses the bucket by path, which every S3-compatible store accepts. */
+/** Addresses the bucket by path, which needs no DNS name for it. */
 export function createS3Storage(config: S3Config): Storage {
 	const { endpoint, bucket, ...credentials } = config
 	const client = new AwsClient({ ...credentials, service: 's3', retries: 2 })
@@ -41,9 +47,15 @@ export function createS3Storage(config: S3Config): Storage {
 			})
 			.finally(() => clearTimeout(timer))
 		if (response.ok) return response
-		const [code = response.status] = elements(await response.text(), 'Code')
+		const { status } = response
+		const [code = `HTTP ${status}`] = elements(
+			await response.text(),
+			'Code'
+		)
 		if (code === 'NoSuchKey') return null
-		throw new StorageError(`The file store refused a ${method}: ${code}.`)
+		throw status >= 500 || status === 429
+			? new StorageError(`The file store failed a ${method}: ${code}.`)
+			: new StorageRefusal(code)
 	}
 
 	async function change(method: string, key: string, body?: Uint8Array) {
@@ -66,7 +78,11 @@ export function createS3Storage(config: S3Config): Storage {
 			for (;;) {
 				const response = await call('GET', `?${query.toString()}`)
 				const page = (await response?.text()) ?? ''
-				yield* elements(page, 'Key').filter(key => !key.endsWith('/'))
+				// Where the endpoint names the bucket as well, only listing fails.
+				// To take that for an empty bucket would make backups with no files.
+				if (!page.includes('<ListBucketResult'))
+					throw new StorageRefusal('it gave no list of files')
+				yield* elements(page, 'Key').filter(isKey)
 				const [next] = elements(page, 'NextContinuationToken')
 				if (!next) return
 				query.set('continuation-token', next)

@@ -2,12 +2,15 @@ import { randomBytes } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { buffer, text } from 'node:stream/consumers'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, onTestFinished, test } from 'vitest'
 
 import { readConfig } from '#platform/config'
 import { openStorage } from '#platform/storage/open-storage'
-import { freshFolder } from '#test/platform'
+import { freshEnv, freshFolder } from '#test/platform'
 import { freshBucket, hasS3 } from '#test/s3'
+
+import { freePort } from '../../../../../scripts/free-port.ts'
+import { startServer } from '../../cli/serve.ts'
 
 const storageWith = async env =>
 	openStorage(readConfig({ DATA_DIR: await freshFolder(), ...env }))
@@ -45,7 +48,18 @@ function behavesAsStorage(settings) {
 	})
 }
 
-describe('on disk', () => behavesAsStorage(() => ({})))
+describe('on disk', () => {
+	behavesAsStorage(() => ({}))
+
+	test('a stray file is not listed, so it cannot fail a backup', async () => {
+		const DATA_DIR = await freshFolder()
+		const storage = await storageWith({ DATA_DIR })
+		await storage.put('photo', Buffer.of(1))
+		for (const name of ['.DS_Store', 'photo (copy)'])
+			await writeFile(join(DATA_DIR, 'files', name), '')
+		expect(await Array.fromAsync(storage.list())).toEqual(['photo'])
+	})
+})
 
 describe.runIf(hasS3)('in S3', () => {
 	behavesAsStorage(freshBucket)
@@ -75,5 +89,42 @@ describe.runIf(hasS3)('in S3', () => {
 				/file store refused/
 			)
 		}
+	})
+
+	test('an endpoint that names the bucket is not taken for an empty bucket', async () => {
+		const env = await freshBucket()
+		const S3_ENDPOINT = `${env.S3_ENDPOINT}/${env.S3_BUCKET}`
+		const storage = await storageWith({ ...env, S3_ENDPOINT })
+		await storage.put('note', Buffer.from('kept'))
+		await expect(Array.fromAsync(storage.list())).rejects.toThrow(/no list/)
+	})
+
+	test('a setting that the store refuses stops the start, and is named', async () => {
+		const env = {
+			...(await freshEnv()),
+			...(await freshBucket()),
+			PORT: '0'
+		}
+		for (const [name, value] of Object.entries({
+			S3_ENDPOINT: `${env.S3_ENDPOINT}/${env.S3_BUCKET}`,
+			S3_BUCKET: 'no-such-bucket',
+			S3_ACCESS_KEY_ID: 'wrong',
+			S3_SECRET_ACCESS_KEY: 'wrong'
+		}))
+			await expect(
+				startServer({ ...env, [name]: value })
+			).rejects.toThrow(new RegExp(`^${name} cannot be used`))
+	})
+
+	test('a store that is down does not stop the start', async () => {
+		const server = await startServer({
+			...(await freshEnv()),
+			...(await freshBucket()),
+			S3_ENDPOINT: `http://127.0.0.1:${await freePort()}`,
+			PORT: '0',
+			LOG_LEVEL: 'silent'
+		})
+		onTestFinished(() => server.close())
+		expect((await server.app.http.inject('/health')).statusCode).toBe(200)
 	})
 })
