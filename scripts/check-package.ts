@@ -2,7 +2,7 @@
 // uses each as an operator and two people would.
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs'
+import { existsSync, globSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -62,6 +62,12 @@ async function useInstalled(name: string, source: string): Promise<void> {
 		source
 	)
 	assert.ok(!existsSync(join(folder, 'node_modules/expo')), 'Expo came too.')
+	assert.deepEqual(
+		globSync('apps/server/dist/**/{demo,driver,examples.js,*.test.js}', {
+			cwd: join(folder, 'node_modules/crime-watch')
+		}),
+		[]
+	)
 
 	const program = join(folder, 'node_modules/.bin/crime-watch')
 	assert.match(say(folder, program, '--help'), /verify-scheme/)
