@@ -92,7 +92,7 @@ export default defineConfig(
 				{
 					patterns: [
 						{
-							regex: '^(?!\\./|\\.\\./[\\w-]+\\.ts$|(zod|postcode|date-fns|@date-fns/tz)(/|$))',
+							regex: '^(?!\\./|\\.\\./[\\w-]+\\.ts$|(zod|postcode|date-fns)(/|$))',
 							message:
 								'The contract does no I/O, and imports only pure libraries.'
 						}
