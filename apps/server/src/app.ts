@@ -8,6 +8,7 @@ import { serveApi } from '#access/http/api'
 import { sendError, sendNotFound } from '#access/http/errors'
 import { serveSockets } from '#access/sockets/socket-route'
 import { startInstanceSweeps } from '#access/sweeps'
+import { closePromptly } from '#platform/http/closing'
 import { webApp } from '#platform/http/web-app'
 import { pageAssets } from '#platform/pages/page'
 import type { Platform } from '#platform/platform'
@@ -56,9 +57,12 @@ export async function buildApp(
 		trustProxy: config.trustProxy,
 		bodyLimit: BODY_BYTES,
 		requestTimeout: REQUEST_MS,
+		// Fastify's own 503 is not in the form of error that the app reads.
+		return503OnClosing: false,
 		routerOptions: { maxParamLength: 1000 },
 		frameworkErrors: sendError
 	})
+	closePromptly(http)
 	http.setErrorHandler(sendError)
 	http.setNotFoundHandler(sendNotFound)
 	// Pinning localhost to TLS would break the operator's other local servers.
