@@ -3,6 +3,7 @@ import { type Clock, systemClock } from '#platform/clock'
 import { type Config, ConfigError } from '#platform/config'
 import { openDatabase } from '#platform/database/database'
 import { appliedMigrations, migrate } from '#platform/database/migrate'
+import { checkSuitable } from '#platform/database/suitability'
 import type { Db } from '#platform/database/tables'
 import { makeFolder } from '#platform/disk'
 import { type Bus, createLocalBus } from '#platform/events/bus'
@@ -51,6 +52,7 @@ export async function openPlatform(
 		await makeFolder(config.dataDir)
 		const database = parts.keep(await openDatabase(config, log))
 		const { db } = database
+		await checkSuitable(db)
 		if (!overrides.restoring && (await hasUnfinishedRestore(db)))
 			throw new ConfigError('A restore did not finish. Run it again.')
 		if (overrides.mustExist && (await appliedMigrations(db)).length === 0)

@@ -26,6 +26,7 @@ import {
 	newerRelease,
 	refuseIfNewer
 } from '#platform/database/migrate'
+import { checkSuitable } from '#platform/database/suitability'
 import type { Db } from '#platform/database/tables'
 import { hasCode, writeDurably } from '#platform/disk'
 import { LISTENER_NAME } from '#platform/events/shared-bus'
@@ -151,6 +152,7 @@ export async function restoreData(
 	const database = await openDatabase(config, log)
 	try {
 		const { db } = database
+		await checkSuitable(db)
 		await checkTarget(db, replace)
 		await erase(db)
 		await migrate(db, migrations)
