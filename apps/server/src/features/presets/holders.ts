@@ -14,12 +14,12 @@ const FOLLOWED = activity(
 	'changed a preset that {subject} held'
 )
 
+/** Former members too, since reinstating one gives back their title and permissions. */
 function holdersOf(change: Change, preset: Preset): Promise<MembershipRow[]> {
 	return change.trx
 		.selectFrom('memberships')
 		.selectAll()
 		.where('presetId', '=', preset.id)
-		.where('status', '<>', 'removed')
 		.execute()
 }
 

@@ -63,6 +63,20 @@ test('holders follow a change to a preset but keep their own exceptions', async 
 	expect(await read(member)).toMatchObject({ title: null, permissions })
 })
 
+test('a reinstated holder does not get back what their preset has since lost', async () => {
+	const { coordinator, member, patch, read, preset } = await withSecretary()
+	await patch(coordinator, member, { status: 'removed' })
+	await t.call(coordinator, updatePreset, {
+		params: preset,
+		body: { name: 'Secretary', permissions: ['files_upload'] }
+	})
+	await patch(coordinator, member, { status: 'active' })
+	expect(await read(member)).toMatchObject({
+		title: 'Secretary',
+		permissions: ['files_upload']
+	})
+})
+
 test('a name must be new to the scheme, and no role’s', async () => {
 	const { params, coordinator, manager } = await withSecretary()
 	const status = async (name: string, who = coordinator) =>
