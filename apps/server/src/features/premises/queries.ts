@@ -40,7 +40,8 @@ export function visiblePremises(
 				then premises.phone end`.as('phone'),
 			sql<number>`(
 				select count(*) from "premisesStaff" as staff join memberships on memberships.id = staff."membershipId"
-				where staff."premisesId" = premises.id and memberships.status = 'active'
+				where staff."premisesId" = premises.id
+					and (memberships.status = 'active' or ${holds('manageMembers')} or ${managedByViewer})
 			)`.as('staffCount'),
 			sql<
 				Premises['mine']

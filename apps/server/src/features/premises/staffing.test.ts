@@ -174,9 +174,13 @@ test('detaching is no way to lift a suspension, nor does access return', async (
 		status: 'suspended',
 		suspendedUntil: shift(t.clock.now(), { days: 1 })
 	})
-	expect(
-		(await t.call(authority, getPremises, { params: anchor })).staff
-	).toHaveLength(1)
+	for (const [viewer, length] of [
+		[authority, 1],
+		[landlord, 2]
+	] as const)
+		expect(
+			await t.call(viewer, getPremises, { params: anchor })
+		).toMatchObject({ staff: { length }, staffCount: length })
 
 	await t.call(landlord, detachStaff, at(anchor, barman))
 	await t.advance({ days: 2 })
