@@ -87,11 +87,17 @@ test('two schemes that confirm at once erase the account', async () => {
 	expect(await isErased(mel)).toBe(true)
 })
 
-test('cancelling forgets the confirmations', async () => {
+test('cancelling forgets the confirmations and takes back the notifications', async () => {
 	const { shops, pubs, mel, melInPubs } = await inTwoSchemes()
 	await ask(mel)
 	await confirm(shops, mel)
+	const notified = t.db
+		.selectFrom('notifications')
+		.select('userId')
+		.where('targetId', '=', melInPubs.membershipId)
+	expect(await notified.execute()).toEqual([{ userId: pubs.coordinator.id }])
 	await t.call(mel, cancelDeletion)
+	expect(await notified.execute()).toEqual([])
 	expect((await confirm(pubs, melInPubs)).status).toBe(404)
 	await ask(mel)
 	await confirm(pubs, melInPubs)

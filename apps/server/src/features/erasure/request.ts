@@ -9,7 +9,7 @@ import type { Change } from '#access/change'
 import { type Reaction, on } from '#access/events'
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { anchorsScheme, coordinatorRemains } from '#access/membership'
-import { notify } from '#access/notify'
+import { notify, withdrawNotifications } from '#access/notify'
 import { loadUser } from '#access/people'
 import { conflict } from '#access/refusal'
 import type { MembershipRow } from '#access/tables'
@@ -33,6 +33,8 @@ const CANCELLED = activity(
 	'user',
 	'cancelled the deletion of their account'
 )
+
+const OCCASION = 'deletion'
 
 const listed = new Intl.ListFormat('en-GB')
 
@@ -90,14 +92,15 @@ async function ask(change: Change, userId: string): Promise<void> {
 		await notify(change, {
 			type: 'member',
 			targetId: id,
-			occasion: `deletion ${change.now}`,
+			occasion: OCCASION,
 			text: 'A member has asked for their account to be deleted',
 			to: { schemeIds: [schemeId], holding: 'runScheme' }
 		})
 }
 
 async function cancel(change: Change, userId: string): Promise<void> {
-	await setRequest(change, userId, null, CANCELLED)
+	for (const { id } of await setRequest(change, userId, null, CANCELLED))
+		await withdrawNotifications(change, 'member', id, OCCASION)
 	await forgetConfirmations(change, userId)
 }
 
