@@ -29,26 +29,33 @@ export async function alertPerson(
 	await change.enqueue(ALERT_MAIL, [key])
 }
 
-export const sendAlertMail = job(ALERT_MAIL, async ({ db, mailer }, key) => {
-	const alert = await db
-		.selectFrom('notifications')
-		.innerJoin('users', 'users.id', 'userId')
-		.select(['text', 'email'])
-		.where(eb => eb.and(key))
-		.where('silent', '=', false)
-		.where('emailVerifiedAt', 'is not', null)
-		.executeTakeFirst()
-	if (!alert?.email) return
-	await mailer
-		.send({
-			to: alert.email,
-			subject: alert.text,
-			heading: alert.text,
-			paragraphs: [
-				`Open Crime Watch and go to ${key.type === 'handover' ? 'Handovers' : 'Organisations'}.`
-			]
-		})
-		.catch((error: unknown) => {
-			if (!(error instanceof MailError && error.permanent)) throw error
-		})
-})
+export const sendAlertMail = job(
+	ALERT_MAIL,
+	async ({ config, db, mailer }, key) => {
+		const alert = await db
+			.selectFrom('notifications')
+			.innerJoin('users', 'users.id', 'userId')
+			.select(['text', 'email'])
+			.where(eb => eb.and(key))
+			.where('silent', '=', false)
+			.where('emailVerifiedAt', 'is not', null)
+			.executeTakeFirst()
+		if (!alert?.email) return
+		const screen = key.type === 'handover' ? 'handovers' : 'organisations'
+		await mailer
+			.send({
+				to: alert.email,
+				subject: alert.text,
+				heading: alert.text,
+				paragraphs: ['The details are in Crime Watch.'],
+				action: {
+					label: `See your ${screen}`,
+					url: `${config.publicUrl}/app/${screen}`
+				}
+			})
+			.catch((error: unknown) => {
+				if (!(error instanceof MailError && error.permanent))
+					throw error
+			})
+	}
+)

@@ -12,7 +12,7 @@ export const NOTICE_MAIL: Queue<{ noticeId: string; userId: string }> = {
 
 export const sendNoticeMail = job(
 	NOTICE_MAIL,
-	async ({ db, mailer }, { noticeId, userId }) => {
+	async ({ config, db, mailer }, { noticeId, userId }) => {
 		const notice = await noticesOf(db, userId)
 			.innerJoin('users as reader', 'reader.id', 'notices.userId')
 			.select(['reader.email', 'reader.emailVerifiedAt'])
@@ -27,6 +27,10 @@ export const sendNoticeMail = job(
 				paragraphs: [notice.text],
 				// An unproved address may be a stranger's, so the reason stays in the app.
 				quote: (notice.emailVerifiedAt && notice.reason) || undefined,
+				action: {
+					label: 'Open Crime Watch',
+					url: `${config.publicUrl}/app`
+				},
 				footer: `${sayWhomToAsk(notice.ask)} Any other schemes that you belong to are not affected.`
 			})
 			.catch((error: unknown) => {
