@@ -96,9 +96,10 @@ export const listMembers = route({
 })
 
 export const memberCounts = z.object({
-	/** Everyone whom the directory lists when it is not filtered. */
+	/** Everyone whom the directory lists when no status is asked for. */
 	listed: z.number(),
 	status: z.record(membershipStatus, z.number()),
+	/** Each in place of the role asked for. */
 	role: z.record(role, z.number()),
 	permission: z.record(permission, z.number()),
 	unseen: z.number(),
@@ -112,6 +113,7 @@ export const countMembers = route({
 	summary: 'How many people each of the directory’s filters would show',
 	access: 'member',
 	topics: ['members', 'invites'],
+	query: memberFilter.pick({ q: true, role: true, premisesId: true }),
 	reply: memberCounts
 })
 

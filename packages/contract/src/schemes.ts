@@ -76,6 +76,9 @@ export function erasureDue(closedAt: string): string {
 export const OWN_TWO_STEP_FIRST =
 	'Turn on two-step sign-in for yourself first, or this would lock you out.'
 
+export const TWO_STEP_REQUIRED =
+	'This scheme requires two-step sign-in of its Coordinators and Authorities. Turn it on in your profile to get back in. Until then you will get none of its alerts.'
+
 const details = z.object({
 	name: line(100).min(1),
 	type: schemeType,

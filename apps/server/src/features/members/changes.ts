@@ -17,7 +17,7 @@ import {
 	manageMember,
 	readRequest
 } from './manage.ts'
-import { type Request, plan } from './plan.ts'
+import { type Request, planAmongMany } from './plan.ts'
 
 async function changeOneOfMany(
 	change: Change,
@@ -33,9 +33,9 @@ async function changeOneOfMany(
 				'You cannot include yourself in a change to several people.'
 			)
 		const subject = await loadSubject(change, actor.schemeId, membershipId)
-		const next = plan(subject, request)
+		const next = planAmongMany(subject, request)
 		writing = true
-		const after = await carryOut(change, subject.row, next)
+		const after = await carryOut(change, subject, next)
 		return {
 			membershipId,
 			outcome: after === subject.row ? 'unchanged' : 'changed',

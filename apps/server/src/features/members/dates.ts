@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 
 import type { Change } from '#access/change'
+import { on } from '#access/events'
 import type { Server, Sweep } from '#access/feature'
 import { changeMembership } from '#access/membership'
 import type { MembershipRow } from '#access/tables'
@@ -124,6 +125,19 @@ async function warnOfEnd(change: Change, row: MembershipRow): Promise<void> {
 		`ends ${endsAt}`
 	)
 }
+
+/** A date that is taken off and put back needs its warning again. */
+export const forgetEndWarnings = on(
+	'membershipChanged',
+	({ trx }, { before, after }) =>
+		before?.endsAt &&
+		(before.endsAt !== after.endsAt || after.status === 'removed')
+			? trx
+					.deleteFrom('endWarnings')
+					.where('membershipId', '=', after.id)
+					.execute()
+			: undefined
+)
 
 export const warnOfEndDates: Sweep = async (server, now) => {
 	const due = await server.db

@@ -12,9 +12,13 @@ import {
 	listMemberHistory,
 	listMembers
 } from '@crime-watch/contract/members'
+import { membershipStatus } from '@crime-watch/contract/membership'
 import { attachStaff, createPremises } from '@crime-watch/contract/premises'
+import { decideReview } from '@crime-watch/contract/reviews'
+import { ROLES } from '@crime-watch/contract/roles'
 
 import { everyRow } from '#access/paging'
+import type { TestMember } from '#test/cast'
 import { managedCast } from '#test/members'
 import { startTestServer } from '#test/server'
 
@@ -50,6 +54,16 @@ test.each(['SIAN', 'obrien', "o'brien siân", 'cafe', 'sian ROUGE'])(
 		expect(await names({ q }, member)).toEqual([sian.displayName])
 	}
 )
+
+test('letters with a stroke, or joined, are found by their plain spelling', async () => {
+	const cast = await managedCast(t)
+	await cast.add('Łukasz Sørensen-Weiß')
+	const { items } = await t.call(cast.member, listMembers, {
+		params: cast.params,
+		query: { q: 'lukasz sorensen weiss' }
+	})
+	expect(items).toMatchObject([{ displayName: 'Łukasz Sørensen-Weiß' }])
+})
 
 test('the whole directory, page by page, is in the same form as what a search finds', async () => {
 	const cast = await managedCast(t)
@@ -133,6 +147,23 @@ test('each filter shows as many as its count says', async () => {
 	})
 })
 
+test.each([
+	{ q: 'newcomer' },
+	{ q: 'gone' },
+	{ role: 'authority' },
+	{ role: 'member', q: 'a' },
+	{ premisesId: cafe.id }
+] as const)('the counts follow a search or filter (%#)', async query => {
+	const counts = await t.call(coordinator, countMembers, { params, query })
+	expect(counts.listed).toBe((await names(query)).length)
+	for (const status of membershipStatus.options)
+		expect(await names({ ...query, status })).toHaveLength(
+			counts.status[status]
+		)
+	for (const role of ROLES)
+		expect(await names({ ...query, role })).toHaveLength(counts.role[role])
+})
+
 test('someone invited shows as invited, with no user', async () => {
 	const { items } = await t.call(coordinator, listMembers, {
 		params,
@@ -189,6 +220,28 @@ test('history says who changed what, to managers and to the person', async () =>
 		(await t.send(authority, listMemberHistory, { params: at(member) }))
 			.status
 	).toBe(403)
+})
+
+test('history names the premises, a review’s decision and a suspension’s end', async () => {
+	const history = async (who: TestMember) =>
+		(
+			await t.call(coordinator, listMemberHistory, { params: at(who) })
+		).items.map(entry => entry.changes)
+	await t.call(coordinator, decideReview, {
+		params: at(sian),
+		body: { decision: 'keep' }
+	})
+	expect((await history(sian)).slice(0, 2)).toEqual([
+		['Decision: keep'],
+		['Premises: Café Rouge']
+	])
+
+	await patch(coordinator, away, { suspendedUntil: '2099-01-05T00:00:00Z' })
+	await patch(coordinator, away, { suspendedUntil: null })
+	expect((await history(away)).slice(0, 2)).toEqual([
+		['Suspended until someone lifts it'],
+		['Suspended until 5 January 2099']
+	])
 })
 
 test('a name stays text in the spreadsheet and in email', async () => {

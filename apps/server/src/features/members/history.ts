@@ -1,6 +1,7 @@
 import { sayEnd } from '@crime-watch/contract/member-rules'
 import { listMemberHistory } from '@crime-watch/contract/members'
 import { whyNot } from '@crime-watch/contract/policy'
+import type { Decision } from '@crime-watch/contract/reviews'
 import {
 	PERMISSION_WORDS,
 	type Permission,
@@ -19,6 +20,7 @@ import { loadMember } from './directory.ts'
 interface Difference {
 	before?: Partial<MembershipRow> | null
 	after?: Partial<MembershipRow>
+	decision?: Decision
 }
 
 function sayPermissions(
@@ -33,11 +35,15 @@ function sayPermissions(
 }
 
 function sayChanges(
-	{ before, after = {} }: Difference,
+	{ before, after = {}, decision }: Difference,
+	premisesName: string | null,
 	presetNames: Map<string, string>
 ): string[] {
-	const { role, permissions, presetId, suspendedUntil, endsAt } = after
+	const { role, permissions, presetId, status, suspendedUntil, endsAt } =
+		after
 	return [
+		premisesName && `Premises: ${premisesName}`,
+		decision && `Decision: ${decision}`,
 		role &&
 			`Role: ${before?.role ? `${ROLE_LABELS[before.role]} to ` : ''}${ROLE_LABELS[role]}`,
 		presetId === null && 'Preset taken off',
@@ -46,6 +52,9 @@ function sayChanges(
 		sayPermissions('Gained', permissions, before?.permissions),
 		sayPermissions('Lost', before?.permissions, permissions),
 		suspendedUntil && `Suspended until ${sayEnd(suspendedUntil)}`,
+		suspendedUntil === null &&
+			!status &&
+			'Suspended until someone lifts it',
 		endsAt === null && 'End date taken off',
 		endsAt && `Access ends on ${sayEnd(endsAt)}`
 	].filter(line => typeof line === 'string')
@@ -61,16 +70,18 @@ export const historyEndpoint = answers(listMemberHistory, async call => {
 		db
 			.selectFrom('activity')
 			.leftJoin('users', 'users.id', 'activity.actorId')
+			.leftJoin('premises', 'premises.id', 'activity.targetId')
 			.select([
 				'activity.id',
 				'at',
 				'action',
 				'actorKind',
 				'detail',
-				'displayName as actorName'
+				'displayName as actorName',
+				'premises.name as premisesName'
 			])
 			.where('subjectId', '=', member.userId)
-			.where('schemeId', '=', standing.schemeId)
+			.where('activity.schemeId', '=', standing.schemeId)
 			.where('targetType', 'in', ['membership', 'premises']),
 		query,
 		{ by: ['activity.at', 'activity.id'], descending: true }
@@ -88,7 +99,7 @@ export const historyEndpoint = answers(listMemberHistory, async call => {
 			id: row.id,
 			at: row.at,
 			text: sayActivity({ ...row, subjectName: member.displayName }),
-			changes: sayChanges(row.detail ?? {}, presetNames)
+			changes: sayChanges(row.detail ?? {}, row.premisesName, presetNames)
 		}))
 	}
 })

@@ -2,7 +2,7 @@ import { on } from '#access/events'
 import type { Feature } from '#access/feature'
 
 import { changes } from './changes.ts'
-import { catchUpWithDates, warnOfEndDates } from './dates.ts'
+import { catchUpWithDates, forgetEndWarnings, warnOfEndDates } from './dates.ts'
 import { holdSuspensions } from './held-suspensions.ts'
 import { awaitingViewer } from './queries.ts'
 import { reads } from './reads.ts'
@@ -23,6 +23,7 @@ export const feature: Feature = {
 	endpoints: [...reads, ...changes],
 	reactions: [
 		holdSuspensions,
+		forgetEndWarnings,
 		on('userErased', ({ trx }, { userId }) =>
 			trx
 				.updateTable('memberships')

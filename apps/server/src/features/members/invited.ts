@@ -21,9 +21,32 @@ const NOT_YET_JOINED = {
 	badge: null
 } as const
 
-export async function countInvited(db: Db, scope: Scope): Promise<number> {
-	const { count } = await pendingInvites(db, scope)
-		.clearSelect()
+function matching(
+	db: Db,
+	scope: Scope,
+	{ q, role, permission, premisesId }: MemberFilter
+) {
+	let rows = db
+		.selectFrom(pendingInvites(db, scope).as('invited'))
+		.leftJoin('premises', 'premises.id', 'invited.premisesId')
+	for (const word of searchWords(q))
+		rows = rows.where(
+			sql<boolean>`strpos(concat_ws(' ', invited."nameKey", replace(email, '''', ''), premises."nameKey"), ${word}) > 0`
+		)
+	if (role) rows = rows.where('role', '=', role)
+	if (permission)
+		rows = rows.where(
+			sql<boolean>`${permission} = any(invited.permissions)`
+		)
+	return premisesId ? rows.where('premisesId', '=', premisesId) : rows
+}
+
+export async function countInvited(
+	db: Db,
+	scope: Scope,
+	filter: MemberFilter = {}
+): Promise<number> {
+	const { count } = await matching(db, scope, filter)
 		.select(sql<number>`count(*)`.as('count'))
 		.executeTakeFirstOrThrow()
 	return count
@@ -35,10 +58,7 @@ export async function invitedPage(
 	scope: Scope,
 	filter: MemberFilter & PageQuery
 ): Promise<Page<Member>> {
-	const { q, role, permission, premisesId } = filter
-	let rows = db
-		.selectFrom(pendingInvites(db, scope).as('invited'))
-		.leftJoin('premises', 'premises.id', 'invited.premisesId')
+	const rows = matching(db, scope, filter)
 		.leftJoin('presets', 'presets.id', 'invited.presetId')
 		.selectAll('invited')
 		.select([
@@ -49,17 +69,6 @@ export async function invitedPage(
 				json_build_object('id', premises.id, 'name', premises.name, 'manager', false)
 			) end`.as('premises')
 		])
-	for (const word of searchWords(q))
-		rows = rows.where(
-			sql<boolean>`strpos(concat_ws(' ', invited."nameKey", replace(email, '''', ''), premises."nameKey"), ${word}) > 0`
-		)
-	if (role) rows = rows.where('role', '=', role)
-	if (permission)
-		rows = rows.where(
-			sql<boolean>`${permission} = any(invited.permissions)`
-		)
-	if (premisesId) rows = rows.where('premisesId', '=', premisesId)
-
 	const { items, next } = await paginate(rows, filter, {
 		by: ['invited.nameKey', 'invited.id']
 	})

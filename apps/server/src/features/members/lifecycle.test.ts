@@ -3,13 +3,16 @@ import { expect, test } from 'vitest'
 import { createInvite, redeemInvite } from '@crime-watch/contract/invites'
 import { shift } from '@crime-watch/contract/london'
 import {
+	type MemberEdit,
 	listMemberHistory,
 	listMembers,
-	removeMember
+	removeMember,
+	updateMembers
 } from '@crime-watch/contract/members'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
 import { listNotices, readNotice } from '@crime-watch/contract/notices'
 import { createPost } from '@crime-watch/contract/posts'
+import { editScheme } from '@crime-watch/contract/schemes'
 
 import { runSweeps } from '#access/sweeps'
 import {
@@ -23,6 +26,7 @@ import {
 import { managedCast } from '#test/members'
 import { startTestServer } from '#test/server'
 import { openSocket } from '#test/socket'
+import { turnOnTwoStep } from '#test/two-step'
 
 const t = await startTestServer()
 const inDays = (days: number) => shift(t.clock.now(), { days })
@@ -140,6 +144,58 @@ test('an end date brings one warning a week before, and ends access on the insta
 	expect(await read(member)).toMatchObject({ status: 'active', endsAt: null })
 })
 
+test('an end date that is taken off and put back is warned of again', async () => {
+	const { coordinator, member, patch, noticesOf } = await managedCast(t)
+	for (const endsAt of [inDays(3), null, inDays(3)]) {
+		await patch(coordinator, member, { endsAt })
+		await sweep()
+	}
+	expect((await noticesOf(member))[0].text).toContain('ends on')
+	expect(await t.mailTo(member.email)).toHaveLength(2)
+})
+
+test('a change to several people shortens no suspension and approves no held account', async () => {
+	const { schemeId, params, coordinator, member, manager, patch, read } =
+		await managedCast(t)
+	await patch(coordinator, member, { status: 'suspended', reason: 'A leak' })
+	await editMembership(t, schemeId, manager, {
+		status: 'suspended',
+		awaitingApproval: true
+	})
+	const outcomes = async (edit: MemberEdit) =>
+		(
+			await t.call(coordinator, updateMembers, {
+				params,
+				body: {
+					membershipIds: [member.membershipId, manager.membershipId],
+					edit
+				}
+			})
+		).items.map(item => item.outcome)
+
+	expect(
+		await outcomes({
+			status: 'suspended',
+			reason: 'Closed for the winter',
+			suspendedUntil: inDays(3)
+		})
+	).toEqual(['unchanged', 'unchanged'])
+	expect(await read(member)).toMatchObject({
+		statusReason: 'A leak',
+		suspendedUntil: null
+	})
+	for (const edit of [
+		{ suspendedUntil: inDays(3) },
+		{ status: 'active' }
+	] as const)
+		expect(await outcomes(edit)).toEqual(['changed', 'refused'])
+	expect((await read(manager)).awaitingApproval).toBe(true)
+	expect(await outcomes({ status: 'removed' })).toEqual([
+		'changed',
+		'changed'
+	])
+})
+
 test('leaving and rejoining does not shed a suspension', async () => {
 	const cast = await managedCast(t)
 	const { coordinator, member, at, patch, read } = cast
@@ -185,6 +241,25 @@ test('a role change reaches the person’s open app', async () => {
 		topics: expect.arrayContaining(['schemes'])
 	})
 	expect((await noticesOf(member))[0].text).toBe('You are now an Authority.')
+})
+
+test('someone whose new role needs two-step sign-in is told by email that they are kept out', async () => {
+	const cast = await managedCast(t)
+	const { params, coordinator, member, manager, patch } = cast
+	await turnOnTwoStep(t, coordinator)
+	await turnOnTwoStep(t, manager)
+	await t.call(coordinator, editScheme, {
+		params,
+		body: { requireTwoStep: true }
+	})
+	await patch(coordinator, member, { role: 'authority' })
+	await patch(coordinator, manager, { role: 'authority' })
+
+	expect(await hasAccess(member, cast)).toBe(false)
+	expect((await t.mailTo(member.email))[0].text).toMatch(
+		/now an Authority[^]*two-step sign-in[^]*\/app/
+	)
+	expect(await t.mailTo(manager.email)).toEqual([])
 })
 
 test('a membership held for approval turns the tile red for those who can give it', async () => {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { isDeepStrictEqual } from 'node:util'
 
 import type { MemberEdit } from '@crime-watch/contract/members'
@@ -53,6 +54,9 @@ const findSubject = preparedRows(
 			.selectAll('memberships')
 			.select([
 				'roleDefaults',
+				sql<boolean>`"requireTwoStep" and not "twoStepEnabled"`.as(
+					'lacksTwoStep'
+				),
 				isPremisesManager('memberships.id').as('premisesManager')
 			])
 			.where('memberships.id', '=', membershipId)
@@ -68,9 +72,17 @@ export async function loadSubject(
 	version?: number
 ): Promise<Subject> {
 	const [subject] = await findSubject(change.trx, { schemeId, membershipId })
-	const { premisesManager, roleDefaults, ...row } = found(subject, 'member')
+	const { premisesManager, roleDefaults, lacksTwoStep, ...row } = found(
+		subject,
+		'member'
+	)
 	assertVersion(row.version, version)
-	return { row: await catchUp(change, row), premisesManager, roleDefaults }
+	return {
+		row: await catchUp(change, row),
+		premisesManager,
+		roleDefaults,
+		lacksTwoStep
+	}
 }
 
 function kindOf(before: MembershipRow, { status, role }: Plan): Activity {
@@ -81,10 +93,10 @@ function kindOf(before: MembershipRow, { status, role }: Plan): Activity {
 	return status === 'removed' ? REMOVED : SUSPENDED
 }
 
-/** Makes a planned change. Gives back `before` itself if there is nothing to change. */
+/** Makes a planned change. Gives back the subject's own row if there is nothing to change. */
 export async function carryOut(
 	change: Change,
-	before: MembershipRow,
+	{ row: before, lacksTwoStep }: Subject,
 	next: Plan
 ): Promise<MembershipRow> {
 	if (isDeepStrictEqual(before, { ...before, ...next })) return before
@@ -98,7 +110,7 @@ export async function carryOut(
 		kind
 	)
 	if (kind === REMOVED) await releaseSuspension(change, before.id)
-	await tellOfChange(change, before, after)
+	await tellOfChange(change, before, after, lacksTwoStep)
 	return after
 }
 
@@ -117,7 +129,7 @@ export async function manageMember(
 	)
 	return await carryOut(
 		change,
-		subject.row,
+		subject,
 		plan(subject, await readRequest(change, actor, edit))
 	)
 }

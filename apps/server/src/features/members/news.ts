@@ -2,6 +2,7 @@ import { shift } from '@crime-watch/contract/london'
 import { sayEnd } from '@crime-watch/contract/member-rules'
 import { MEMBER_LIMITS } from '@crime-watch/contract/members'
 import { aRole } from '@crime-watch/contract/roles'
+import { TWO_STEP_REQUIRED } from '@crime-watch/contract/schemes'
 
 import type { Change } from '#access/change'
 import { notify } from '#access/notify'
@@ -53,18 +54,22 @@ function sayNews(
 export async function tellOfChange(
 	change: Change,
 	before: MembershipRow,
-	after: MembershipRow
+	after: MembershipRow,
+	lacksTwoStep: boolean = false
 ): Promise<void> {
-	const text = sayNews(before, after, change.now)
-	if (!text) return
+	const news = sayNews(before, after, change.now)
+	if (!news) return
+	const keptOut =
+		lacksTwoStep && after.status === 'active' && after.role !== 'member'
 	await tellMembers(change, {
 		schemeId: after.schemeId,
 		userIds: [after.userId],
-		text,
+		text: keptOut ? `${news} ${TWO_STEP_REQUIRED}` : news,
 		reason: after.statusReason,
 		// Someone who has been kept out has no cause to open the app and look.
 		alwaysEmail: before.status !== after.status,
-		appOnly: before.status === 'active' && after.status === 'active'
+		appOnly:
+			!keptOut && before.status === 'active' && after.status === 'active'
 	})
 }
 

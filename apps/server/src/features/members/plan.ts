@@ -93,3 +93,27 @@ export function plan(subject: Subject, request: Request): Plan {
 	if (preset) refuseIf(whyNotGrant(actor, { ...preset, role: next.role }))
 	return next
 }
+
+/** As `plan`, but ticking a long list cannot let in someone who was kept out for a reason of their own. */
+export function planAmongMany(subject: Subject, request: Request): Plan {
+	const { row } = subject
+	const already = row.status === 'suspended' && request.status === 'suspended'
+	const next = plan(subject, {
+		...request,
+		...(already && {
+			status: undefined,
+			reason: undefined,
+			suspendedUntil: undefined
+		})
+	})
+	if (
+		row.awaitingApproval &&
+		!next.awaitingApproval &&
+		next.status !== 'removed'
+	)
+		throw conflict(
+			'awaiting_approval',
+			'Approve them from their own page, once you know who holds the account.'
+		)
+	return next
+}

@@ -11,7 +11,8 @@ import { type Endpoint, answers } from '#access/http/endpoint'
 import { paginate } from '#access/paging'
 import { standings } from '#access/standing'
 
-import { directoryCounts, directoryPage, loadMember } from './directory.ts'
+import { directoryCounts } from './counts.ts'
+import { directoryPage, loadMember } from './directory.ts'
 import { historyEndpoint } from './history.ts'
 import { BY_NAME, memberDetails, searched } from './queries.ts'
 import { exportMembersEndpoint } from './spreadsheet.ts'
@@ -46,7 +47,7 @@ const listAccessEndpoint = answers(listAccess, async call => {
 
 export const reads: Endpoint[] = [
 	answers(listMembers, call => directoryPage(call.db, call, call.query)),
-	answers(countMembers, call => directoryCounts(call.db, call)),
+	answers(countMembers, call => directoryCounts(call.db, call, call.query)),
 	answers(getMember, call =>
 		loadMember(call.db, call, call.params.membershipId)
 	),

@@ -4,12 +4,20 @@ import { expect, test } from 'vitest'
 
 import { shift } from '@crime-watch/contract/london'
 import { removeMember, updateMembers } from '@crime-watch/contract/members'
+import {
+	attachStaff,
+	changeHands,
+	createPremises,
+	detachStaff
+} from '@crime-watch/contract/premises'
 import { createPreset, updatePreset } from '@crime-watch/contract/presets'
 import { decideReview } from '@crime-watch/contract/reviews'
 import { PERMISSIONS, ROLES } from '@crime-watch/contract/roles'
+import { handOverScheme } from '@crime-watch/contract/schemes'
 
 import { runSweeps } from '#access/sweeps'
 import type { MembershipRow } from '#access/tables'
+import type { TestMember } from '#test/cast'
 import { managedCast } from '#test/members'
 import { startTestServer } from '#test/server'
 
@@ -35,11 +43,16 @@ const step = fc.record({
 		'remove',
 		'review',
 		'edit preset',
+		'attach',
+		'appoint',
+		'detach',
+		'changed hands',
+		'hand over',
 		'wait'
 	),
-	// The first three can manage, so they act most often.
-	actor: fc.oneof(fc.nat(2), someone),
-	subject: someone,
+	// The first three manage members, and the fifth is the sixth's premises manager.
+	actor: fc.oneof(fc.constantFrom(0, 1, 2, 4), someone),
+	subject: fc.oneof(someone, someone, fc.constant(5)),
 	other: someone,
 	edit,
 	permissions: somePermissions
@@ -52,7 +65,7 @@ test(
 	'any sequence keeps a Coordinator, respects the ceiling and logs each change',
 	{ timeout: 120_000 },
 	async () => {
-		let changes = 0
+		const changes: string[] = []
 		await fc.assert(
 			fc.asyncProperty(
 				fc.array(step, { minLength: 30, maxLength: 30 }),
@@ -75,6 +88,24 @@ test(
 						params,
 						body: { name: 'Warden', permissions: ['post_urgent'] }
 					})
+					const shop = await t.call(coordinator, createPremises, {
+						params,
+						body: { name: 'The Corner Shop' }
+					})
+					const atShop = (who: TestMember) => ({
+						params: { ...at(who), premisesId: shop.id }
+					})
+					for (const who of people.slice(3))
+						await t.call(coordinator, attachStaff, {
+							...atShop(who),
+							body: { manager: who === cast.member }
+						})
+					const staff = () =>
+						t.db
+							.selectFrom('premisesStaff')
+							.select(['membershipId', 'manager'])
+							.where('premisesId', '=', shop.id)
+							.execute()
 					const rows = () =>
 						t.db
 							.selectFrom('memberships')
@@ -137,6 +168,25 @@ test(
 									params: { ...params, presetId: preset.id },
 									body: { name: 'Warden', permissions }
 								}),
+							attach: () =>
+								t.send(actor, attachStaff, {
+									...atShop(subject),
+									body: {}
+								}),
+							appoint: () =>
+								t.send(actor, attachStaff, {
+									...atShop(subject),
+									body: { manager: true }
+								}),
+							detach: () =>
+								t.send(actor, detachStaff, atShop(subject)),
+							'changed hands': () =>
+								t.send(actor, changeHands, atShop(subject)),
+							'hand over': () =>
+								t.send(actor, handOverScheme, {
+									params,
+									body: { membershipId: subject.membershipId }
+								}),
 							async wait() {
 								await t.advance({ hours: 2 })
 								await runSweeps(t.server, 'everyMinute')
@@ -144,11 +194,12 @@ test(
 							}
 						}
 
-						const [before, logged] = [
+						const [before, working, logged] = [
 							await rows(),
+							await staff(),
 							(await log()).length
 						]
-						expect([200, 204, 403, 409]).toContain(
+						expect([200, 204, 403, 404, 409]).toContain(
 							(await acts[kind]()).status
 						)
 						const [after, entries] = [
@@ -170,7 +221,7 @@ test(
 						for (const [index, row] of after.entries()) {
 							const was = before[index]
 							if (isDeepStrictEqual(row, was)) continue
-							changes++
+							changes.push(kind)
 							expect(entries).toContainEqual(
 								expect.objectContaining({
 									targetId: row.id,
@@ -190,6 +241,27 @@ test(
 								])
 								continue
 							}
+							expect([was.role, row.role]).toEqual([
+								'member',
+								'member'
+							])
+							expect(working).not.toContainEqual({
+								membershipId: row.id,
+								manager: true
+							})
+							if (kind === 'detach') {
+								expect(usable(row)).toEqual([])
+								expect(working).toEqual(
+									expect.arrayContaining([
+										{
+											membershipId: standing.id,
+											manager: true
+										},
+										{ membershipId: row.id, manager: false }
+									])
+								)
+								continue
+							}
 							const gained = usable(row).filter(
 								name => !usable(was).includes(name)
 							)
@@ -199,16 +271,15 @@ test(
 									...gained
 								])
 							)
-							expect([was.role, row.role]).toEqual([
-								'member',
-								'member'
-							])
 						}
 					}
 				}
 			),
-			{ seed: 2027, numRuns: 15 }
+			{ seed: 2027, numRuns: 24 }
 		)
-		expect(changes).toBeGreaterThan(60)
+		expect(changes.length).toBeGreaterThan(60)
+		expect(changes).toEqual(
+			expect.arrayContaining(['detach', 'changed hands', 'hand over'])
+		)
 	}
 )

@@ -16,4 +16,6 @@ export interface Subject {
 	row: MembershipRow
 	premisesManager: boolean
 	roleDefaults: RoleDefaults
+	/** The scheme requires it of every role but Member, and they have not turned it on. */
+	lacksTwoStep: boolean
 }

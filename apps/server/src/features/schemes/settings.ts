@@ -1,4 +1,8 @@
-import { OWN_TWO_STEP_FIRST, editScheme } from '@crime-watch/contract/schemes'
+import {
+	OWN_TWO_STEP_FIRST,
+	TWO_STEP_REQUIRED,
+	editScheme
+} from '@crime-watch/contract/schemes'
 
 import { activity } from '#access/activity'
 import { writes } from '#access/http/endpoint'
@@ -74,7 +78,7 @@ export const editSchemeEndpoint = writes(
 		await tellMembers(change, {
 			schemeId,
 			userIds: shutOut,
-			text: 'This scheme now requires two-step sign-in of its Coordinators and Authorities. Turn it on in your profile to get back in.'
+			text: TWO_STEP_REQUIRED
 		})
 		return toScheme(scheme)
 	},
