@@ -80,6 +80,12 @@ export const details: Endpoint[] = [
 				.where('id', '=', id)
 				.execute()
 			change.log(EDITED, { schemeId, targetId: id })
+			if (name !== before.name)
+				await change.emit('premisesRenamed', {
+					schemeId,
+					before: before.name,
+					after: name
+				})
 			return await loadPremises(change.trx, scope, id)
 		},
 		{ locks: true }

@@ -7,6 +7,33 @@ import { newId } from '#access/ids'
 
 import { ADDED } from './activities.ts'
 
+/** "The Fox & Hounds" and "Fox and Hounds" are one pub. */
+function looseKey(key: string): string {
+	return key.replace(/^the /, '').replace(/ ?& ?/g, ' and ')
+}
+
+/** Groups names under the key of the premises that they mean. An exact match comes first. */
+async function byPremises(
+	{ trx }: Change,
+	schemeId: string,
+	names: readonly string[]
+): Promise<Map<string, string[]>> {
+	const listed = await trx
+		.selectFrom('premises')
+		.select('nameKey')
+		.where('schemeId', '=', schemeId)
+		.execute()
+	const exact = new Set(listed.map(row => row.nameKey))
+	const loose = new Map([...exact].map(key => [looseKey(key), key]))
+	return Map.groupBy(names, name => {
+		const key = premisesKey(name)
+		if (exact.has(key)) return key
+		const meant = loose.get(looseKey(key)) ?? key
+		loose.set(looseKey(key), meant)
+		return meant
+	})
+}
+
 /**
  * The id of the premises that each name means, adding those that the scheme
  * lacks. Names should have passed `premisesName`; a blank one gets no entry.
@@ -16,9 +43,9 @@ export async function matchOrCreatePremises(
 	schemeId: string,
 	names: readonly string[]
 ): Promise<Map<string, string>> {
-	const spellings = Map.groupBy(names, premisesKey)
-	spellings.delete('')
-	if (spellings.size === 0) return new Map()
+	const given = names.filter(premisesKey)
+	if (given.length === 0) return new Map()
+	const spellings = await byPremises(change, schemeId, given)
 	const keys = [...spellings.keys()]
 	const ids = keys.map(() => newId())
 	const firstSpellings = [...spellings.values()].map(([first]) => first)

@@ -181,3 +181,32 @@ test('thousands of names are matched or added at once, each premises once', asyn
 	})
 	expect(items.map(({ name }) => name)).toEqual(['Shop 2499'])
 })
+
+test('a name is matched with or without “The”, and with “&” or “and”', async () => {
+	const { schemeId, params, coordinator } = await castOf(t)
+	const listed = []
+	for (const name of ['The King’s Head', 'The Bell', 'Bell'])
+		listed.push(
+			(
+				await t.call(coordinator, createPremises, {
+					params,
+					body: { name }
+				})
+			).id
+		)
+	const typed = [
+		'Kings Head',
+		'the bell',
+		'bell',
+		'Fox & Hounds',
+		'The Fox and Hounds'
+	]
+	const ids = await write(t.server, OPERATOR, change =>
+		matchOrCreatePremises(change, schemeId, typed)
+	)
+	const fox = ids.get('Fox & Hounds')
+	expect(typed.map(name => ids.get(name))).toEqual([...listed, fox, fox])
+	expect(
+		(await t.call(coordinator, listPremises, { params })).items
+	).toHaveLength(4)
+})

@@ -31,6 +31,7 @@ declare module '#access/events' {
 			premisesId: string
 			userId: string
 		}
+		premisesRenamed: { schemeId: string; before: string; after: string }
 		/** Nobody who was expected at the premises is expected any more. */
 		premisesChangedHands: { schemeId: string; premisesId: string }
 	}
