@@ -53,6 +53,7 @@ export const holdMemberships = on(
 			await tellMembers(change, {
 				schemeId,
 				userIds: [userId],
+				explains: 'suspended',
 				text:
 					before.role === 'coordinator'
 						? `${WHY_HELD} ${NO_MANAGER}`

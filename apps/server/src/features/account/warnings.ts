@@ -1,7 +1,7 @@
 import type { Change } from '#access/change'
 import { job } from '#access/feature'
 import type { Queue } from '#platform/jobs/jobs'
-import { MailError } from '#platform/mail/mailer'
+import { dropIfRefused } from '#platform/mail/mailer'
 
 const WARNINGS = {
 	password: {
@@ -46,9 +46,6 @@ export const sendWarning = job(
 				paragraphs: [ifNotYou],
 				footer: 'If it was you, there is nothing more to do.'
 			})
-			.catch((error: unknown) => {
-				if (!(error instanceof MailError && error.permanent))
-					throw error
-			})
+			.catch(dropIfRefused)
 	}
 )

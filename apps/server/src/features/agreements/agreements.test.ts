@@ -110,9 +110,13 @@ test('publishing shuts open apps out and tells people; accepting lets them back 
 		socket.frames.filter(frame => frame.type !== 'badge.update')
 	).toEqual([])
 
+	const unread = async () =>
+		(await t.call(member, listNotices, { query: { unread: true } })).items
+	expect(await unread()).toHaveLength(1)
 	expect((await accept(member, 1)).body.agreement.acceptedAt).toEqual(
 		expect.any(String)
 	)
+	expect(await unread()).toEqual([])
 	expect((await socket.next('changed')).topics).toContain('posts')
 	expect((await t.call(member, listMySchemes)).items).toMatchObject([
 		{ barrier: null, counts: { noticeboard: 1 } }

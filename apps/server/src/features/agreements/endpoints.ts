@@ -112,7 +112,8 @@ export const endpoints: Endpoint[] = [
 				await tellMembers(change, {
 					schemeId,
 					userIds: shutOut,
-					text: `This scheme has ${before ? 'changed its' : 'published'} rules. Read and accept them in Crime Watch to carry on. Until then you will get none of its alerts.`
+					text: `This scheme has ${before ? 'changed its' : 'published'} rules. Read and accept them in Crime Watch to carry on. Until then you will get none of its alerts.`,
+					explains: 'agreement'
 				})
 			return {
 				agreement: await currentAgreement(

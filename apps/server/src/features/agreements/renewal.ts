@@ -34,7 +34,8 @@ export const askForRenewals: Sweep = (server, now) =>
 			await tellMembers(change, {
 				schemeId,
 				userIds,
-				text: 'It is time to accept this scheme’s rules again. Open Crime Watch to do so. Until then you will get none of its alerts.'
+				text: 'It is time to accept this scheme’s rules again. Open Crime Watch to do so. Until then you will get none of its alerts.',
+				explains: 'agreement'
 			})
 		}
 	})

@@ -8,7 +8,7 @@ import { type Server, type Sweep, job } from '#access/feature'
 import { type Refusal, badField } from '#access/refusal'
 import { spend } from '#access/throttle'
 import type { Queue } from '#platform/jobs/jobs'
-import { MailError } from '#platform/mail/mailer'
+import { dropIfRefused } from '#platform/mail/mailer'
 
 import { sameSecret } from './secrets.ts'
 import type { CodePurpose } from './tables.ts'
@@ -134,10 +134,7 @@ export const sendCodeMail = job(
 				code,
 				footer: 'Never give this code to anyone. If you did not ask for it, you can ignore this email.'
 			})
-			.catch((error: unknown) => {
-				if (!(error instanceof MailError && error.permanent))
-					throw error
-			})
+			.catch(dropIfRefused)
 	}
 )
 

@@ -108,6 +108,15 @@ test('a suspended person is told why and whom to ask, and gets access back on th
 	).toBe('Crime Watch ended the suspension of Mel Brook')
 })
 
+test('once access is back, news of losing it no longer waits to be read', async () => {
+	const { coordinator, member, patch, noticesOf } = await managedCast(t)
+	for (const status of ['suspended', 'removed', 'active'] as const) {
+		await patch(coordinator, member, { status })
+		const notices = await noticesOf(member)
+		expect(notices.filter(notice => notice.unread)).toEqual([notices[0]])
+	}
+})
+
 test('the reason is not emailed to an address that nobody has proved', async () => {
 	const { schemeId, coordinator, patch } = await managedCast(t)
 	const unproved = await enrol(

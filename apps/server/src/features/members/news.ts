@@ -66,6 +66,10 @@ export async function tellOfChange(
 		userIds: [after.userId],
 		text: keptOut ? `${news} ${TWO_STEP_REQUIRED}` : news,
 		reason: after.statusReason,
+		explains:
+			after.status !== 'active' && sayStatus(before, after)
+				? after.status
+				: undefined,
 		// Someone who has been kept out has no cause to open the app and look.
 		alwaysEmail: before.status !== after.status,
 		appOnly:

@@ -4,7 +4,7 @@ import type { Change } from '#access/change'
 import { job } from '#access/feature'
 import { notify } from '#access/notify'
 import type { Queue } from '#platform/jobs/jobs'
-import { MailError } from '#platform/mail/mailer'
+import { dropIfRefused } from '#platform/mail/mailer'
 
 interface AlertKey {
 	userId: string
@@ -53,9 +53,6 @@ export const sendAlertMail = job(
 					url: `${config.publicUrl}/app/${screen}`
 				}
 			})
-			.catch((error: unknown) => {
-				if (!(error instanceof MailError && error.permanent))
-					throw error
-			})
+			.catch(dropIfRefused)
 	}
 )

@@ -14,7 +14,7 @@ import { found } from '#access/refusal'
 
 import { sendAlertMail } from './alert.ts'
 import { sendNoticeMail } from './mail.ts'
-import { IS_UNREAD, noticesOf } from './queries.ts'
+import { isUnread, noticesOf } from './queries.ts'
 
 export { alertPerson } from './alert.ts'
 export { tellMembers } from './tell.ts'
@@ -27,11 +27,13 @@ const eraseOldNotices: Sweep = ({ db }, now) =>
 
 export const feature: Feature = {
 	endpoints: [
-		answers(listNotices, ({ db, caller, query }) =>
+		answers(listNotices, ({ db, now, caller, query }) =>
 			paginate(
-				noticesOf(db, caller.userId).$if(query.unread === true, rows =>
-					rows.where(IS_UNREAD)
-				),
+				noticesOf(db, caller.userId)
+					.select(isUnread(now).as('unread'))
+					.$if(query.unread === true, rows =>
+						rows.where(isUnread(now))
+					),
 				query,
 				{ by: ['notices.id'], descending: true }
 			)

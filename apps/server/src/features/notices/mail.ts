@@ -2,7 +2,7 @@ import { sayWhomToAsk } from '@crime-watch/contract/notices'
 
 import { job } from '#access/feature'
 import type { Queue } from '#platform/jobs/jobs'
-import { MailError } from '#platform/mail/mailer'
+import { dropIfRefused } from '#platform/mail/mailer'
 
 import { noticesOf } from './queries.ts'
 
@@ -33,9 +33,6 @@ export const sendNoticeMail = job(
 				},
 				footer: `${sayWhomToAsk(notice.ask)} Any other schemes that you belong to are not affected.`
 			})
-			.catch((error: unknown) => {
-				if (!(error instanceof MailError && error.permanent))
-					throw error
-			})
+			.catch(dropIfRefused)
 	}
 )

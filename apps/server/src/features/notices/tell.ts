@@ -1,5 +1,7 @@
 import { sql } from 'kysely'
 
+import type { Barrier } from '@crime-watch/contract/membership'
+
 import type { Change } from '#access/change'
 import { newId } from '#access/ids'
 import { notify } from '#access/notify'
@@ -16,6 +18,8 @@ export interface News {
 	text: string
 	/** A manager's own words. */
 	reason?: string | null
+	/** What it says keeps them out. Once that no longer does, the notice counts as read. */
+	explains?: Barrier
 	/** Whom to ask, where that is not the actor or the longest-serving Coordinator. */
 	askId?: string
 	/** Names nobody to ask, for a stranger to the scheme. */
@@ -98,6 +102,7 @@ export async function tellMembers(change: Change, news: News): Promise<void> {
 	await notify(change, {
 		type: 'notice',
 		targetId: noticeId,
+		occasion: news.explains,
 		text: 'News about your membership',
 		to: { people: [...new Set(userIds)], schemeId }
 	})

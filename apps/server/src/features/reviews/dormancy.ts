@@ -91,7 +91,8 @@ async function suspend(change: Change, row: MembershipRow): Promise<void> {
 	await tellMembers(change, {
 		schemeId: row.schemeId,
 		userIds: [row.userId],
-		text: 'Your membership is suspended because you have not used Crime Watch for a while. A manager can lift the suspension.'
+		text: 'Your membership is suspended because you have not used Crime Watch for a while. A manager can lift the suspension.',
+		explains: 'suspended'
 	})
 }
 

@@ -69,7 +69,8 @@ export const closure: Endpoint[] = [
 				schemeId,
 				userIds: everyone,
 				text: `This scheme has been closed. Everything in it will be erased after ${sayDay(erasureDue(change.now))}, unless a Coordinator reopens it.`,
-				reason: body.reason || null
+				reason: body.reason || null,
+				explains: 'closed'
 			})
 			return toScheme(scheme)
 		},

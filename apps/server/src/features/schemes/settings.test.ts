@@ -36,7 +36,9 @@ test('a Coordinator changes the settings, open apps hear, and the log holds noth
 	)
 
 	await t.call(coordinator, editScheme, { params, body })
-	expect((await socket.next('changed')).topics).toContain('schemes')
+	expect((await socket.next('changed')).topics).toEqual(
+		expect.arrayContaining(['schemes', 'gallery', 'votes'])
+	)
 	await t.call(coordinator, editScheme, {
 		params,
 		body: { town: 'Eastmere' }

@@ -75,10 +75,13 @@ export const editSchemeEndpoint = writes(
 			targetId: schemeId,
 			detail: differences(before, scheme)
 		})
+		if (scheme.advisersOnly !== before.advisersOnly)
+			change.announce(schemeId, ['gallery', 'incidents', 'votes'])
 		await tellMembers(change, {
 			schemeId,
 			userIds: shutOut,
-			text: TWO_STEP_REQUIRED
+			text: TWO_STEP_REQUIRED,
+			explains: 'two_step'
 		})
 		return toScheme(scheme)
 	},
