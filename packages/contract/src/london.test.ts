@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format'
 import { expect, test, vi } from 'vitest'
 
+import { hasHappened } from './incidents.ts'
 import { inLondon, londonDay, londonInstant, sayDayAndTime } from './london.ts'
 
 const zoneData = new Intl.DateTimeFormat('sv-SE', {
@@ -29,13 +30,16 @@ test('agrees with the time zone database around every change of the clocks', () 
 				}
 })
 
-test('a time that the clocks skip or repeat is taken as GMT', () => {
+test('a time that the clocks skip is taken as GMT', () => {
 	expect(londonInstant('2027-03-28', '01:30')).toBe(
 		'2027-03-28T01:30:00.000Z'
 	)
-	expect(londonInstant('2027-10-31', '01:30')).toBe(
-		'2027-10-31T01:30:00.000Z'
-	)
+})
+
+test('an incident ten minutes ago has happened, on the night that the clocks go back', () => {
+	const typed = londonInstant('2027-10-31', '01:30')
+	expect(typed).toBe('2027-10-31T00:30:00.000Z')
+	expect(hasHappened(typed, '2027-10-31T01:40:00+01:00')).toBe(true)
 })
 
 test('needs no Intl, which a phone has only in part', () => {

@@ -73,13 +73,15 @@ export function sayDayAndTime(moment: Moment): string {
 	return format(inLondon(moment), "d MMMM yyyy 'at' HH:mm")
 }
 
-/** The instant at which London's clocks show this day and time. One that they skip or repeat is taken as GMT. */
+/**
+ * The first instant at which London's clocks show this day and time, so that a
+ * time just gone is never an hour ahead. One that they skip is taken as GMT.
+ */
 export function londonInstant(day: string, time: string = '00:00'): string {
 	const [year = 0, month = 1, date = 1] = day.split('-').map(Number)
 	const [hours = 0, minutes = 0] = time.split(':').map(Number)
 	const shown = Date.UTC(year, month - 1, date, hours, minutes)
-	const ahead = Math.min(aheadOfUtc(shown - HOUR_MS), aheadOfUtc(shown))
-	return new Date(shown - ahead).toISOString()
+	return new Date(shown - aheadOfUtc(shown - HOUR_MS)).toISOString()
 }
 
 export interface Span {
