@@ -57,6 +57,8 @@ test('acceptance 6: a Member’s entry is pending and hidden until a Coordinator
 		'Last day (optional)': '01/01/2020'
 	})
 	await button(ben, 'Remove venue 1').click()
+	await chip(ben, 'Person of interest').click()
+	await chip(ben, /^Ban /).click()
 	await button(ben, 'Send for approval').click()
 	await expect(ben.getByText('cannot be before the first day')).toBeVisible()
 	await expect(field(ben, 'Reason')).toHaveValue('Threatened staff.')
@@ -77,6 +79,7 @@ test('acceptance 6: a Member’s entry is pending and hidden until a Coordinator
 	await chip(ann, 'Pending').click()
 	await card(ann, 'Dale Orrick').click()
 	await expect(button(ann, 'Approve entry')).toBeVisible()
+	await expect(button(ann, 'Decline entry')).toHaveText('Decline')
 	await checkScreen(ann, 'gallery-pending')
 	await button(ann, 'Approve entry').click()
 	await button(ann, 'Approve').click()

@@ -10,7 +10,7 @@ import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 
-import { ApproveButton } from './ApproveButton'
+import { Decision } from './Decision'
 import { EntryDetail } from './EntryDetail'
 import { EntryMenu } from './EntryMenu'
 
@@ -22,18 +22,20 @@ export function EntryScreen({
 	const { may } = useScheme()
 	const read = useRead(openEntry, { params: { schemeId, entryId } })
 	const shown = read.data
+	const deciding = shown?.status === 'pending' && may('approveGallery')
+	const leave = (): void => stack.goBack()
 	return (
 		<Page
 			title='Gallery entry'
 			actions={
 				shown && (
-					<EntryMenu entry={shown} onRemoved={() => stack.goBack()} />
+					<EntryMenu
+						entry={shown}
+						onRemoved={deciding ? undefined : leave}
+					/>
 				)
 			}
-			footer={
-				shown?.status === 'pending' &&
-				may('approveGallery') && <ApproveButton entry={shown} />
-			}
+			footer={deciding && <Decision entry={shown} onRemoved={leave} />}
 		>
 			<Loaded read={read}>
 				{entry => <EntryDetail entry={entry} />}

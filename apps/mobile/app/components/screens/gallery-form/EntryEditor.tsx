@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import {
@@ -32,16 +32,11 @@ export function EntryEditor({ entry }: { entry?: OpenedEntry }): ReactNode {
 	const { holder, may, whyNot } = useScheme()
 	const offline = useNeedsConnection()
 	const form = useEntryForm(entry)
-	const { control, setValue } = form
-	const isBan = useWatch({ control, name: 'kind' }) === 'ban'
+	const isBan = useWatch({ control: form.control, name: 'kind' }) === 'ban'
 	const proposing = !entry && !may('approveGallery')
 	const refusal = entry
 		? whyNotEditEntry(holder, entry)
 		: whyNot('proposeGallery')
-
-	useEffect(() => {
-		if (!isBan) setValue('venues', [])
-	}, [isBan, setValue])
 
 	return (
 		<Page

@@ -13,6 +13,7 @@ import { type SchemaForm, useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
+import { galleryEntrySchema } from '@/schemas/gallery-entry.schema'
 import { findPicked } from '@/services/files/picked.service'
 import { uploadPicked } from '@/services/files/upload.service'
 
@@ -29,7 +30,7 @@ export function useEntryForm(entry?: GalleryEntry): EntryForm {
 	const [edit] = useWrite(editEntry)
 	const version = useEditVersion(entry?.version)
 	return useSchemaForm({
-		schema: createEntry.body,
+		schema: galleryEntrySchema,
 		defaults: {
 			kind: entry?.kind ?? 'ban',
 			name: entry?.name ?? '',
