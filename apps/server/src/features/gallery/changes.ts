@@ -140,6 +140,10 @@ export const changes: Endpoint[] = [
 		await refreshViewers(change, before)
 		const after = await oneEntry(entryById(change.trx, scope, id))
 		await passOnEdit(change, before, after)
+		if (before.status === 'expired' && after.status === 'active') {
+			await withdrawNotifications(change, 'gallery', id)
+			await tellOfEntry(change, after)
+		}
 		return presentEntry(call, after)
 	}),
 

@@ -194,6 +194,20 @@ test.each([
 		expect([status, Object.keys(error.fields)]).toEqual([400, [field]])
 })
 
+test('members are told when a new last day puts an entry back in force, and not of other edits', async () => {
+	const { schemeId, coordinator, member } = await castOf(t)
+	const entry = await addEntry(t, coordinator, schemeId, {
+		banEnd: '2020-06-30'
+	})
+	const endOn = banEnd =>
+		t.call(coordinator, editEntry, { ...entry, body: { ...A_BAN, banEnd } })
+
+	await endOn('2021-06-30')
+	expect(await told(member, entry.id)).toEqual([])
+	await endOn('2099-06-30')
+	expect(await told(member, entry.id)).toEqual(['New gallery entry'])
+})
+
 test('only photos can be added, and an edit erases those left out', async () => {
 	const { schemeId, coordinator } = await castOf(t)
 	const entry = await addEntry(t, coordinator, schemeId)
