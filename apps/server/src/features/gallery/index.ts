@@ -18,6 +18,7 @@ export {
 	shownEntries,
 	shownId,
 	statusOn,
+	unapprovedIds,
 	visibleEntries
 } from './queries.ts'
 

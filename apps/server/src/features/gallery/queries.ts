@@ -12,7 +12,7 @@ import { premisesKey } from '@crime-watch/contract/premises'
 import type { Change } from '#access/change'
 import type { Order, Selection } from '#access/paging'
 import { forbidden, found } from '#access/refusal'
-import { type Scope, holds } from '#access/standing'
+import { type Scope, type Standing, holds } from '#access/standing'
 import { type Viewing, signLink } from '#features/attachments'
 import type { Db } from '#platform/database/tables'
 
@@ -130,6 +130,15 @@ export function pendingApprovals(db: Db, scope: Scope): Entries {
 	return visibleEntries(db, scope)
 		.where('galleryEntries.status', '=', sql.lit('pending'))
 		.where(holds('approveGallery'))
+}
+
+/** Other people's proposals that were never approved, whether waiting, declined or lapsed. */
+export function unapprovedIds({
+	schemeId,
+	userId
+}: Standing): RawBuilder<string> {
+	return sql`(select id from "galleryEntries"
+		where "schemeId" = ${schemeId} and "approvedBy" is null and "createdBy" <> ${userId})`
 }
 
 export function entryById(db: Db, scope: Scope, entryId: string): Entries {

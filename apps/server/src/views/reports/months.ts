@@ -25,7 +25,7 @@ export async function monthlyCounts(
 	now: string
 ): Promise<MonthCount[]> {
 	const { schemeId } = viewer
-	const rows = matching(db, schemeId, filter)
+	const rows = matching(db, viewer, filter)
 	const count = (filter.userId ? shownTo(viewer, rows, filter) : rows)
 		.select(({ fn }) => fn.countAll().as('count'))
 		.where('at', '>=', sql<string>`(month at time zone ${ZONE})`)

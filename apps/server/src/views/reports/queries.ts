@@ -1,7 +1,7 @@
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 
 import { londonInstant } from '@crime-watch/contract/london'
-import { whyNot } from '@crime-watch/contract/policy'
+import { may, whyNot } from '@crime-watch/contract/policy'
 import {
 	type ActivityFilter,
 	type ActivityRow,
@@ -13,6 +13,7 @@ import type { Order } from '#access/paging'
 import { refuseIf } from '#access/refusal'
 import type { NamedActivity } from '#access/sentence'
 import type { Standing } from '#access/standing'
+import { unapprovedIds } from '#features/gallery'
 import type { Db, Tables } from '#platform/database/tables'
 
 export type LogRow = NamedActivity & Omit<ActivityRow, 'actorName' | 'text'>
@@ -44,10 +45,15 @@ export function allowedFilter(
 /** A scheme's rows by person and type, private ones included. */
 export function matching(
 	db: Db,
-	schemeId: string,
+	viewer: Standing,
 	{ userId, type }: ActivityFilter
 ): Rows {
-	let rows = db.selectFrom('activity').where('schemeId', '=', schemeId)
+	let rows = db.selectFrom('activity').where('schemeId', '=', viewer.schemeId)
+	// An Authority who only advises reads the log, but may not learn of a proposal.
+	if (userId !== viewer.userId && !may(viewer, 'approveGallery'))
+		rows = rows.where(
+			sql<boolean>`("actorId" = ${viewer.userId} or "targetId" not in ${unapprovedIds(viewer)})`
+		)
 	if (userId) rows = rows.where('actorId', '=', userId)
 	return type ? rows.where(TYPE, '=', type) : rows
 }
@@ -74,7 +80,7 @@ export function visibleActivity(
 	filter: ActivityFilter
 ): Rows<LogRow> {
 	const { from, to } = filter
-	let rows = shownTo(viewer, matching(db, viewer.schemeId, filter), filter)
+	let rows = shownTo(viewer, matching(db, viewer, filter), filter)
 	if (from) rows = rows.where('at', '>=', londonInstant(from))
 	if (to) rows = rows.where('at', '<', londonInstant(to, '24:00'))
 	return rows.select(({ ref }) => [

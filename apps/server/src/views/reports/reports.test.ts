@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest'
 
 import { updateProfile } from '@crime-watch/contract/account'
+import {
+	approveEntry,
+	openEntry,
+	removeEntry
+} from '@crime-watch/contract/gallery'
 import { londonDay } from '@crime-watch/contract/london'
 import { updateMember } from '@crime-watch/contract/members'
 import { createPost } from '@crime-watch/contract/posts'
@@ -10,12 +15,14 @@ import {
 	exportActivity,
 	listActivity
 } from '@crime-watch/contract/reports'
+import { editScheme } from '@crime-watch/contract/schemes'
 import { castBallot, createVote } from '@crime-watch/contract/votes'
 
 import { knownActivities } from '#access/activity'
 import { newId } from '#access/ids'
 import { castOf } from '#test/cast'
 import { say, startChat } from '#test/chat'
+import { addEntry } from '#test/gallery'
 import { startTestServer } from '#test/server'
 
 import { radioVote } from '../../features/votes/examples.ts'
@@ -185,6 +192,30 @@ test('a ballot is shown only to its voter, and to others only in the scheme’s 
 		expect(await monthsFor(coordinator, params, query)).toMatchObject([
 			{ count: 0 }
 		])
+})
+
+test('an Authority who only advises learns of another’s gallery entry once it is approved', async () => {
+	const { params, schemeId, coordinator, authority, member } = await castOf(t)
+	await t.call(coordinator, editScheme, {
+		params,
+		body: { advisersOnly: true }
+	})
+	await addEntry(t, authority, schemeId)
+	const waiting = await addEntry(t, member, schemeId)
+	await t.call(coordinator, openEntry, waiting)
+	await t.call(coordinator, removeEntry, await addEntry(t, member, schemeId))
+	const rowsFor = async (who, query = { type: 'gallery' }) => [
+		(await logFor(who, params, query)).length,
+		(await linesFor(who, params, query)).length - 1,
+		(await monthsFor(who, params, query))[0].count
+	]
+
+	expect(await rowsFor(coordinator)).toEqual([5, 5, 5])
+	expect(await rowsFor(authority)).toEqual([1, 1, 1])
+	expect(await rowsFor(authority, { userId: member.id })).toEqual([0, 0, 0])
+
+	await t.call(coordinator, approveEntry, waiting)
+	expect(await rowsFor(authority)).toEqual([4, 4, 4])
 })
 
 test('a chat’s rows are shown only to whoever made each, even within the chat', async () => {
