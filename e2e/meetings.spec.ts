@@ -83,7 +83,10 @@ test('a meeting is scheduled, answered, put in a calendar, moved and cancelled',
 
 	await button(ann, 'More for Derby day briefing').click()
 	await button(ann, 'Edit').click()
-	await fillIn(ann, { 'Starts, time': '14:00' })
+	await fillIn(ann, { 'Starts, date': '01/02/2020' })
+	await button(ann, 'Save changes').click()
+	await expect(ann.getByText('That time has passed.')).toBeVisible()
+	await fillIn(ann, { 'Starts, date': typedDay, 'Starts, time': '14:00' })
 	await button(ann, 'Save changes').click()
 	await expect(ben.getByText(/, 14:00 to 15:30$/)).toBeVisible()
 

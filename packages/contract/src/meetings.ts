@@ -103,6 +103,9 @@ export function whyMeetingIsShut({
 	return status === 'past' ? 'This meeting is over.' : null
 }
 
+/** A meeting that is over cannot be edited, so a slip in its date could never be put right. */
+export const ALREADY_OVER = 'That time has passed. Check the date.'
+
 const times = z.object({ startAt: instantInput, endAt: instantInput })
 
 export const meetingFields = times

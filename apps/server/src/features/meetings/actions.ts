@@ -2,6 +2,7 @@ import { sql } from 'kysely'
 
 import { londonDay, sayDayAndTime } from '@crime-watch/contract/london'
 import {
+	ALREADY_OVER,
 	type Meeting,
 	answerMeeting,
 	cancelMeeting,
@@ -15,7 +16,7 @@ import type { Change } from '#access/change'
 import { type Endpoint, writes } from '#access/http/endpoint'
 import { newId } from '#access/ids'
 import { markRead, notify, withdrawNotifications } from '#access/notify'
-import { assertVersion, conflict, found } from '#access/refusal'
+import { assertVersion, badField, conflict, found } from '#access/refusal'
 import type { Scope } from '#access/standing'
 
 import { type MeetingRow, loadMeeting, visibleMeetings } from './queries.ts'
@@ -99,6 +100,7 @@ export const actions: Endpoint[] = [
 		const { schemeId, meetingId } = params
 		const before = await lockUpcoming(change, scope, meetingId)
 		assertVersion(before.version, body.version)
+		if (body.endAt <= now) throw badField('startAt', ALREADY_OVER)
 		await trx
 			.updateTable('meetings')
 			.set({

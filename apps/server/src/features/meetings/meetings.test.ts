@@ -159,6 +159,22 @@ test('answers survive a change of time, but not a change of day', async () => {
 	expect((await move(inDays(5).startAt)).going).toBe(0)
 })
 
+test('an edit cannot move a meeting into the past, where it could not be put right', async () => {
+	const cast = await castOf(t)
+	const params = await schedule(cast, inDays(3))
+	await answer(cast.member, params, 'yes')
+
+	const { status, error } = await t.send(cast.coordinator, updateMeeting, {
+		params,
+		body: inDays(-362)
+	})
+	expect([status, Object.keys(error.fields)]).toEqual([400, ['startAt']])
+	expect(await t.call(cast.member, getMeeting, { params })).toMatchObject({
+		status: 'upcoming',
+		going: 1
+	})
+})
+
 test('an edit from an old copy, or to a meeting that is over or cancelled, is refused', async () => {
 	const cast = await castOf(t)
 	const { coordinator } = cast

@@ -5,7 +5,6 @@ import {
 	DEFAULT_REMINDERS,
 	type MeetingDetail,
 	createMeeting,
-	meetingFields,
 	updateMeeting
 } from '@crime-watch/contract/meetings'
 
@@ -20,6 +19,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
+import { meetingSchema } from '@/schemas/meeting.schema'
 
 import { VenueField } from '../premises/VenueField'
 import { RemindersField } from './RemindersField'
@@ -38,7 +38,7 @@ export function MeetingEditor({
 	const [update] = useWrite(updateMeeting)
 	const version = useEditVersion(meeting?.version)
 	const form = useSchemaForm({
-		schema: meetingFields,
+		schema: meetingSchema,
 		defaults: meeting ?? {
 			title: '',
 			startAt: '',
