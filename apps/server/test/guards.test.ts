@@ -142,6 +142,7 @@ test('only these pages stand outside the guards', async () => {
 		  "GET /join/:code",
 		  "GET /join/ask/:token",
 		  "GET /s/:slug",
+		  "GET /s/:slug/",
 		  "GET /s/:slug/logo",
 		  "GET,POST /stop-invitations/:token",
 		]

@@ -6,6 +6,9 @@ import { route } from './route.ts'
 
 export const MOST_NOTICES = 10
 
+export const NOT_FOR_REPORTS =
+	'This is not a way to report a crime. In an emergency call 999, or otherwise 101.'
+
 export const homepage = z.object({
 	schemeId: id,
 	headline: z.string(),
@@ -15,6 +18,8 @@ export const homepage = z.object({
 	logo: attachment.nullable(),
 	/** Where the logo is served from while the page is published. */
 	logoPath: z.string().nullable(),
+	/** The link behind “Ask to join”, if a Coordinator has put it on the page. */
+	joinUrl: z.string().nullable(),
 	published: z.boolean(),
 	/** The page's public address. */
 	url: z.string(),
@@ -28,7 +33,7 @@ export const getHomepage = route({
 	summary:
 		'The scheme’s public page. A draft is blank to all but Coordinators',
 	access: 'member',
-	topics: ['homepage', 'schemes'],
+	topics: ['homepage', 'schemes', 'joining'],
 	reply: homepage
 })
 

@@ -21,6 +21,7 @@ import {
 	ITEM_TYPE,
 	type Stored,
 	homepages,
+	joinUrl,
 	logoPath,
 	pagePath
 } from './queries.ts'
@@ -47,14 +48,16 @@ const BLANK = {
 	version: 0
 }
 
+function mayRead(standing: Standing, { published }: Stored): boolean {
+	return published || may(standing, 'runScheme')
+}
+
 async function visibleHomepage(db: Db, standing: Standing): Promise<Stored> {
 	const { schemeId } = standing
 	const stored = await homepages(db)
 		.where('schemeId', '=', schemeId)
 		.executeTakeFirst()
-	return stored && (stored.published || may(standing, 'runScheme'))
-		? stored
-		: { ...BLANK, schemeId }
+	return stored && mayRead(standing, stored) ? stored : { ...BLANK, schemeId }
 }
 
 async function present(
@@ -68,6 +71,9 @@ async function present(
 		...page,
 		logo: logo ? withThumbnail(call, logo) : null,
 		logoPath: logoPath(slug, page),
+		joinUrl: mayRead(call.standing, page)
+			? await joinUrl(call.server, db, page.schemeId)
+			: null,
 		url: call.server.config.publicUrl + pagePath(slug)
 	}
 }

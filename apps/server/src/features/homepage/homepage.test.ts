@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest'
 
 import { getHomepage, saveHomepage } from '@crime-watch/contract/homepage'
+import { setJoinLink } from '@crime-watch/contract/joining'
 import { closeScheme, editScheme } from '@crime-watch/contract/schemes'
 
-import { write } from '#access/write'
-import { claimAttachments } from '#features/attachments'
 import { castOf } from '#test/cast'
+import { addEntry } from '#test/gallery'
 import { startTestServer } from '#test/server'
 import { aPhoto, canOpen, isStored, upload } from '#test/uploads'
 
@@ -74,6 +74,7 @@ test('a published page shows what was written and nobody’s name, until it is t
 		'Call 01632 960100'
 	])
 		expect(page.body).toContain(text)
+	expect((await visit('/')).body).toBe(page.body)
 	expect(page.body).not.toMatch(/Cora|Arun|Mel Brook|@example/)
 	const seen = await t.call(member, getHomepage, { params })
 	expect(seen.notices).toEqual(['AGM in May'])
@@ -88,6 +89,27 @@ test('a published page shows what was written and nobody’s name, until it is t
 		(await visit()).statusCode,
 		(await visit('/logo')).statusCode
 	]).toEqual([404, 404])
+})
+
+test('the join link reaches a member only once it is on a published page', async () => {
+	const { params, coordinator, member, save, visit } = await scheme()
+	const setLink = body => t.call(coordinator, setJoinLink, { params, body })
+	const seenBy = async who =>
+		(await t.call(who, getHomepage, { params })).joinUrl
+
+	const { url } = await setLink({ enabled: true, onHomepage: true })
+	expect([await seenBy(coordinator), await seenBy(member)]).toEqual([
+		url,
+		null
+	])
+
+	await save({ published: true })
+	expect(await seenBy(member)).toBe(url)
+	expect((await visit()).body).toContain(`href="${url}"`)
+
+	await setLink({ onHomepage: false })
+	expect(await seenBy(member)).toBeNull()
+	expect((await visit()).body).not.toContain('Ask to join')
 })
 
 test('markup in any field shows as text, under a policy that allows no script', async () => {
@@ -113,14 +135,7 @@ test('markup in any field shows as text, under a policy that allows no script', 
 
 test('the logo must be a fresh image, and a replaced one is erased', async () => {
 	const { schemeId, coordinator, member, save, photo } = await scheme()
-	const inGallery = await photo()
-	await write(t.server, { kind: 'user', userId: coordinator.id }, change =>
-		claimAttachments(
-			change,
-			{ itemType: 'gallery', itemId: 'entry', schemeId },
-			[inGallery]
-		)
-	)
+	const [inGallery] = (await addEntry(t, coordinator, schemeId)).photoIds
 	const anothers = (await upload(t, member, schemeId, await aPhoto())).id
 	const pdf = (await upload(t, coordinator, schemeId)).id
 	for (const logoId of [inGallery, anothers, pdf])

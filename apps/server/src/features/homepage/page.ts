@@ -1,27 +1,33 @@
 import type { FastifyInstance } from 'fastify'
 
+import { NOT_FOR_REPORTS } from '@crime-watch/contract/homepage'
 import { sayPlace, slug as slugSchema } from '@crime-watch/contract/schemes'
 
 import type { Server } from '#access/feature'
 import { found } from '#access/refusal'
 import type { SchemeRow } from '#access/tables'
 import { sendPublicImage } from '#features/attachments'
-import { loadJoinLink } from '#features/joining'
 import { type Page, sendPage } from '#platform/pages/page'
 
-import { type Stored, homepages, logoPath, pagePath } from './queries.ts'
+import {
+	type Stored,
+	homepages,
+	joinUrl,
+	logoPath,
+	pagePath
+} from './queries.ts'
 
-const TEMPLATE = `<% if (it.logoPath) { %><img class="logo" src="<%= it.logoPath %>" alt="" width="96" height="96"><% } %>
-<h1><%= it.name %></h1>
-<p class="quiet"><%= it.place %></p>
+const TEMPLATE = `<% if (it.logo) { %><img class="logo" src="<%= it.logoPath %>" alt="" width="<%= it.logo.width %>" height="<%= it.logo.height %>"><% } %>
+<hgroup><h1><%= it.name %></h1>
+<p class="quiet"><%= it.place %></p></hgroup>
 <% if (it.headline) { %><h2><%= it.headline %></h2><% } %>
 <% if (it.about) { %><p class="typed"><%= it.about %></p><% } %>
+<% if (it.joinUrl) { %><a class="button short" href="<%= it.joinUrl %>">Ask to join</a><% } %>
 <% if (it.notices.length) { %><h2>Notices</h2>
 <% for (const notice of it.notices) { %><div class="card"><p class="typed"><%= notice %></p></div><% } } %>
 <% if (it.contactLine) { %><h2>Contact</h2><p><%= it.contactLine %></p><% } %>
-<p class="quiet">This is not a way to report a crime. In an emergency call 999, or otherwise 101.</p>
-<% if (it.joinUrl) { %><a class="button" href="<%= it.joinUrl %>">Ask to join</a><% } %>
-<a class="button outline" href="/app">Members’ sign-in</a>`
+<footer><p class="quiet">${NOT_FOR_REPORTS}</p>
+<a class="button outline short" href="/app">Members’ sign-in</a></footer>`
 
 const NO_PAGE: Page = {
 	title: 'No such page',
@@ -48,14 +54,14 @@ async function findPublished(
 }
 
 async function publicPage(server: Server, page: Published): Promise<Page> {
-	const link = await loadJoinLink(server, server.db, page.schemeId)
 	return {
 		title: page.name,
 		template: TEMPLATE,
 		data: {
 			...page,
 			place: sayPlace(page),
-			joinUrl: link.onHomepage && link.url,
+			joinUrl: await joinUrl(server, server.db, page.schemeId),
+			logo: page.logos[0],
 			logoPath: logoPath(page.slug, page)
 		}
 	}
@@ -70,12 +76,14 @@ export function servePages(http: FastifyInstance, server: Server): void {
 	http.addHook('onRequest', async (_, reply) => {
 		reply.header('cache-control', 'no-cache')
 	})
-	http.get<BySlug>(pagePath(':slug'), async ({ params }, reply) => {
-		const page = await findPublished(server, params.slug)
-		return page
-			? sendPage(reply, await publicPage(server, page))
-			: sendPage(reply.status(404), NO_PAGE)
-	})
+	// People type an address from a poster with or without its last slash.
+	for (const path of [pagePath(':slug'), pagePath(':slug/')])
+		http.get<BySlug>(path, async ({ params }, reply) => {
+			const page = await findPublished(server, params.slug)
+			return page
+				? sendPage(reply, await publicPage(server, page))
+				: sendPage(reply.status(404), NO_PAGE)
+		})
 	http.get<BySlug>(`${pagePath(':slug')}/logo`, async ({ params }, reply) => {
 		const page = await findPublished(server, params.slug)
 		return await sendPublicImage(

@@ -2,7 +2,9 @@ import type { SelectQueryBuilder } from 'kysely'
 
 import type { Attachment } from '@crime-watch/contract/attachments'
 
+import type { Server } from '#access/feature'
 import { attachmentsOf } from '#features/attachments'
+import { loadJoinLink } from '#features/joining'
 import type { Db, Tables } from '#platform/database/tables'
 
 export const ITEM_TYPE = 'homepage'
@@ -24,4 +26,13 @@ export function pagePath(slug: string): string {
 
 export function logoPath(slug: string, { logos }: Stored): string | null {
 	return logos[0] ? `${pagePath(slug)}/logo` : null
+}
+
+export async function joinUrl(
+	server: Server,
+	db: Db,
+	schemeId: string
+): Promise<string | null> {
+	const link = await loadJoinLink(server, db, schemeId)
+	return link.onHomepage ? link.url : null
 }

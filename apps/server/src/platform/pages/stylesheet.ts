@@ -23,6 +23,8 @@ h1,h2,h3{margin:0 0 12px;font-weight:600;line-height:1.2}
 h1{font-size:2rem;letter-spacing:-.02em}
 h2{font-size:1.25rem}
 main>h2{margin-top:32px}
+hgroup>h1{margin-bottom:4px}
+main>footer{margin-top:32px;padding-top:24px;border-top:1px solid var(--rule)}
 p,ul,ol{margin:0 0 16px}
 strong{font-weight:600}
 img{max-width:100%;height:auto}
@@ -31,10 +33,11 @@ a{color:var(--link)}
 button,.button{display:flex;align-items:center;justify-content:center;width:100%;min-height:${SHAPE.control}px;margin:0 0 12px;padding:8px 24px;border:1px solid transparent;border-radius:${SHAPE.corner}px;background:var(--action);color:var(--onAction);font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
 button:active,.button:active{opacity:.85}
 .button.outline{border-color:var(--line);background:none;color:var(--ink)}
+@media (min-width:32rem){.button.short{width:fit-content;min-width:14rem}}
 .card{margin:0 0 16px;padding:20px;border-radius:${SHAPE.cornerLarge}px;background:var(--card)}
 .card>:last-child{margin-bottom:0}
 .code{padding:16px 8px;border-radius:${SHAPE.corner}px;background:var(--tile);font-size:1.75rem;font-weight:600;letter-spacing:.15em;text-align:center;user-select:all}
-.logo{display:block;width:96px;height:96px;margin:0 0 16px;border-radius:${SHAPE.cornerLarge}px;object-fit:contain}
+.logo{display:block;width:auto;height:96px;margin:0 0 16px;padding:8px;background:var(--onAction);border-radius:${SHAPE.cornerLarge}px;object-fit:contain}
 .quiet{color:var(--quiet)}
 .typed{white-space:pre-line}
 `

@@ -119,7 +119,7 @@ export function Homepage({ navigation }: ScreenProps<'Homepage'>): ReactNode {
 								page={page}
 								logoId={page.logo?.id}
 							/>
-							{editor && (
+							{editor && !page.joinUrl && (
 								<Notice
 									action={{
 										label: 'Set up the join link',
@@ -130,8 +130,8 @@ export function Homepage({ navigation }: ScreenProps<'Homepage'>): ReactNode {
 											)
 									}}
 								>
-									The page has an “Ask to join” button if you
-									choose to show your join link on it.
+									To give the page an “Ask to join” button,
+									show your join link on it.
 								</Notice>
 							)}
 						</>

@@ -18,6 +18,7 @@ import { TextListField } from '@/components/ui/field/TextListField'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useEditVersion } from '@/hooks/useEditVersion'
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
@@ -31,6 +32,7 @@ const DRAFT = saveHomepage.body.extend({ logoId: attachmentIds(1) })
 export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 	const { schemeId, whyNot } = useScheme()
 	const stack = useStack()
+	const offline = useNeedsConnection()
 	const [save] = useWrite(saveHomepage)
 	const version = useEditVersion(page.version)
 	const [previewing, setPreviewing] = useState(false)
@@ -74,7 +76,7 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 				<SubmitButton
 					form={form}
 					label={page.published ? 'Save and publish' : 'Save draft'}
-					whyNot={whyNot('runScheme')}
+					whyNot={whyNot('runScheme') ?? offline}
 				/>
 			}
 		>
@@ -115,7 +117,7 @@ export function HomepageEditor({ page }: { page: Homepage }): ReactNode {
 			{previewing && (
 				<Sheet title='Preview' onClose={() => setPreviewing(false)}>
 					<HomepagePreview
-						page={form.getValues()}
+						page={{ ...form.getValues(), joinUrl: page.joinUrl }}
 						logoId={form.getValues('logoId')?.[0]}
 					/>
 				</Sheet>

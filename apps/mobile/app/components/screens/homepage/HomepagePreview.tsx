@@ -1,19 +1,25 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import type { Homepage } from '@crime-watch/contract/homepage'
+import { type Homepage, NOT_FOR_REPORTS } from '@crime-watch/contract/homepage'
 import { sayPlace } from '@crime-watch/contract/schemes'
 
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 
 import { useScheme } from '@/hooks/useScheme'
+import { findPicked } from '@/services/files/picked.service'
+import { dataUri } from '@/utils/data-uri'
 
-import { HomepageLogo } from './HomepageLogo'
+import { LogoPlate } from './LogoPlate'
+import { SavedLogo } from './SavedLogo'
 
 interface Props {
 	page: Partial<
-		Pick<Homepage, 'headline' | 'about' | 'contactLine' | 'notices'>
+		Pick<
+			Homepage,
+			'headline' | 'about' | 'contactLine' | 'notices' | 'joinUrl'
+		>
 	>
 	/** An attachment's id, or that of a picture just picked. */
 	logoId?: string
@@ -23,6 +29,7 @@ interface Props {
 export function HomepagePreview({ page, logoId }: Props): ReactNode {
 	const { scheme } = useScheme()
 	const notices = page.notices?.filter(notice => notice.trim()) ?? []
+	const picked = logoId && findPicked(logoId)
 	return (
 		<View className='overflow-hidden rounded-lg border border-line'>
 			<View className='bg-bar px-gutter py-3'>
@@ -31,7 +38,11 @@ export function HomepagePreview({ page, logoId }: Props): ReactNode {
 				</Text>
 			</View>
 			<View className='gap-3 p-gutter'>
-				{!!logoId && <HomepageLogo id={logoId} />}
+				{picked ? (
+					<LogoPlate uri={dataUri(picked.bytes)} />
+				) : (
+					!!logoId && <SavedLogo id={logoId} />
+				)}
 				<View>
 					<Text variant='title'>{scheme.name}</Text>
 					<Text tone='quiet'>{sayPlace(scheme)}</Text>
@@ -40,6 +51,13 @@ export function HomepagePreview({ page, logoId }: Props): ReactNode {
 					<Text variant='heading'>{page.headline}</Text>
 				)}
 				{!!page.about && <Text>{page.about}</Text>}
+				{!!page.joinUrl && (
+					<View className='items-center rounded-md bg-action p-3'>
+						<Text variant='strong' tone='onAction'>
+							Ask to join
+						</Text>
+					</View>
+				)}
 				{notices.length > 0 && <Text variant='heading'>Notices</Text>}
 				{notices.map((notice, index) => (
 					<Card key={index}>
@@ -52,6 +70,9 @@ export function HomepagePreview({ page, logoId }: Props): ReactNode {
 						<Text>{page.contactLine}</Text>
 					</>
 				)}
+				<View className='border-t border-rule pt-3'>
+					<Text tone='quiet'>{NOT_FOR_REPORTS}</Text>
+				</View>
 			</View>
 		</View>
 	)
