@@ -53,6 +53,8 @@ export function VoteForm({ navigation }: ScreenProps<'VoteForm'>): ReactNode {
 				name='question'
 				label='Question'
 				hint='A vote cannot be changed once it is open.'
+				kind='prose'
+				className='min-h-20'
 			/>
 			<TextListField
 				form={form}
