@@ -40,3 +40,13 @@ export function crackedWindow(): Promise<NamedBytes> {
 		<path d="M58 48 30 24M58 48 22 58M58 48 50 82M58 48 82 70M58 48 76 20M48 40l-2 12 10 10 11-6-3-17z" fill="none" stroke="#33415C" stroke-width=".8"/>`
 	)
 }
+
+export function shopFront(): Promise<NamedBytes> {
+	return drawn(
+		'Logo.jpg',
+		`<rect width="100" height="100" fill="#FFF"/>
+		<circle cx="50" cy="50" r="49" fill="#1F5C4A"/>
+		<path d="M30 26h40l7 17a6.75 6.75 0 0 1-13.5 0 6.75 6.75 0 0 1-13.5 0 6.75 6.75 0 0 1-13.5 0A6.75 6.75 0 0 1 23 43z" fill="#F2C14E"/>
+		<path d="M29 54h42v20h-6V59H55v15H29zm6 5v9h14v-9z" fill="#FFF" fill-rule="evenodd"/>`
+	)
+}
