@@ -30,13 +30,18 @@ test.each([
 	['kathryn', 'Catherine Roe'],
 	['muhammad', 'Mohammed Roe'],
 	['macdonald', 'Ian McDonald'],
+	['mac donald', 'Ian McDonald'],
+	['o brian', 'Siân O’Brien'],
+	['annmarie', 'Anne-Marie Voss'],
+	['abdulrahman', 'Abdul Rehman'],
+	['daniel orrick', 'Dan Orrick'],
 	['dale john orrick', 'Dale Orrick']
 ])('%s finds %s as similar', (typed, name) => {
 	expect(score(typed, name)).toBeLessThan(Infinity)
 	expect(isSimilar(score(typed, name))).toBe(true)
 })
 
-test.each(['dale smith', 'lorna', 'xo', '%', '.*', '_ _'])(
+test.each(['dale smith', 'lorna', 'dalesman', 'xo', '%', '.*', '_ _'])(
 	'%s does not find Dale Orrick',
 	typed => expect(score(typed, 'Dale Orrick')).toBe(Infinity)
 )

@@ -8,6 +8,7 @@ const COST = {
 	slip: 20,
 	sounds: 25,
 	slips: 30,
+	shortened: 40,
 	absent: 60
 }
 
@@ -93,7 +94,10 @@ function withinSlips(
 }
 
 /** Scores words against one that was typed. Its letters alone rule out most words, cheaply. */
-function wordScorer(typed: string): (word: string) => number {
+function wordScorer(
+	typed: string,
+	mayBeShortened: boolean
+): (word: string) => number {
 	const { length } = typed
 	const letters = lettersOf(typed)
 	const unspaced = /\p{Script=Han}/u.test(typed)
@@ -130,8 +134,10 @@ function wordScorer(typed: string): (word: string) => number {
 		if (length < 3) return Infinity
 		if (lacking <= 1 && withinSlips(typed, word, 1)) return COST.slip
 		if (soundsAlike(word, held)) return COST.sounds
-		return length >= 7 && lacking <= 2 && withinSlips(typed, word, 2)
-			? COST.slips
+		if (length >= 7 && lacking <= 2 && withinSlips(typed, word, 2))
+			return COST.slips
+		return mayBeShortened && word.length >= 3 && typed.startsWith(word)
+			? COST.shortened
 			: Infinity
 	}
 }
@@ -149,9 +155,23 @@ export function nameScorer(search: string): (searchKey: string) => number {
 	if (!search) return () => COST.same
 	const typed = plainOf(fold(search)).match(WORD) ?? []
 	if (typed.length === 0) return () => Infinity
-	const scorers = typed.map(wordScorer)
+	// "Daniel Orrick" finds Dan Orrick, but "Johnson" alone does not find every John.
+	const scorers = typed.map(word => wordScorer(word, typed.length > 1))
 	const joined = typed.join('')
 	const letters = lettersOf(joined)
+
+	/** "Mac Donald" finds McDonald, and "annmarie" finds Anne-Marie. */
+	function scoreUnspaced(plain: string, words: string[]): number {
+		const lacking = countOf(letters & ~lettersOf(plain))
+		if (lacking > 1) return Infinity
+		if (lacking === 0 && words.join('').includes(joined)) return COST.within
+		const near = words.some(
+			(word, at) =>
+				withinSlips(joined, word, 1) ||
+				withinSlips(joined, word + (words[at + 1] ?? ''), 1)
+		)
+		return near ? COST.slip : Infinity
+	}
 
 	return searchKey => {
 		const plain = plainOf(searchKey)
@@ -165,12 +185,8 @@ export function nameScorer(search: string): (searchKey: string) => number {
 			total += best
 			if (total === Infinity) break
 		}
-		// "Mc Donald" finds McDonald, and "annemarie" finds Anne-Marie.
-		return total > COST.within &&
-			joined.length >= 5 &&
-			(letters & ~lettersOf(plain)) === 0 &&
-			words.join('').includes(joined)
-			? COST.within
+		return total > COST.within && joined.length >= 5
+			? Math.min(total, scoreUnspaced(plain, words))
 			: total
 	}
 }
