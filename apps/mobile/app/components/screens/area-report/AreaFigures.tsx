@@ -11,22 +11,25 @@ import {
 	CATEGORY_LABELS,
 	incidentCategory
 } from '@crime-watch/contract/incidents'
-import { sayMonth } from '@crime-watch/contract/london'
 
 import { BarChart } from '@/components/ui/BarChart'
 import { Card } from '@/components/ui/Card'
+import { MonthChart } from '@/components/ui/MonthChart'
 import { Notice } from '@/components/ui/Notice'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
 
+import { useDesk } from '@/hooks/useDesk'
 import { useLargeText } from '@/hooks/useLargeText'
 import { cn } from '@/utils/cn'
 
 import { PlacesChart } from './PlacesChart'
 import { QuietSchemes } from './QuietSchemes'
+import { SchemesTable } from './SchemesTable'
 
 export function AreaFigures({ report }: { report: AreaReport }): ReactNode {
 	const { months, totals, schemes, premises } = report
+	const desk = useDesk()
 	const stacked = useLargeText()
 	return (
 		<>
@@ -62,46 +65,50 @@ export function AreaFigures({ report }: { report: AreaReport }): ReactNode {
 					period.
 				</Notice>
 			) : (
-				<View className='gap-4 lg:flex-row'>
-					<View className='lg:flex-1'>
-						<Section title='By month'>
-							<Card>
-								<BarChart
-									label='Incidents by month'
-									bars={months
-										.map((month, at) => ({
-											label: sayMonth(month),
-											value: totals.byMonth[at] ?? 0
-										}))
-										.reverse()}
+				<>
+					<Section title='By month'>
+						<Card>
+							<MonthChart
+								label='Incidents by month'
+								months={months}
+								counts={totals.byMonth}
+							/>
+						</Card>
+					</Section>
+					<View className='gap-4 lg:flex-row'>
+						<View className='lg:flex-1'>
+							<Section title='By category'>
+								<Card>
+									<BarChart
+										label='Incidents by category'
+										bars={incidentCategory.options.map(
+											category => ({
+												label: CATEGORY_LABELS[
+													category
+												],
+												value: totals.byCategory[
+													category
+												]
+											})
+										)}
+									/>
+								</Card>
+							</Section>
+						</View>
+						<View className='gap-4 lg:flex-1'>
+							{premises && (
+								<PlacesChart
+									kind='premises'
+									places={premises}
 								/>
-							</Card>
-						</Section>
+							)}
+							<PlacesChart kind='scheme' places={schemes} />
+						</View>
 					</View>
-					<View className='lg:flex-1'>
-						<Section title='By category'>
-							<Card>
-								<BarChart
-									label='Incidents by category'
-									bars={incidentCategory.options.map(
-										category => ({
-											label: CATEGORY_LABELS[category],
-											value: totals.byCategory[category]
-										})
-									)}
-								/>
-							</Card>
-						</Section>
-					</View>
-					<View className='gap-4 lg:flex-1'>
-						{premises && (
-							<PlacesChart kind='premises' places={premises} />
-						)}
-						<PlacesChart kind='scheme' places={schemes} />
-					</View>
-				</View>
+				</>
 			)}
 			<QuietSchemes report={report} />
+			{desk && <SchemesTable schemes={schemes} />}
 		</>
 	)
 }

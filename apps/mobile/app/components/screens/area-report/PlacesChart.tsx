@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card'
 import { Section } from '@/components/ui/Section'
 import { Button } from '@/components/ui/button/Button'
 
-const AT_FIRST = 10
+const AT_FIRST = 6
 
 interface Props {
 	kind: 'scheme' | 'premises'
