@@ -24,6 +24,8 @@ export default {
 	content: ['./App.tsx', './app/**/*.{ts,tsx}'],
 	presets: [nativewind],
 	darkMode: 'class',
+	// Or a tap in a phone's browser leaves its row highlighted.
+	future: { hoverOnlyWhenSupported: true },
 	// Each weight of Geist is a family of its own, so `font-bold` names a family.
 	corePlugins: { fontWeight: false },
 	theme: {
@@ -45,7 +47,7 @@ export default {
 				gutter: `${SHAPE.gutter}px`,
 				control: `${SHAPE.control}px`
 			},
-			maxWidth: { entry: '440px', column: '720px', wide: '1120px' }
+			maxWidth: { entry: '440px', column: '720px', wide: '1360px' }
 		}
 	},
 	plugins: [

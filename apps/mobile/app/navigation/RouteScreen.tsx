@@ -6,6 +6,7 @@ import { BarContext } from '@/components/layout/bar/bar.context'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Spinner } from '@/components/ui/Spinner'
 
+import { ActionCardProvider } from '@/providers/ActionCardProvider'
 import { ConfirmProvider } from '@/providers/ConfirmProvider'
 
 import { SchemeGate } from './SchemeGate'
@@ -57,13 +58,18 @@ export function RouteScreen(props: Props): ReactNode {
 	return (
 		<BarContext value={bar}>
 			<ConfirmProvider>
-				{schemeId ? (
-					<SchemeGate schemeId={schemeId} pastBarrier={pastBarrier}>
-						{screen}
-					</SchemeGate>
-				) : (
-					screen
-				)}
+				<ActionCardProvider>
+					{schemeId ? (
+						<SchemeGate
+							schemeId={schemeId}
+							pastBarrier={pastBarrier}
+						>
+							{screen}
+						</SchemeGate>
+					) : (
+						screen
+					)}
+				</ActionCardProvider>
 			</ConfirmProvider>
 		</BarContext>
 	)

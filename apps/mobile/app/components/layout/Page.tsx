@@ -27,6 +27,9 @@ interface Props extends PageHeaderProps {
 const FILL = { flex: 1 }
 // Leaves a field's hint or error in view above the keyboard.
 const BENEATH_FIELD = 48
+// A thumb wants the whole width. A pointer does not.
+const BUTTONS_AT_A_DESK =
+	'web:lg:[&>.button]:min-w-64 web:lg:[&>.button]:self-end'
 
 export function Page({
 	title,
@@ -51,7 +54,15 @@ export function Page({
 			className='border-t border-rule bg-page'
 			onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
 		>
-			<View className={cn(column, 'gap-2 px-gutter py-3')}>{footer}</View>
+			<View
+				className={cn(
+					column,
+					'gap-2 px-gutter py-3',
+					BUTTONS_AT_A_DESK
+				)}
+			>
+				{footer}
+			</View>
 		</View>
 	)
 

@@ -41,7 +41,7 @@ export function PageHeader({ title, actions }: PageHeaderProps): ReactNode {
 				/>
 			)}
 			<View className='flex-1'>
-				{schemeId && <SchemeName schemeId={schemeId} />}
+				{schemeId && <SchemeName oneLine schemeId={schemeId} />}
 				<Heading
 					level={1}
 					numberOfLines={2}

@@ -4,11 +4,17 @@ import { Text } from '@/components/ui/Text'
 
 import { useMySchemes } from '@/hooks/useMySchemes'
 
+interface Props {
+	schemeId: string
+	/** For a page's header, which has no room for a second. */
+	oneLine?: boolean
+}
+
 /** Tells someone in many schemes which one they are acting in. */
-export function SchemeName({ schemeId }: { schemeId: string }): ReactNode {
+export function SchemeName({ schemeId, oneLine }: Props): ReactNode {
 	const { schemes } = useMySchemes()
 	return (
-		<Text variant='label' tone='link' numberOfLines={1}>
+		<Text variant='label' tone='link' numberOfLines={oneLine ? 1 : 2}>
 			{schemes.find(({ scheme }) => scheme.id === schemeId)?.scheme.name}
 		</Text>
 	)

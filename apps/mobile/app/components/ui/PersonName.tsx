@@ -1,10 +1,10 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check'
+import Building2 from 'lucide-react-native/icons/building-2'
 import Landmark from 'lucide-react-native/icons/landmark'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { type Person, isOfficial } from '@crime-watch/contract/people'
+import { type Person, isUnverified } from '@crime-watch/contract/people'
 
 import { Tag } from './Tag'
 import { type StyledTextProps, Text } from './Text'
@@ -12,19 +12,22 @@ import { type StyledTextProps, Text } from './Text'
 const BADGE_ICONS = {
 	police: ShieldCheck,
 	council: Landmark,
-	business: BadgeCheck
+	business: Building2
 }
+
+export type NamedPerson = Pick<Person, 'displayName' | 'badge' | 'role'>
 
 interface Props extends Pick<StyledTextProps, 'variant' | 'tone'> {
-	person: Pick<Person, 'displayName' | 'badge' | 'role'>
+	person: NamedPerson
 }
 
-/** A name with its badge. An Authority with no police or council badge is marked as unverified. */
+/** A name with its badge. A role or a name that claims an office, with no badge to show it, is marked. */
 export function PersonName({
-	person: { displayName, badge, role },
+	person,
 	variant = 'strong',
 	tone
 }: Props): ReactNode {
+	const { displayName, badge } = person
 	return (
 		<View className='max-w-full shrink flex-row flex-wrap items-center gap-x-2 gap-y-0.5'>
 			<Text variant={variant} tone={tone} className='max-w-full shrink'>
@@ -37,9 +40,7 @@ export function PersonName({
 					tone={badge.kind === 'business' ? 'quiet' : 'info'}
 				/>
 			)}
-			{role === 'authority' && !isOfficial(badge) && (
-				<Tag label='Unverified' tone='warning' />
-			)}
+			{isUnverified(person) && <Tag label='Unverified' tone='warning' />}
 		</View>
 	)
 }

@@ -22,7 +22,7 @@ export function Tabs<Value extends string>({
 	return (
 		<View
 			role='tablist'
-			className='flex-row flex-wrap rounded-lg bg-rule p-0.5'
+			className='flex-row flex-wrap rounded-lg bg-rule p-0.5 dark:bg-card'
 		>
 			{options.map(option => {
 				const selected = option.value === value
@@ -33,10 +33,10 @@ export function Tabs<Value extends string>({
 						aria-selected={selected}
 						onPress={() => onChange(option.value)}
 						className={cn(
-							'min-h-control max-w-full grow flex-row items-center justify-center gap-1.5 rounded-[10px] px-2.5',
+							'min-h-control max-w-full grow flex-row items-center justify-center gap-1.5 rounded-[10px] px-1',
 							selected
-								? 'bg-card active:bg-card dark:bg-page'
-								: 'active:bg-ink/10'
+								? 'bg-card active:opacity-80 dark:bg-tile'
+								: 'hover:bg-ink/5 active:bg-ink/10'
 						)}
 					>
 						<Text

@@ -19,12 +19,12 @@ export function Tag({ label, tone = 'quiet', icon }: Props): ReactNode {
 		<View className='max-w-full shrink flex-row'>
 			<View
 				className={cn(
-					'shrink flex-row items-center gap-1 rounded-full px-2 py-0.5',
+					'shrink flex-row items-center gap-1 rounded-lg px-2 py-0.5',
 					WASHES[tone]
 				)}
 			>
 				{icon && <Icon icon={icon} size={13} tone={tone} />}
-				<Text variant='caption' tone={tone} className='shrink'>
+				<Text variant='caption' tone={tone} className='min-w-0 shrink'>
 					{label}
 				</Text>
 			</View>

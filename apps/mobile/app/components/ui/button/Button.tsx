@@ -22,10 +22,11 @@ const buttonStyle = cva(
 	{
 		variants: {
 			variant: {
-				filled: 'bg-action active:bg-action/80',
-				outline: 'border border-edge active:bg-ink/10',
-				quiet: 'active:bg-ink/10',
-				destructive: 'bg-alarm active:bg-alarm/80'
+				filled: 'bg-action active:bg-action/80 web:hover:brightness-90',
+				outline: 'border border-edge hover:bg-ink/5 active:bg-ink/10',
+				quiet: 'hover:bg-ink/5 active:bg-ink/10',
+				destructive:
+					'bg-alarm active:bg-alarm/80 web:hover:brightness-90'
 			}
 		}
 	}
@@ -63,7 +64,8 @@ export function Button({
 	const off = disabled || !!whyNot
 	const tone = TONES[variant]
 	return (
-		<View className={cn('max-w-full gap-1.5', className)}>
+		// Page's footer finds its buttons by the class `button`.
+		<View className={cn('button max-w-full gap-1.5', className)}>
 			<Pressable
 				role='button'
 				aria-label={spoken}

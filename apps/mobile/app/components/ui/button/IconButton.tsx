@@ -34,7 +34,9 @@ export function IconButton({
 			onPress={pending ? undefined : press}
 			className={cn(
 				'h-control w-control items-center justify-center rounded-full',
-				filled ? 'bg-action active:bg-action/80' : 'active:bg-ink/10',
+				filled
+					? 'bg-action active:bg-action/80 web:hover:brightness-90'
+					: 'hover:bg-ink/5 active:bg-ink/10',
 				disabled || pending ? 'opacity-40' : 'opacity-100'
 			)}
 		>

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native'
+import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
-import { Card } from '../Card'
-import { Button } from '../button/Button'
-import { Row } from '../list/Row'
+import { IconButton } from '../button/IconButton'
 import { FieldFrame } from './FieldFrame'
+import { PickerBox } from './PickerBox'
 
 interface Props {
 	label: string
@@ -28,16 +29,23 @@ export function FilterPicker({
 }: Props): ReactNode {
 	return (
 		<FieldFrame label={label}>
-			<Card rows>
-				<Row icon={icon} title={picked ?? none} onPress={onPick} />
+			<View className='flex-row items-center gap-1'>
+				<View className='flex-1'>
+					<PickerBox
+						icon={icon}
+						text={picked ?? none}
+						onPress={onPick}
+					/>
+				</View>
 				{picked !== undefined && (
-					<Button
+					<IconButton
+						icon={X}
 						label={`Show ${none.toLowerCase()}`}
-						variant='quiet'
+						tone='quiet'
 						onPress={onClear}
 					/>
 				)}
-			</Card>
+			</View>
 		</FieldFrame>
 	)
 }

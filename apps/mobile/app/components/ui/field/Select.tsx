@@ -1,13 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react'
-import { Pressable, type View } from 'react-native'
+import type { View } from 'react-native'
 
 import type { Option } from '@/types/option.types'
-import { cn } from '@/utils/cn'
 
-import { Icon } from '../Icon'
-import { Text } from '../Text'
 import { ChoiceSheet } from '../overlay/ChoiceSheet'
+import { PickerBox } from './PickerBox'
 
 interface Props<Value extends string> {
 	label: string
@@ -31,22 +28,15 @@ export function Select<Value extends string>({
 	const shown = chosen?.label ?? placeholder
 	return (
 		<>
-			<Pressable
+			<PickerBox
 				ref={ref}
-				role='button'
+				text={shown}
+				isPlaceholder={!chosen}
+				invalid={invalid}
 				aria-label={`${choice.label}: ${shown}`}
 				aria-expanded={open}
 				onPress={() => setOpen(true)}
-				className={cn(
-					'min-h-[52px] flex-row items-center gap-2 rounded-lg border bg-card px-3 py-2 active:opacity-70 dark:bg-input',
-					invalid ? 'border-danger' : 'border-edge'
-				)}
-			>
-				<Text tone={chosen ? 'ink' : 'quiet'} className='shrink grow'>
-					{shown}
-				</Text>
-				<Icon icon={ChevronDown} tone='quiet' />
-			</Pressable>
+			/>
 			{open && <ChoiceSheet {...choice} onClose={() => setOpen(false)} />}
 		</>
 	)

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import { type ReactNode, useState } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactNode, type Ref, useState } from 'react'
 import { Platform, View } from 'react-native'
 
 import { SHAPE } from '@crime-watch/contract/theme'
@@ -31,6 +31,7 @@ export interface PagedListProps<Item> {
 	layout?: 'rows' | 'cards' | number
 	/** Heads each run of rows for which it gives the same title. */
 	sectionOf?: (item: Item) => string
+	ref?: Ref<FlashListRef<Item>>
 }
 
 const GRID_GAP = 12
@@ -44,7 +45,8 @@ export function PagedList<Item>({
 	header,
 	footer,
 	layout = 'rows',
-	sectionOf
+	sectionOf,
+	ref
 }: PagedListProps<Item>): ReactNode {
 	const { items, error } = list
 	const [pulled, setPulled] = useState(false)
@@ -78,6 +80,7 @@ export function PagedList<Item>({
 
 	return (
 		<FlashList
+			ref={ref}
 			data={items}
 			keyExtractor={keyOf}
 			numColumns={grid ? layout : 1}

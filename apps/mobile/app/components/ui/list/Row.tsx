@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 
 import type { Person } from '@crime-watch/contract/people'
 
+import { useActionCard } from '@/hooks/useActionCard'
 import { useLargeText } from '@/hooks/useLargeText'
 import { usePress } from '@/hooks/usePress'
 import type { Glyph } from '@/types/icon.types'
@@ -15,11 +16,11 @@ import { Icon } from '../Icon'
 import { PersonName } from '../PersonName'
 import { Text } from '../Text'
 import { IconButton } from '../button/IconButton'
-import { ActionCard, type Actions, offered } from '../overlay/ActionCard'
+import { type Actions, offered } from '../overlay/ActionCard'
 
 interface Props {
 	title: string
-	/** A person's badge, drawn after the title. */
+	/** Given, even as null, it makes the title a person's name. */
 	badge?: Person['badge']
 	/** With it, an Authority who has no badge is marked as unverified. */
 	personRole?: Person['role']
@@ -40,7 +41,7 @@ interface Props {
 
 export function Row({
 	title,
-	badge = null,
+	badge,
 	personRole,
 	avatar,
 	icon,
@@ -48,14 +49,15 @@ export function Row({
 	tags,
 	trailing,
 	onPress,
-	actions,
+	actions = [],
 	children
 }: Props): ReactNode {
-	// Holds the title, so that a recycled row never shows another's card.
-	const [openFor, setOpenFor] = useState<string | null>(null)
+	const showCard = useActionCard()
 	const stacked = useLargeText()
 	const hasActions = offered(actions).length > 0
-	const showActions = hasActions ? () => setOpenFor(title) : undefined
+	const showActions = hasActions
+		? () => showCard({ title, actions })
+		: undefined
 	const [press, pending] = usePress(() => (onPress ?? showActions)?.())
 
 	const end =
@@ -66,6 +68,12 @@ export function Row({
 		) : (
 			trailing
 		)
+	// A time shares the title's line, which leaves the preview the whole width.
+	const place = stacked
+		? 'beneath'
+		: typeof trailing === 'string'
+			? 'title'
+			: 'side'
 	const layout = cn(
 		'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-gutter',
 		!hasActions && 'pr-gutter'
@@ -74,14 +82,29 @@ export function Row({
 		<>
 			{avatar ?? (icon && <Avatar icon={icon} tone='accent' />)}
 			<View className='flex-1 gap-0.5'>
-				<PersonName
-					person={{ displayName: title, badge, role: personRole }}
-				/>
+				<View className='flex-row items-baseline justify-between gap-3'>
+					{badge === undefined ? (
+						<Text variant='strong' className='min-w-0 shrink'>
+							{title}
+						</Text>
+					) : (
+						<PersonName
+							person={{
+								displayName: title,
+								badge,
+								role: personRole
+							}}
+						/>
+					)}
+					{place === 'title' && end}
+				</View>
 				{!!preview && (
 					<Text
 						variant='small'
 						tone='quiet'
-						numberOfLines={stacked ? 4 : 2}
+						numberOfLines={
+							stacked || preview.includes('\n') ? 4 : 2
+						}
 					>
 						{preview}
 					</Text>
@@ -91,9 +114,11 @@ export function Row({
 						{tags}
 					</View>
 				)}
-				{stacked && <View className='items-start gap-1'>{end}</View>}
+				{place === 'beneath' && (
+					<View className='items-start gap-1'>{end}</View>
+				)}
 			</View>
-			{!stacked && !!end && (
+			{place === 'side' && !!end && (
 				<View className='max-w-[45%] items-end gap-1'>{end}</View>
 			)}
 			{onPress && !hasActions && !end && (
@@ -110,7 +135,10 @@ export function Row({
 						role='button'
 						onPress={pending ? undefined : press}
 						onLongPress={showActions}
-						className={cn(layout, 'active:bg-ink/10')}
+						className={cn(
+							layout,
+							'hover:bg-ink/5 active:bg-ink/10'
+						)}
 					>
 						{content}
 					</Pressable>
@@ -130,13 +158,6 @@ export function Row({
 				<View className='flex-row flex-wrap gap-2 px-gutter pb-3'>
 					{children}
 				</View>
-			)}
-			{actions && openFor === title && (
-				<ActionCard
-					title={title}
-					actions={actions}
-					onClose={() => setOpenFor(null)}
-				/>
 			)}
 		</View>
 	)

@@ -32,7 +32,7 @@ export function SwitchRow({
 	const note = whyNot ?? hint
 	const browserColours = {
 		activeThumbColor: palette.onAction,
-		style: { height: 24, width: 44 }
+		style: { height: 24, width: 44, opacity: off ? 0.4 : 1 }
 	}
 	return (
 		<View className='flex-row items-center pr-gutter'>
@@ -42,7 +42,9 @@ export function SwitchRow({
 				onPress={off ? undefined : flip}
 				className='min-h-14 flex-1 justify-center gap-0.5 px-gutter py-3 active:opacity-70'
 			>
-				<Text className='font-medium'>{label}</Text>
+				<Text tone={off ? 'quiet' : 'ink'} className='font-medium'>
+					{label}
+				</Text>
 				{!!note && (
 					<Text variant='small' tone='quiet'>
 						{note}

@@ -5,10 +5,13 @@ import { Pressable, View } from 'react-native'
 import { cn } from '@/utils/cn'
 
 import { Icon } from '../Icon'
+import { type NamedPerson, PersonName } from '../PersonName'
 import { Text } from '../Text'
 
 interface Props {
 	label: string
+	/** Drawn with their badge, in place of the plain label. */
+	person?: NamedPerson
 	hint?: string | null
 	checked: boolean
 	onChange: (checked: boolean) => void
@@ -25,6 +28,7 @@ interface Props {
 
 export function TickRow({
 	label,
+	person,
 	hint,
 	checked,
 	onChange,
@@ -36,6 +40,7 @@ export function TickRow({
 	ref
 }: Props): ReactNode {
 	const note = whyNot ?? hint
+	const tone = whyNot ? 'quiet' : 'ink'
 	const flip = (): void => onChange(radio || !checked)
 	return (
 		<Pressable
@@ -53,7 +58,7 @@ export function TickRow({
 				event.preventDefault()
 				flip()
 			}}
-			className='min-h-14 flex-row items-center gap-3 px-gutter py-3 active:bg-ink/10'
+			className='min-h-14 flex-row items-center gap-3 px-gutter py-3 hover:bg-ink/5 active:bg-ink/10'
 		>
 			<View
 				className={cn(
@@ -73,12 +78,13 @@ export function TickRow({
 			{avatar}
 			{!bare && (
 				<View className='flex-1 gap-0.5'>
-					<Text
-						tone={whyNot ? 'quiet' : 'ink'}
-						className='font-medium'
-					>
-						{label}
-					</Text>
+					{person ? (
+						<PersonName person={person} tone={tone} />
+					) : (
+						<Text tone={tone} className='font-medium'>
+							{label}
+						</Text>
+					)}
 					{!!note && (
 						<Text variant='small' tone='quiet'>
 							{note}

@@ -57,7 +57,7 @@ export function ActionCard({ title, actions, onClose }: Props): ReactNode {
 							role='button'
 							disabled={!!action.whyNot}
 							onPress={() => run(action)}
-							className='min-h-14 flex-row items-center gap-3 px-gutter py-3 active:bg-ink/10'
+							className='min-h-14 flex-row items-center gap-3 px-gutter py-3 hover:bg-ink/5 active:bg-ink/10'
 						>
 							<Icon icon={action.icon} tone={tone} />
 							<View className='flex-1'>

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import {
@@ -9,9 +8,8 @@ import {
 import { SchemeReminder } from '@/components/layout/SchemeReminder'
 
 import { Heading } from '../Heading'
-import { IconButton } from '../button/IconButton'
 import { Overlay } from './Overlay'
-import { SlideUp } from './SlideUp'
+import { SheetPanel } from './SheetPanel'
 
 interface Props {
 	title: string
@@ -51,44 +49,33 @@ export function Sheet({
 				className='flex-1 items-center justify-end lg:justify-center lg:pb-8'
 				style={{ paddingTop: insets.top + 32 }}
 			>
-				<SlideUp>
-					<View
-						className='shrink overflow-hidden rounded-t-lg bg-page dark:border-t dark:border-line lg:rounded-lg lg:dark:border'
-						style={{
-							paddingBottom: insets.bottom,
-							height: scroll ? undefined : height * 0.85
-						}}
-					>
-						<View className='flex-row items-center gap-2 py-2 pl-gutter pr-1'>
-							<View className='flex-1'>
-								<SchemeReminder />
-								<Heading>{title}</Heading>
-							</View>
-							<IconButton
-								icon={X}
-								label='Close'
-								tone='quiet'
-								onPress={close}
-							/>
+				<SheetPanel
+					head={
+						<>
+							<SchemeReminder />
+							<Heading>{title}</Heading>
+						</>
+					}
+					height={scroll ? undefined : height * 0.85}
+					onClose={close}
+				>
+					{scroll ? (
+						<ScrollView
+							tabIndex={0}
+							keyboardShouldPersistTaps='handled'
+							contentContainerClassName='gap-4 px-gutter pb-gutter'
+						>
+							{children}
+						</ScrollView>
+					) : (
+						<View className='flex-1'>{children}</View>
+					)}
+					{!!footer && (
+						<View className='gap-2 border-t border-rule px-gutter py-3'>
+							{footer}
 						</View>
-						{scroll ? (
-							<ScrollView
-								tabIndex={0}
-								keyboardShouldPersistTaps='handled'
-								contentContainerClassName='gap-4 px-gutter pb-gutter'
-							>
-								{children}
-							</ScrollView>
-						) : (
-							<View className='flex-1'>{children}</View>
-						)}
-						{!!footer && (
-							<View className='gap-2 border-t border-rule px-gutter py-3'>
-								{footer}
-							</View>
-						)}
-					</View>
-				</SlideUp>
+					)}
+				</SheetPanel>
 			</View>
 		</Overlay>
 	)
