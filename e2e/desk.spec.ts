@@ -20,11 +20,8 @@ const row = (page, name: string | RegExp) => page.getByRole('button', { name })
 const chip = (page, name: string) =>
 	page.getByRole('radio', { name: new RegExp(`^${name}`) })
 
-async function openEntry(page, title: string) {
-	await page.getByRole('link', { name: /^My schemes/ }).click()
-	await row(page, new RegExp(`^${title}`)).click()
-	await expect(heading(page, title)).toBeVisible()
-}
+const openView = (page, name: string) =>
+	page.getByRole('link', { name }).click()
 
 test('an officer clears a morning’s work in four schemes at a desk, without switching', async ({
 	phoneOf
@@ -35,7 +32,7 @@ test('an officer clears a morning’s work in four schemes at a desk, without sw
 	})
 	await page.setViewportSize(DESK_SIZE)
 	const detail = page.getByRole('region', { name: 'Detail' })
-	await openEntry(page, 'Needs you')
+	await openView(page, 'Needs you')
 
 	// In the pub watch she only advises, so its entry and its vote do not wait on her.
 	await expect(row(page, 'A proposed ban')).toHaveCount(2)
@@ -58,9 +55,16 @@ test('an officer clears a morning’s work in four schemes at a desk, without sw
 	await chip(page, 'Keep ours').click()
 	await button(page, 'Cast my vote').click()
 	await expect(row(page, 'Which radios')).toBeHidden()
+	await chip(page, 'Chats').click()
+	await row(page, 'Match day').click()
+	await expect(page.getByText('The coaches are due')).toBeVisible()
+	await fillIn(page, { Message: 'I will be at the station.' })
+	await button(page, 'Send').click()
 	await button(page, 'Back').click()
+	await expect(chip(page, 'Chats')).toBeChecked()
+	await expect(row(page, 'Match day')).toBeHidden()
 
-	await row(page, /^Diary/).click()
+	await openView(page, 'Diary')
 	await expect(row(page, /Clash/)).toHaveCount(2)
 	await row(page, 'Derby day briefing').click()
 	await expect(detail.getByText('Monthly Shopwatch meeting')).toBeVisible()
@@ -68,16 +72,24 @@ test('an officer clears a morning’s work in four schemes at a desk, without sw
 	await checkScreen(page, 'desk-diary-table')
 	await button(page, 'No').click()
 	await expect(row(page, /Clash/)).toHaveCount(0)
-	await button(page, 'Back').click()
 
-	await row(page, /^Search galleries/).click()
+	await openView(page, 'Search galleries')
 	await button(page, 'I understand').click()
 	await page.getByRole('searchbox', { name: 'Name or alias' }).fill('brindel')
 	await button(page, 'Search').click()
 	await expect(row(page, /Nola Brindle.*Market Aldren/)).toBeVisible()
-	await button(page, 'Back').click()
 
-	await row(page, /^All incidents/).click()
+	await openView(page, 'Area report')
+	// Her approval has joined the one ban that was there.
+	await expect(
+		page
+			.getByRole('row', { name: 'Market Aldren' })
+			.getByRole('cell')
+			.nth(1)
+	).toHaveText('2')
+	await checkScreen(page, 'desk-report-table')
+
+	await openView(page, 'All incidents')
 	await chip(page, 'Open').click()
 	await button(page, 'Filter').click()
 	await button(page, 'Category: Every category').click()
@@ -130,6 +142,10 @@ test('an area manager goes through her morning on a phone, and then loses a sche
 		email: 'dana@copperkettle.example.com',
 		password: CAST_PASSWORD
 	})
+	await expect(
+		page.getByRole('link', { name: /^Needs you, \d+ waiting/ })
+	).toBeVisible()
+	await checkScreen(page, 'desk-home')
 	await page.getByRole('link', { name: /^My schemes/ }).click()
 	await checkScreen(page, 'desk-my-schemes')
 	await row(page, /^Needs you/).click()
@@ -185,6 +201,12 @@ test('an area manager goes through her morning on a phone, and then loses a sche
 	await expect(row(page, 'at The Three Herons')).toHaveCount(0)
 	await expect(row(page, 'at Copper Kettle')).toHaveCount(4)
 	await checkScreen(page, 'desk-incidents')
+	await button(page, 'Filter').click()
+	await heading(page, 'Filter incidents').dragTo(
+		button(page, 'Show incidents'),
+		{ steps: 5, force: true }
+	)
+	await expect(heading(page, 'Filter incidents')).toBeHidden()
 	await button(page, 'Filter').click()
 	await checkScreen(page, 'desk-filter')
 	await row(page, 'All premises').click()

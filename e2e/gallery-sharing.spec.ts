@@ -131,7 +131,7 @@ test('an officer searches their galleries, and is told of the one that was left 
 	).toBeVisible()
 	await search('dale orrick')
 	await expect(row(page, /^Dale Orrick/)).toContainText(
-		/Mill Shops\s1 Jan 2020 to 30 Jun 2099/
+		/1 Jan 2020 to 30 Jun 2099\sMill Shops/
 	)
 	await expect(heading(page, 'Similar names')).toBeVisible()
 	await checkScreen(page, 'gallery-search')

@@ -28,6 +28,10 @@ export const needKind = z.enum([
 ])
 export type NeedKind = z.infer<typeof needKind>
 
+export function totalNeeds(counts: Record<NeedKind, number>): number {
+	return Object.values(counts).reduce((sum, count) => sum + count, 0)
+}
+
 function needOf<Kind extends NeedKind, Item extends z.ZodType>(
 	kind: Kind,
 	item: Item

@@ -5,12 +5,13 @@ import { Count } from '@/components/ui/Count'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 
+import type { Glyph } from '@/types/icon.types'
 import { cn } from '@/utils/cn'
 
-import type { Destination } from './destinations.data'
+import { withWaiting } from './with-waiting'
 
 interface Props {
-	destination: Destination
+	destination: { label: string; icon: Glyph }
 	current: boolean
 	count: number
 	onPress: () => void
@@ -26,13 +27,13 @@ export function BarButton({
 	return (
 		<Pressable
 			role='link'
-			aria-label={count > 0 ? `${label}, ${count} waiting` : label}
+			aria-label={withWaiting(label, count)}
 			aria-current={current ? 'page' : undefined}
 			accessibilityState={{ selected: current }}
 			onPress={onPress}
 			className={cn(
 				'min-h-control flex-1 items-center gap-0.5 py-2 active:opacity-70 lg:flex-none lg:flex-row lg:gap-3 lg:rounded-lg lg:px-3',
-				current && 'lg:bg-scrim/30'
+				current ? 'lg:bg-scrim/30' : 'web:lg:hover:bg-scrim/15'
 			)}
 		>
 			<View
@@ -47,11 +48,11 @@ export function BarButton({
 				variant='caption'
 				tone={tone}
 				maxFontSizeMultiplier={1.3}
-				className='text-center lg:flex-1 lg:text-left lg:text-base'
+				className='text-center lg:min-w-0 lg:flex-1 lg:text-left lg:text-base'
 			>
 				{label}
 			</Text>
-			<View className='absolute left-1/2 top-1 ml-1.5 lg:relative lg:left-0 lg:top-0'>
+			<View className='absolute left-1/2 top-1 ml-2 lg:relative lg:left-0 lg:top-0 lg:ml-0'>
 				<Count count={count} />
 			</View>
 		</Pressable>

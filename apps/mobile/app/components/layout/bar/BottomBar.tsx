@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Logo } from '@/components/ui/Logo'
@@ -11,12 +11,10 @@ import { useMySchemes } from '@/hooks/useMySchemes'
 import { container } from '@/navigation/open-screen'
 
 import { BarButton } from './BarButton'
-import {
-	DESTINATIONS,
-	type Destination,
-	isDestination
-} from './destinations.data'
+import { BarViews } from './BarViews'
+import { DESTINATIONS } from './destinations.data'
 import { useBarCounts } from './useBarCounts'
+import { VIEWS } from './views.data'
 
 export type OpenScreens = readonly { key: string; name: string }[]
 
@@ -25,16 +23,15 @@ export function BottomBar({ stack }: { stack: OpenScreens }): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
 	const desk = useDesk()
 	const counts = useBarCounts()
-	const current = stack.filter(screen => isDestination(screen.name)).at(-1)
+	const several = useMySchemes().schemes.length > 1
+	const hasViews = desk && several
+	const places = [...DESTINATIONS, ...(hasViews ? VIEWS : [])]
+	const current = stack
+		.filter(screen => places.some(({ name }) => name === screen.name))
+		.at(-1)?.name
 
-	const { schemes } = useMySchemes()
-	const shown = DESTINATIONS.filter(
-		({ name }) =>
-			name !== 'MySchemes' || schemes.length > 1 || name === current?.name
-	)
-
-	// Home stays beneath the other three, so that Back always ends there.
-	function go({ name }: Destination): void {
+	// Home stays beneath the others, so that Back always ends there.
+	function go(name: string): void {
 		const routes = [...new Set(['Home', name])].map(
 			wanted =>
 				stack.find(screen => screen.name === wanted) ?? { name: wanted }
@@ -44,30 +41,39 @@ export function BottomBar({ stack }: { stack: OpenScreens }): ReactNode {
 		)
 	}
 
+	const buttons = DESTINATIONS.filter(
+		({ name }) => name !== 'MySchemes' || several || name === current
+	).map(destination => (
+		<BarButton
+			key={destination.name}
+			destination={destination}
+			current={destination.name === current}
+			count={counts[destination.name] ?? 0}
+			onPress={() => go(destination.name)}
+		/>
+	))
+
 	return (
 		<View
 			role='navigation'
 			aria-label='Main'
-			className='flex-row bg-bar lg:w-60 lg:flex-col lg:gap-1 lg:px-3'
+			className='flex-row bg-bar lg:w-60 lg:flex-col'
 			style={{ paddingBottom: bottom, paddingTop: desk ? top : 0 }}
 		>
-			{desk && (
-				<View className='flex-row items-center gap-2.5 px-2 py-6'>
-					<Logo size={36} />
-					<Text variant='heading' tone='onAction'>
-						Crime Watch
-					</Text>
-				</View>
+			{desk ? (
+				<ScrollView contentContainerClassName='gap-1 px-3 pb-3'>
+					<View className='flex-row items-center gap-2.5 px-2 py-6'>
+						<Logo size={36} />
+						<Text variant='heading' tone='onAction'>
+							Crime Watch
+						</Text>
+					</View>
+					{buttons}
+					{hasViews && <BarViews current={current} onGo={go} />}
+				</ScrollView>
+			) : (
+				buttons
 			)}
-			{shown.map(destination => (
-				<BarButton
-					key={destination.name}
-					destination={destination}
-					current={destination.name === current?.name}
-					count={counts[destination.name] ?? 0}
-					onPress={() => go(destination)}
-				/>
-			))}
 		</View>
 	)
 }

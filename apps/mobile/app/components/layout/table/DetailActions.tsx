@@ -8,7 +8,7 @@ export function DetailActions({
 	children: ReactNode
 }): ReactNode {
 	return (
-		<View className='bottom-0 -mb-3 gap-2 bg-page py-3 web:sticky'>
+		<View className='bottom-0 -mb-3 gap-2 border-t border-rule bg-page py-3 web:sticky'>
 			{children}
 		</View>
 	)

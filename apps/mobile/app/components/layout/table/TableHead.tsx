@@ -14,13 +14,13 @@ interface Props<Item> {
 
 export function TableHead<Item>({ columns, leading }: Props<Item>): ReactNode {
 	return (
-		<View className='-mb-2 flex-row items-center'>
+		<View className='-mb-1 flex-row items-center border-b border-line'>
 			{leading}
 			{/* A screen reader hears each row whole, so the titles would only be noise. */}
 			<View
 				aria-hidden
 				className={cn(
-					'flex-1 flex-row gap-3 py-1 pr-gutter',
+					'flex-1 flex-row gap-3 py-2 pr-gutter',
 					!leading && 'pl-gutter'
 				)}
 			>

@@ -1,6 +1,8 @@
+import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
+import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { PagedList, type PagedListProps } from '@/components/ui/list/PagedList'
 
@@ -25,6 +27,8 @@ interface Props<Item>
 	columns: readonly Column<Item>[]
 	/** Drawn beside the table for the chosen row. */
 	detail: (item: Item) => ReactNode
+	/** Opens an item that needs a screen of its own, and says whether it did. */
+	openElsewhere?: (item: Item) => boolean
 	/** Stands there until a row is chosen. */
 	prompt: string
 	/** Tick boxes before the column titles and each row of the table. */
@@ -40,6 +44,7 @@ export function TablePage<Item extends { schemeId: string }>({
 	row,
 	columns,
 	detail,
+	openElsewhere,
 	prompt,
 	ticks,
 	...paged
@@ -53,7 +58,7 @@ export function TablePage<Item extends { schemeId: string }>({
 
 	const table = (
 		<View className='flex-1 flex-row'>
-			<View className='flex-[8]'>
+			<View className='flex-1'>
 				<PagedList
 					{...paged}
 					header={
@@ -73,7 +78,9 @@ export function TablePage<Item extends { schemeId: string }>({
 							columns={columns}
 							current={item === chosen}
 							leading={ticks?.one(item)}
-							onPress={() => choose(keyOf(item))}
+							onPress={() => {
+								if (!openElsewhere?.(item)) choose(keyOf(item))
+							}}
 						/>
 					)}
 				/>
@@ -81,7 +88,7 @@ export function TablePage<Item extends { schemeId: string }>({
 			<View
 				role='region'
 				aria-label='Detail'
-				className='flex-[5] border-l border-rule'
+				className='w-[36%] border-l border-rule'
 			>
 				{chosen ? (
 					<ScrollView
@@ -96,9 +103,16 @@ export function TablePage<Item extends { schemeId: string }>({
 					</ScrollView>
 				) : (
 					hasRows && (
-						<Text tone='quiet' className='px-8 pt-24 text-center'>
-							{prompt}
-						</Text>
+						<View className='items-center gap-3 px-8 pt-32'>
+							<Icon
+								icon={MousePointerClick}
+								size={36}
+								tone='quiet'
+							/>
+							<Text tone='quiet' className='text-center'>
+								{prompt}
+							</Text>
+						</View>
 					)
 				)}
 			</View>

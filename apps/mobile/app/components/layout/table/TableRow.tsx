@@ -34,7 +34,7 @@ export function TableRow<Item>({
 				aria-expanded={current}
 				onPress={onPress}
 				className={cn(
-					'min-h-14 flex-1 flex-row items-center gap-3 py-2 pr-gutter active:bg-ink/10',
+					'min-h-14 flex-1 flex-row items-center gap-3 py-2 pr-gutter hover:bg-ink/5 active:bg-ink/10',
 					!leading && 'pl-gutter'
 				)}
 			>

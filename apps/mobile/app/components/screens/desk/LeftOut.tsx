@@ -12,7 +12,8 @@ const NAMED = 3
 const REASONS: Partial<Record<Barrier, string>> = {
 	agreement: 'rules to accept',
 	two_step: 'needs two-step sign-in',
-	suspended: 'you are suspended'
+	suspended: 'you are suspended',
+	closed: 'closed'
 }
 
 /** Names the schemes that a list cannot show, so that a gap is not taken for a quiet week. */

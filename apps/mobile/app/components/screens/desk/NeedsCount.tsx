@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { listNeeds } from '@crime-watch/contract/needs'
-
 import { Count } from '@/components/ui/Count'
 
-import { useRead } from '@/hooks/useRead'
-
-import { totalOf } from './needs/total'
+import { useNeedsCount } from '@/hooks/useNeedsCount'
 
 export function NeedsCount(): ReactNode {
-	const { data } = useRead(listNeeds, { query: { limit: 1 } })
-	return data && <Count count={totalOf(data.counts)} />
+	return <Count count={useNeedsCount()} />
 }

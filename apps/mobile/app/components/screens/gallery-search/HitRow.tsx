@@ -13,7 +13,7 @@ export function HitRow({ hit }: { hit: GalleryHit }): ReactNode {
 	return (
 		<EntryRow
 			entry={hit}
-			preview={`${hit.schemeName}\n${sayDates(hit)}`}
+			preview={`${sayDates(hit)}\n${hit.schemeName}`}
 			onPress={() =>
 				stack.navigate('GalleryEntry', { schemeId, entryId })
 			}

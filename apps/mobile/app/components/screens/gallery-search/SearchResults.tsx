@@ -37,9 +37,9 @@ const COLUMNS: Column<GalleryHit>[] = [
 			</View>
 		)
 	},
-	{ title: 'Scheme', share: 3, cell: hit => hit.schemeName },
+	{ title: 'Scheme', share: 4, cell: hit => hit.schemeName },
 	{ title: 'Dates', share: 3, cell: sayDates },
-	{ title: 'Status', share: 4, cell: hit => <EntryTags entry={hit} /> }
+	{ title: 'Status', share: 3, cell: hit => <EntryTags entry={hit} /> }
 ]
 
 const BEFORE = {

@@ -6,7 +6,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { sayDay, sayDayAndTime } from '@crime-watch/contract/london'
+import { sayDay } from '@crime-watch/contract/london'
+import { sayEnd } from '@crime-watch/contract/member-rules'
 import {
 	BARRIER_MESSAGES,
 	type Barrier
@@ -70,7 +71,7 @@ export function Barred({ barrier }: { barrier: Barrier }): ReactNode {
 					icon: CirclePause,
 					title: 'Your membership is suspended',
 					hint: suspendedUntil
-						? `Your access returns by itself on ${sayDayAndTime(suspendedUntil)}.`
+						? `Your access returns by itself on ${sayEnd(suspendedUntil)}.`
 						: 'It stays suspended until a manager of the scheme lifts it.'
 				}
 			case 'closed':

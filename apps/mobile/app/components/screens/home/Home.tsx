@@ -6,6 +6,7 @@ import { OfflineNotice } from '@/components/layout/OfflineNotice'
 import { Loaded } from '@/components/ui/Loaded'
 
 import { useChosenScheme } from '@/hooks/useChosenScheme'
+import { useDesk } from '@/hooks/useDesk'
 import { useMySchemes } from '@/hooks/useMySchemes'
 
 import { WaitingInvitations } from '../enter-code/WaitingInvitations'
@@ -13,12 +14,14 @@ import { UnreadNotices } from '../notices/UnreadNotices'
 import { PushOffer } from '../profile/PushOffer'
 import { Barred } from './Barred'
 import { HomeHeader } from './HomeHeader'
+import { HomeViews } from './HomeViews'
 import { NoScheme } from './NoScheme'
 import { TileGrid } from './TileGrid'
 import { VerifyPrompt } from './VerifyPrompt'
 
 export function Home(): ReactNode {
 	const { top, left, right } = useSafeAreaInsets()
+	const desk = useDesk()
 	const read = useMySchemes()
 	const { chosen } = useChosenScheme()
 
@@ -30,6 +33,10 @@ export function Home(): ReactNode {
 			<TileGrid mine={chosen} />
 		)
 	}
+
+	const main = <Loaded read={read}>{content}</Loaded>
+	// The way past a barrier comes first, and at a desk the prompts are in view beneath the tiles.
+	const mainLeads = !!chosen && (desk || !!chosen.barrier)
 
 	return (
 		<View
@@ -45,11 +52,15 @@ export function Home(): ReactNode {
 			>
 				<HomeHeader chosen={chosen} />
 				<View className='gap-3 p-gutter lg:px-0'>
+					{!desk && read.schemes.length > 1 && (
+						<HomeViews schemes={read.schemes.length} />
+					)}
+					{mainLeads && main}
 					<VerifyPrompt />
 					<UnreadNotices />
 					<WaitingInvitations />
-					{chosen && <PushOffer />}
-					<Loaded read={read}>{content}</Loaded>
+					{chosen && !chosen.barrier && <PushOffer />}
+					{!mainLeads && main}
 				</View>
 			</ScrollView>
 			<OfflineNotice />

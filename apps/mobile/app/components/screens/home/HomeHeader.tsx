@@ -19,11 +19,14 @@ import { describeScheme } from '../my-schemes/describe-scheme'
 import { SchemeSwitcher } from './SchemeSwitcher'
 import { greeting } from './greeting'
 
+const LONG_TITLE = 22
+
 export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
 	const me = useMe()
 	const { schemes } = useMySchemes()
 	const elsewhere = useWaitingElsewhere()
 	const stacked = useLargeText()
+	const title = chosen?.scheme.name ?? 'Welcome to Crime Watch'
 	const [switching, setSwitching] = useState(false)
 	return (
 		<View className='rounded-b-3xl bg-bar px-gutter pb-4 pt-5 lg:rounded-lg lg:p-6'>
@@ -39,11 +42,18 @@ export function HomeHeader({ chosen }: { chosen: MyScheme | null }): ReactNode {
 				<View
 					className={cn(
 						'gap-0.5 pt-1',
-						!stacked && 'flex-1 min-w-[224px]'
+						!stacked && 'flex-1 min-w-[176px] web:min-w-min'
 					)}
 				>
-					<Heading level={1} tone='onAction' className='lg:text-3xl'>
-						{chosen?.scheme.name ?? 'Welcome to Crime Watch'}
+					<Heading
+						level={1}
+						tone='onAction'
+						className={cn(
+							'lg:text-3xl',
+							title.length > LONG_TITLE && 'text-xl'
+						)}
+					>
+						{title}
 					</Heading>
 					{chosen && (
 						<Text variant='small' tone='onBar'>

@@ -29,7 +29,7 @@ export function Tile({ tile, counts, onPress }: Props): ReactNode {
 			testID={`tile-${tile.name}`}
 			onPress={onPress}
 			className={cn(
-				'min-h-28 grow justify-between gap-2 rounded-lg px-3.5 py-3 active:opacity-80 lg:min-h-44 lg:p-gutter',
+				'min-h-28 grow justify-between gap-2 rounded-lg px-3.5 py-3 active:opacity-80 web:hover:brightness-95 lg:min-h-40 lg:p-gutter',
 				waiting ? 'bg-alarm' : 'bg-tile'
 			)}
 		>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { type Meeting, getMeeting } from '@crime-watch/contract/meetings'
 
+import { DetailActions } from '@/components/layout/table/DetailActions'
 import { Loaded } from '@/components/ui/Loaded'
 import { Text } from '@/components/ui/Text'
 
@@ -16,11 +17,13 @@ export function MeetingPane({ meeting }: { meeting: Meeting }): ReactNode {
 	})
 	return (
 		<>
-			<Text variant='label'>Are you going?</Text>
-			<RsvpControl meeting={meeting} />
 			<Loaded read={read}>
 				{full => <MeetingBody meeting={full} />}
 			</Loaded>
+			<DetailActions>
+				<Text variant='label'>Are you going?</Text>
+				<RsvpControl meeting={meeting} />
+			</DetailActions>
 		</>
 	)
 }

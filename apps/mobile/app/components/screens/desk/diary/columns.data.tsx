@@ -28,7 +28,7 @@ export const COLUMNS: Column<DiaryEntry>[] = [
 	},
 	{
 		title: 'Scheme',
-		share: 4,
+		share: 6,
 		cell: ({ schemeId }) => <SchemeCell schemeId={schemeId} />
 	},
 	{

@@ -1,7 +1,9 @@
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import ListFilter from 'lucide-react-native/icons/list-filter'
 import Siren from 'lucide-react-native/icons/siren'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
 
 import { listMyIncidents } from '@crime-watch/contract/desk'
 import {
@@ -68,32 +70,39 @@ export function AllIncidents(): ReactNode {
 		setFilters(NO_FILTERS)
 	}
 
-	const footer =
-		choosing || ticks.chosen.length > 0 ? (
-			<>
-				<Text
-					variant='label'
-					aria-live='polite'
-					className='text-center'
-				>
-					{offline ?? `${what} chosen`}
-				</Text>
-				<StatusButtons
-					bulk
-					incidents={ticks.chosen}
-					about={what}
-					onDone={stopChoosing}
-				/>
-			</>
-		) : (
-			!desk &&
-			ticks.mayTick && (
-				<Button
+	const footer = (choosing || ticks.chosen.length > 0) && (
+		<View className='gap-2 lg:flex-row lg:items-center lg:gap-4'>
+			<Text variant='label' aria-live='polite' className='text-center'>
+				{offline ?? `${what} chosen`}
+			</Text>
+			<StatusButtons
+				bulk
+				incidents={ticks.chosen}
+				about={what}
+				onDone={stopChoosing}
+			/>
+		</View>
+	)
+
+	const filter = {
+		label: 'Filter',
+		icon: ListFilter,
+		onPress: () => setFiltering(true)
+	}
+	const actions = desk ? (
+		<Button variant='quiet' {...filter} />
+	) : (
+		<>
+			{ticks.mayTick && (
+				<IconButton
+					icon={ListChecks}
 					label='Choose several'
 					onPress={() => setChoosing(true)}
 				/>
-			)
-		)
+			)}
+			<IconButton {...filter} />
+		</>
+	)
 
 	return (
 		<>
@@ -107,12 +116,7 @@ export function AllIncidents(): ReactNode {
 							onPress={stopChoosing}
 						/>
 					) : (
-						<Button
-							label='Filter'
-							icon={ListFilter}
-							variant='quiet'
-							onPress={() => setFiltering(true)}
-						/>
+						actions
 					)
 				}
 				footer={footer}
@@ -136,7 +140,7 @@ export function AllIncidents(): ReactNode {
 								setFilters({ ...filters, [name]: null })
 							}
 						/>
-						<LeftOut />
+						{!filters.schemeId && <LeftOut />}
 						{choosing && !desk && ticks.mayTick && (
 							<TickRow {...ticks.all} />
 						)}

@@ -20,7 +20,7 @@ export const COLUMNS: Column<Incident>[] = [
 	},
 	{
 		title: 'Scheme',
-		share: 4,
+		share: 6,
 		cell: ({ schemeId }) => <SchemeCell schemeId={schemeId} />
 	},
 	{

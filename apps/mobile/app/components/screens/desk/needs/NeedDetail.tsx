@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card'
 import { Heading } from '@/components/ui/Heading'
 import { Text } from '@/components/ui/Text'
 
-import { ThreadRow } from '../../chat/ThreadRow'
 import { RequestCard } from '../../handovers/RequestCard'
 import { LinkedSchemeCard } from '../../links/LinkedSchemeCard'
 import { ClaimCard } from '../../scheme-organisations/ClaimCard'
@@ -61,11 +60,8 @@ export function NeedDetail({ need, visit, onDone }: NeedProps): ReactNode {
 		case 'meeting':
 			return <MeetingPane meeting={item} />
 		case 'chat':
-			return (
-				<Card rows>
-					<ThreadRow thread={item} />
-				</Card>
-			)
+			// Its row opens the conversation.
+			return null
 		case 'incident':
 			return <IncidentPane incident={item} />
 	}

@@ -6,7 +6,8 @@ import {
 	type Need,
 	type NeedKind,
 	listNeeds,
-	needKind
+	needKind,
+	totalNeeds
 } from '@crime-watch/contract/needs'
 
 import { AsScheme } from '@/components/layout/AsScheme'
@@ -19,6 +20,7 @@ import { Sheet } from '@/components/ui/overlay/Sheet'
 import { useLastKnown } from '@/hooks/useLastKnown'
 import { useList } from '@/hooks/useList'
 import { useMe } from '@/hooks/useMe'
+import { useStack } from '@/hooks/useStack'
 import { sayWhen } from '@/utils/words'
 
 import { useGalleryVisit } from '../../gallery/useGalleryVisit'
@@ -29,7 +31,6 @@ import { NeedDetail } from './NeedDetail'
 import { NeedRow } from './NeedRow'
 import { summarise } from './describe-need'
 import { KINDS } from './kinds.data'
-import { totalOf } from './total'
 
 const keyOf = ({ kind, item }: Need): string => `${kind} ${item.id}`
 
@@ -45,7 +46,7 @@ function columnsFor(viewerId: string): Column<Need>[] {
 		},
 		{
 			title: 'Scheme',
-			share: 4,
+			share: 5,
 			cell: ({ schemeId }) => <SchemeCell schemeId={schemeId} />
 		},
 		{
@@ -61,6 +62,7 @@ function columnsFor(viewerId: string): Column<Need>[] {
 
 export function NeedsYou(): ReactNode {
 	const me = useMe()
+	const stack = useStack()
 	// A sheet would stay over any screen opened from it.
 	const focused = useIsFocused()
 	const visit = useGalleryVisit()
@@ -69,9 +71,15 @@ export function NeedsYou(): ReactNode {
 	const list = useList(listNeeds, { query: { kind } })
 	// The chips stay put while another kind loads.
 	const counts = useLastKnown(list.page?.counts ?? null)
-	const total = counts ? totalOf(counts) : 0
+	const total = counts ? totalNeeds(counts) : 0
 	const open = list.items.find(need => keyOf(need) === openKey)
 	const close = (): void => setOpenKey(undefined)
+
+	function openChat({ kind, schemeId, item }: Need): boolean {
+		if (kind !== 'chat') return false
+		stack.navigate('Conversation', { schemeId, threadId: item.id })
+		return true
+	}
 
 	const chips = counts && (total > 0 || kind) && (
 		<Chips
@@ -130,6 +138,7 @@ export function NeedsYou(): ReactNode {
 					</FromScheme>
 				)}
 				columns={columnsFor(me.id)}
+				openElsewhere={openChat}
 				prompt='Choose a row to deal with it here.'
 				detail={need => (
 					<NeedDetail need={need} visit={visit} onDone={close} />
