@@ -1,3 +1,4 @@
+import { sheetOf, workbook } from '../apps/server/test/workbook.ts'
 import { button, field, tile } from './support/journeys.ts'
 import { chooseFile } from './support/pickers.ts'
 import { checkScreen, expect, test } from './support/test.ts'
@@ -26,12 +27,21 @@ test('a Coordinator mends a messy list and invites it', async ({
 	await button(page, 'Discard').click()
 
 	await chooseFile(page, 'Choose a file', {
-		name: 'traders.csv',
-		mimeType: 'text/csv',
-		buffer: Buffer.from(
-			`Quay traders\nName;Email;Role;Where\nUna Orr;${una};;The Keel\nU Orr;${una};Police;\nVic Ash;vic at home;;The Oar`
+		name: 'traders.xlsx',
+		mimeType: 'application/octet-stream',
+		buffer: workbook(
+			sheetOf([['gone@example.com'], ['left@example.com']]),
+			sheetOf([
+				['Quay traders'],
+				['Name', 'Email', 'Role', 'Where'],
+				['Una Orr', una, '', 'The Keel'],
+				['U Orr', una, 'Police'],
+				['Vic Ash', 'vic at home', '', 'The Oar']
+			])
 		)
 	})
+	await page.getByText('1 other sheet with addresses').click()
+	await button(page, 'Tab 1: 2 addresses').click()
 	await expect(
 		page.getByText('Duplicate', { exact: true }).last()
 	).toBeVisible()
@@ -48,7 +58,7 @@ test('a Coordinator mends a messy list and invites it', async ({
 	await button(page, 'More for Una Orr').click()
 	await button(page, 'Drop this row').click()
 	await expect(
-		page.getByText('1 person will be Coordinator or Authority.')
+		page.getByText('1 person will be Coordinator or Authority')
 	).toBeVisible()
 	await checkScreen(page, 'list-review')
 

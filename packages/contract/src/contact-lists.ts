@@ -46,26 +46,41 @@ const position = z.coerce
 	.optional()
 
 /** The position of each column that is used, counted from 0. */
-export const columnLayout = z
-	.object({
-		email: position,
-		name: position,
-		firstName: position,
-		lastName: position,
-		role: position,
-		premises: position
-	} satisfies Record<ColumnUse, unknown>)
+const columnLayout = z.object({
+	email: position,
+	name: position,
+	firstName: position,
+	lastName: position,
+	role: position,
+	premises: position
+} satisfies Record<ColumnUse, unknown>)
+export type Layout = z.infer<typeof columnLayout>
+
+const positionsIn = (layout: Layout): number[] =>
+	columnUse.options.flatMap(use => layout[use] ?? [])
+
+const listChoices = columnLayout
+	.extend({ sheet: z.coerce.number().int().min(0).optional() })
 	.refine(
 		layout =>
-			new Set(Object.values(layout)).size === Object.keys(layout).length,
+			new Set(positionsIn(layout)).size === positionsIn(layout).length,
 		'A column can have only one use.'
 	)
 	.refine(
 		layout =>
-			layout.email !== undefined || Object.keys(layout).length === 0,
+			layout.email !== undefined || positionsIn(layout).length === 0,
 		NO_EMAIL_COLUMN
 	)
-export type Layout = z.infer<typeof columnLayout>
+export type ListChoices = z.infer<typeof listChoices>
+
+const listSheet = z.object({
+	index: z.number(),
+	name: z.string(),
+	/** How many of its rows hold one. */
+	addresses: z.number(),
+	read: z.boolean()
+})
+export type ListSheet = z.infer<typeof listSheet>
 
 export const listColumn = z.object({
 	index: z.number(),
@@ -98,7 +113,9 @@ export const listPreview = z.object({
 	items: z.array(previewRow),
 	/** Empty for a loose list of addresses. */
 	columns: z.array(listColumn),
-	/** What was passed over, such as a title or another sheet. */
+	/** A workbook's sheets that hold addresses, of which one is read at a time. */
+	sheets: z.array(listSheet),
+	/** What was passed over, such as a title. */
 	notes: z.array(z.string())
 })
 export type ListPreview = z.infer<typeof listPreview>
@@ -111,8 +128,8 @@ export const previewList = route({
 	access: 'member',
 	logs: { exempt: 'preview' },
 	topics: [],
-	/** Left empty, the columns are worked out. */
-	query: columnLayout,
+	/** Left empty, the sheet and the columns are worked out. */
+	query: listChoices,
 	body: 'bytes',
 	bodyLimit: INVITE_LIMITS.bytes,
 	reply: listPreview

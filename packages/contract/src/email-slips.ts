@@ -61,3 +61,19 @@ export function likelyMeant(address: string): string | null {
 		: (COMMON_DOMAINS.find(near) ?? mended)
 	return meant === typed ? null : address.slice(0, start) + meant
 }
+
+const FAULTS: [fault: RegExp, cause: string][] = [
+	[/^[^@]*$/, 'it has no @'],
+	[/@.*@/, 'it has more than one @'],
+	[/\s/, 'it has a space in it'],
+	[/,/, 'it has a comma in it'],
+	[/\.\.|\.@|@\./, 'a full stop is out of place'],
+	[/@[^.]*$/, 'it has no ending, such as .com or .co.uk']
+]
+
+/** What is wrong with text that was refused as an address. */
+export function sayAddressFault(typed: string): string {
+	if (!typed) return 'There is no email address.'
+	const cause = FAULTS.find(([fault]) => fault.test(typed))?.[1]
+	return `This is not an email address${cause ? `: ${cause}` : ''}.`
+}

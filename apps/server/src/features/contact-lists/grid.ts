@@ -1,10 +1,19 @@
 import Papa from 'papaparse'
 
 import { TITLE_ROWS, assertRows, tidy } from './limits.ts'
+import { isPlaceholder } from './words.ts'
 
 export interface GridRow {
 	line: number
 	cells: string[]
+	/** Hidden or filtered out, in a workbook. */
+	hidden?: boolean
+}
+
+/** Nothing, for a row with nothing in it. */
+export function gridRow(line: number, raw: string[]): GridRow | undefined {
+	const cells = raw.map(tidy).map(cell => (isPlaceholder(cell) ? '' : cell))
+	return cells.some(Boolean) ? { line, cells } : undefined
 }
 
 export const SEPARATORS = ['\t', ',', ';', '|']
@@ -36,9 +45,8 @@ export function splitRows(
 	const rows: GridRow[] = []
 	const config = { delimiter, newline: '\n', fastMode: false } as const
 	const add = (raw: string[], line: number): void => {
-		const cells = raw.map(tidy)
-		if (rows.length < first && cells.some(Boolean))
-			rows.push({ line, cells })
+		const row = gridRow(line, raw)
+		if (row && rows.length < first) rows.push(row)
 		assertRows(rows.length, TITLE_ROWS)
 	}
 	// A quote counts only straight after a separator, and people type a space there.

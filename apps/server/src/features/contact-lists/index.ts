@@ -5,6 +5,7 @@ import type { Feature } from '#access/feature'
 import { answers } from '#access/http/endpoint'
 import { type Verdict, judgeRows, loadInviter } from '#features/invites'
 
+import { loadHistory } from './history.ts'
 import { clip } from './limits.ts'
 import { readList } from './read.ts'
 
@@ -17,7 +18,7 @@ export const feature: Feature = {
 	endpoints: [
 		answers(previewList, async ({ db, now, standing, query, body }) => {
 			const inviter = await loadInviter(db, standing)
-			const { contacts, columns, notes } = await readList(body, query)
+			const { contacts, ...reading } = await readList(body, query)
 			const rows = contacts.map(contact => ({
 				...contact,
 				email: clip(contact.email),
@@ -25,17 +26,21 @@ export const feature: Feature = {
 				premises: clip(contact.premises)
 			}))
 			const verdicts = await judgeRows(db, inviter, rows, now)
+			const history = await loadHistory(db, inviter)
 			const items = rows.map(({ line, remark }, index) => {
 				const verdict = verdicts[index] as Verdict
+				const past =
+					verdict.outcome === 'new' && history.get(verdict.email)
 				return {
 					...verdict,
 					line,
 					remark:
-						[slipIn(verdict), remark].filter(Boolean).join(' ') ||
-						null
+						[slipIn(verdict), past, remark]
+							.filter(Boolean)
+							.join(' ') || null
 				}
 			})
-			return { items, columns, notes }
+			return { items, ...reading }
 		}),
 
 		answers(checkRows, async ({ db, now, standing, body }) => ({

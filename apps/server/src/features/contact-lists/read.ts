@@ -1,4 +1,8 @@
-import type { Layout } from '@crime-watch/contract/contact-lists'
+import type {
+	Layout,
+	ListChoices,
+	ListSheet
+} from '@crime-watch/contract/contact-lists'
 
 import { hasAddress } from './addresses.ts'
 import { findHeadings, headingCount } from './columns.ts'
@@ -14,6 +18,8 @@ import { asText, wrongKind } from './text.ts'
 import { readWorkbook } from './workbook.ts'
 
 const SAMPLE_LENGTH = 64 * 1024
+
+type Reading = ContactList & { sheets: ListSheet[] }
 
 /** One bare address, with something else beside it. */
 function isRecord({ cells }: GridRow): boolean {
@@ -54,22 +60,21 @@ function readText(text: string, chosen: Layout): ContactList {
 
 async function readAny(
 	bytes: Uint8Array,
-	chosen: Layout
-): Promise<ContactList> {
+	{ sheet, ...chosen }: ListChoices
+): Promise<Reading> {
 	const text = asText(bytes)
-	if (text !== null) return readText(text, chosen)
+	if (text !== null) return { ...readText(text, chosen), sheets: [] }
 	if (String.fromCharCode(...bytes.subarray(0, 2)) !== 'PK')
 		throw await wrongKind(bytes)
-	const { rows, notes } = await readWorkbook(bytes)
-	const list = readTable(rows, chosen)
-	return { ...list, notes: [...notes, ...list.notes] }
+	const { rows, sheets } = await readWorkbook(bytes, sheet)
+	return { ...readTable(rows, chosen), sheets }
 }
 
 /** The people in pasted text, a CSV or a workbook, in order. */
 export async function readList(
 	bytes: Uint8Array,
-	chosen: Layout = {}
-): Promise<ContactList> {
+	chosen: ListChoices = {}
+): Promise<Reading> {
 	const list = await readAny(bytes, chosen)
 	if (list.contacts.length === 0)
 		throw unreadable('There is nobody in that list.')

@@ -7,11 +7,20 @@ import {
 } from '@crime-watch/contract/contact-lists'
 import type { Role } from '@crime-watch/contract/roles'
 
-import { hasAddress, mailboxesIn, mailboxesInCell } from './addresses.ts'
+import {
+	type Mailbox,
+	hasAddress,
+	hasWholeAddress,
+	mailboxesIn,
+	mailboxesInCell
+} from './addresses.ts'
 import { findHeadings, layOut } from './columns.ts'
 import type { GridRow } from './grid.ts'
 import { TITLE_ROWS, assertRows, clip } from './limits.ts'
 import { roleOfWord } from './words.ts'
+
+// An address book's export gives a person up to three addresses, each twice.
+const SPARE_CELLS = 5
 
 export interface Contact {
 	line: number
@@ -38,39 +47,58 @@ export function looseContacts(text: string, line: number): Contact[] {
 	}))
 }
 
+function fullName(at: (use: ColumnUse) => string, layout: Layout): string {
+	const [name, last] = [at('name'), at('lastName')]
+	if (name && (layout.firstName !== undefined || name.endsWith(last)))
+		return name
+	// Beside a surname, "Name" means the first name.
+	return `${name || at('firstName')} ${last}`.trim()
+}
+
+/** An address by itself, and not one that a note mentions in passing. */
+function isAddressCell(cell: string): boolean {
+	return mailboxesInCell(cell).every(({ email }) => !email.includes(' '))
+}
+
+function unreadAddress(cells: string[], read: Mailbox[]): string | undefined {
+	const known = new Set(read.map(({ email }) => email.toLowerCase()))
+	return cells
+		.slice(0, SPARE_CELLS)
+		.flatMap(cell => mailboxesIn(clip(cell)))
+		.find(({ email }) => email && !known.has(email))?.email
+}
+
 function contactsOf(
-	{ line, cells }: GridRow,
+	{ line, cells, hidden }: GridRow,
 	layout: Layout,
 	certain: boolean
 ): Contact[] {
-	const at = (use: ColumnUse): string => cells[layout[use] ?? -1] ?? ''
-	const plain = (use: ColumnUse): string => (at(use) === stray ? '' : at(use))
-	const stray = hasAddress(at('email'))
-		? undefined
-		: cells.find(cell => /\S@\S+\./.test(clip(cell)))
+	const own = cells[layout.email ?? -1] ?? ''
+	const others = cells.filter(cell => cell !== own && hasWholeAddress(cell))
+	const stray = hasAddress(own) ? undefined : others.find(isAddressCell)
+	const at = (use: ColumnUse): string => {
+		const cell = cells[layout[use] ?? -1] ?? ''
+		return cell === stray ? '' : cell
+	}
+	const sources = new Set([stray ?? own, ...(certain ? [] : others)])
+	const mailboxes = [...sources].flatMap(mailboxesInCell)
+	const unread = unreadAddress(others, mailboxes)
 	const role = roleOfWord(at('role'))
-	// Beside a surname, "Name" means the first name.
-	const name =
-		layout.firstName === undefined || !plain('name')
-			? `${plain('name') || plain('firstName')} ${plain('name').endsWith(plain('lastName')) ? '' : plain('lastName')}`.trim()
-			: plain('name')
 	const remarks = [
+		hidden && 'This row is hidden in the workbook.',
 		stray && 'The address was in another column, so check this row.',
+		unread && `${unread} is on this line too, and is not invited.`,
 		!role &&
-			plain('role') &&
+			at('role') &&
 			`“${clip(at('role'))}” is not a role, so they will be a Member.`
 	]
-	const sources =
-		!certain && cells.some(hasAddress)
-			? cells.filter(hasAddress)
-			: [stray ?? at('email')]
-	return sources.flatMap(mailboxesInCell).map((mailbox, index) => ({
+	return mailboxes.map((mailbox, index) => ({
 		line,
 		email: mailbox.email,
-		name: name || mailbox.name,
+		name: fullName(at, layout) || mailbox.name,
 		// A second address may be someone else's, so it is given no powers.
 		role: (index === 0 && role) || 'member',
-		premises: plain('premises'),
+		premises: at('premises'),
 		remark:
 			index > 0
 				? 'This line has more than one address. This one is invited as a Member.'

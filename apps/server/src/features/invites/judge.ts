@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 
+import { sayAddressFault } from '@crime-watch/contract/email-slips'
 import { email as emailAddress } from '@crime-watch/contract/fields'
 import { whyNotInvite } from '@crime-watch/contract/invite-policy'
 import {
@@ -138,12 +139,7 @@ export function readRow(
 		reason
 	})
 
-	if (!email)
-		return invalid(
-			typed.email
-				? 'This is not an email address.'
-				: 'There is no email address.'
-		)
+	if (!email) return invalid(sayAddressFault(typed.email))
 	if (!knownRole)
 		return invalid('The role must be Member, Authority or Coordinator.')
 	if (name === undefined)

@@ -44,9 +44,7 @@ export function ContactRow({ row, draft, onFix }: Props): ReactNode {
 	return (
 		<Row
 			title={name || email || row.premises || 'No name or address'}
-			preview={[name && email, row.premises, `Line ${row.line}`]
-				.filter(Boolean)
-				.join(' · ')}
+			preview={[name && email, row.premises].filter(Boolean).join(' · ')}
 			onPress={settled ? undefined : onFix}
 			actions={settled ? undefined : actions}
 			tags={
@@ -59,6 +57,9 @@ export function ContactRow({ row, draft, onFix }: Props): ReactNode {
 							icon={ShieldAlert}
 						/>
 					)}
+					<Text variant='caption' tone='quiet'>
+						Line {row.line}
+					</Text>
 					{!!said && (
 						<Text
 							variant='small'

@@ -4,11 +4,9 @@ import { type ReactNode, useState } from 'react'
 import {
 	COLUMN_LABELS,
 	NO_EMAIL_COLUMN,
-	columnUse,
-	previewList
+	columnUse
 } from '@crime-watch/contract/contact-lists'
 
-import { Card } from '@/components/ui/Card'
 import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
@@ -17,11 +15,10 @@ import { Select } from '@/components/ui/field/Select'
 import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
-import { useScheme } from '@/hooks/useScheme'
-import { useWrite } from '@/hooks/useWrite'
 import { counted } from '@/utils/words'
 
 import { type Reading, reassign } from './draft'
+import { useListReader } from './useListReader'
 
 interface Props {
 	reading: Reading
@@ -37,21 +34,20 @@ const USES = [
 export function HowItWasRead({
 	reading: {
 		body,
+		query: { sheet },
 		preview: { columns, notes }
 	},
 	busy,
 	onRead
 }: Props): ReactNode {
-	const { schemeId } = useScheme()
-	const [preview] = useWrite(previewList)
+	const readList = useListReader()
 	const [open, setOpen] = useState(false)
 	const [chosen, setChosen] = useState(columns)
-	if (columns.length === 0) return null
 	const used = columns.flatMap(({ use }) => (use ? COLUMN_LABELS[use] : []))
 	const guessed = columns.every(({ heading }) => heading === null)
 	const summary = [
 		`${guessed ? 'Guessed: ' : ''}${used.join(', ') || 'No column was recognised'}.`,
-		notes.length > 0 && `${counted(notes.length, 'part')} left out.`
+		notes.length > 0 && `${counted(notes.length, 'title line')} left out.`
 	]
 
 	const changed = chosen.some(({ use }, at) => use !== columns[at]?.use)
@@ -66,14 +62,13 @@ export function HowItWasRead({
 
 	return (
 		<>
-			<Card rows>
-				<Row
-					icon={Columns3}
-					title='How the columns were read'
-					preview={summary.filter(Boolean).join(' ')}
-					onPress={() => setOpen(true)}
-				/>
-			</Card>
+			<Row
+				icon={Columns3}
+				title='How the columns were read'
+				preview={summary.filter(Boolean).join(' ')}
+				onPress={() => setOpen(true)}
+			/>
+
 			<Sheet
 				title='How the columns were read'
 				open={open}
@@ -85,14 +80,9 @@ export function HowItWasRead({
 							disabled={busy}
 							whyNot={'email' in query ? null : NO_EMAIL_COLUMN}
 							onPress={async () =>
-								onRead({
-									body,
-									preview: await preview({
-										params: { schemeId },
-										query,
-										body
-									})
-								})
+								onRead(
+									await readList(body, { ...query, sheet })
+								)
 							}
 						/>
 					)

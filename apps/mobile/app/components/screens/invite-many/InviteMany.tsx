@@ -34,7 +34,7 @@ export function InviteMany(): ReactNode {
 		)
 	return reading ? (
 		<ListReview
-			key={reading.preview.columns.map(column => column.use).join()}
+			key={JSON.stringify(reading.query)}
 			reading={reading}
 			onRead={setReading}
 		/>

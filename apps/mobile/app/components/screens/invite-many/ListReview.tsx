@@ -3,6 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { type ReactNode, useState } from 'react'
 
 import { Page } from '@/components/layout/Page'
+import { Avatar } from '@/components/ui/Avatar'
+import { Card } from '@/components/ui/Card'
 import { Chips } from '@/components/ui/Chips'
 import { Notice } from '@/components/ui/Notice'
 import { ProgressBar } from '@/components/ui/ProgressBar'
@@ -10,15 +12,17 @@ import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 import { IconButton } from '@/components/ui/button/IconButton'
 import { PagedList } from '@/components/ui/list/PagedList'
+import { Row } from '@/components/ui/list/Row'
 
 import { useConfirm } from '@/hooks/useConfirm'
 import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
-import { counted } from '@/utils/words'
 
 import { ContactRow } from './ContactRow'
 import { FixRow } from './FixRow'
 import { HowItWasRead } from './HowItWasRead'
+import { SheetChoice } from './SheetChoice'
+import { CALL_OUTS, sayPeople, sayPowers } from './call-outs.data'
 import {
 	type DraftRow,
 	FILTER_LABELS,
@@ -36,7 +40,6 @@ interface Props {
 }
 
 const NAMED_AT_MOST = 5
-const people = (count: number): string => counted(count, 'person', 'people')
 
 export function ListReview({ reading, onRead }: Props): ReactNode {
 	const { schemeId } = useScheme()
@@ -49,23 +52,23 @@ export function ListReview({ reading, onRead }: Props): ReactNode {
 		draft.rows.filter(row => isShown(row, filter))
 	const fresh = among('new').length
 	const sent = among('sent').length
-	const broken = among('invalid').length
 	const raised = among('raised')
 	const { progress } = draft
+	const callOuts = CALL_OUTS.filter(({ filter }) => among(filter).length > 0)
+	const { columns, sheets } = reading.preview
 	const mayDiscard = useDiscardGuard(fresh > 0)
 	const filters = FILTER_LABELS.map(([value, label]) => ({
 		value,
 		label,
 		count: among(value).length
 	})).filter(({ value, count }) => count > 0 || value === shown)
-	const powers = `${people(raised.length)} will be Coordinator or Authority`
 
 	async function send(): Promise<void> {
 		const named = raised.slice(0, NAMED_AT_MOST).map(row => row.email)
 		const agreed =
 			raised.length === 0 ||
 			(await confirm({
-				title: powers,
+				title: sayPowers(raised.length),
 				message: `${named.join(', ')}${raised.length > named.length ? ' and others' : ''} will be able to see and do more than Members.`,
 				action: 'Send invitations'
 			}))
@@ -74,7 +77,7 @@ export function ListReview({ reading, onRead }: Props): ReactNode {
 
 	const footer = progress ? (
 		<>
-			<Text aria-live='polite'>{`Inviting: ${progress.done.toLocaleString('en-GB')} of ${people(progress.total)} done`}</Text>
+			<Text aria-live='polite'>{`Inviting: ${progress.done.toLocaleString('en-GB')} of ${sayPeople(progress.total)} done`}</Text>
 			<ProgressBar
 				label='Sending invitations'
 				percent={Math.round((100 * progress.done) / progress.total)}
@@ -87,7 +90,7 @@ export function ListReview({ reading, onRead }: Props): ReactNode {
 		/>
 	) : (
 		<Button
-			label={`Invite ${people(fresh)}`}
+			label={`Invite ${sayPeople(fresh)}`}
 			whyNot={
 				fresh === 0 ? 'Nobody on this list can be invited yet.' : null
 			}
@@ -126,39 +129,44 @@ export function ListReview({ reading, onRead }: Props): ReactNode {
 						{sent > 0 && (
 							<Notice
 								tone='success'
-								title={`${people(sent)} invited`}
+								title={`${sayPeople(sent)} invited`}
 							>
 								Invitations shows each code, and whether its
 								email has gone.
 							</Notice>
 						)}
-						{raised.length > 0 && (
-							<Notice
-								tone='warning'
-								action={{
-									label: 'Show them',
-									onPress: () => setShown('raised')
-								}}
-							>
-								{`${powers}.`}
-							</Notice>
+						{(callOuts.length > 0 || columns.length > 0) && (
+							<Card rows>
+								{callOuts.map(({ filter, icon, tone, say }) => (
+									<Row
+										key={filter}
+										avatar={
+											<Avatar icon={icon} tone={tone} />
+										}
+										title={say(among(filter).length)}
+										onPress={() => setShown(filter)}
+									/>
+								))}
+								{sheets.length > 1 && (
+									<SheetChoice
+										reading={reading}
+										busy={draft.busy}
+										mayLeave={async () =>
+											!draft.edited ||
+											(await mayDiscard())
+										}
+										onRead={onRead}
+									/>
+								)}
+								{columns.length > 0 && (
+									<HowItWasRead
+										reading={reading}
+										busy={draft.busy}
+										onRead={onRead}
+									/>
+								)}
+							</Card>
 						)}
-						{broken > 0 && (
-							<Notice
-								tone='danger'
-								action={{
-									label: 'Show what to fix',
-									onPress: () => setShown('invalid')
-								}}
-							>
-								{`${counted(broken, 'row')} will be left out unless fixed.`}
-							</Notice>
-						)}
-						<HowItWasRead
-							reading={reading}
-							busy={draft.busy}
-							onRead={onRead}
-						/>
 						<Chips
 							label='Rows'
 							options={filters}

@@ -1,10 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up'
 import { type ReactNode, useState } from 'react'
 
-import {
-	LIST_TOO_LARGE,
-	previewList
-} from '@crime-watch/contract/contact-lists'
+import { LIST_TOO_LARGE } from '@crime-watch/contract/contact-lists'
 import { INVITE_LIMITS } from '@crime-watch/contract/invites'
 
 import { Page } from '@/components/layout/Page'
@@ -13,13 +10,12 @@ import { Section } from '@/components/ui/Section'
 import { Button } from '@/components/ui/button/Button'
 import { Input } from '@/components/ui/field/Input'
 
-import { useScheme } from '@/hooks/useScheme'
-import { useWrite } from '@/hooks/useWrite'
 import { pickDocument } from '@/services/files/pick.service'
 import { counted, sayError } from '@/utils/words'
 
 import type { Reading } from './draft'
 import { useDiscardGuard } from './useDiscardGuard'
+import { useListReader } from './useListReader'
 
 interface Props {
 	title: string
@@ -29,8 +25,7 @@ interface Props {
 }
 
 export function ListSource({ title, text, onText, onRead }: Props): ReactNode {
-	const { schemeId } = useScheme()
-	const [preview] = useWrite(previewList)
+	const readList = useListReader()
 	const [failure, setFailure] = useState<string | null>(null)
 	useDiscardGuard(text.trim() !== '')
 
@@ -43,10 +38,7 @@ export function ListSource({ title, text, onText, onRead }: Props): ReactNode {
 			if (body === undefined) return
 			if (body.length > INVITE_LIMITS.bytes)
 				throw new Error(LIST_TOO_LARGE)
-			onRead({
-				body,
-				preview: await preview({ params: { schemeId }, body })
-			})
+			onRead(await readList(body))
 		} catch (error) {
 			setFailure(sayError(error))
 		}

@@ -1,5 +1,6 @@
 import type {
 	ColumnUse,
+	ListChoices,
 	ListColumn,
 	ListPreview,
 	PreviewRow
@@ -11,6 +12,7 @@ import type { Wash } from '@/components/ui/wash.data'
 /** A list as it was given, and what the server made of it. */
 export interface Reading {
 	body: string | Uint8Array
+	query: ListChoices
 	preview: ListPreview
 }
 
@@ -50,12 +52,12 @@ export type Shown = DraftRow['outcome'] | 'all' | 'raised' | 'remarked'
 
 export const FILTER_LABELS: [Shown, string][] = [
 	['all', 'All'],
-	['raised', 'Coordinator or Authority'],
-	['remarked', 'Worth a look'],
 	...Object.entries(OUTCOMES).map(([outcome, { label }]): [Shown, string] => [
 		outcome as Shown,
 		label
-	])
+	]),
+	['raised', 'Coordinator or Authority'],
+	['remarked', 'Worth a look']
 ]
 
 export function isShown(row: DraftRow, shown: Shown): boolean {

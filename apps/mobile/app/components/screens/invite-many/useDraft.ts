@@ -14,6 +14,8 @@ export interface Draft {
 	rows: DraftRow[]
 	/** While a change is being judged or the list is being sent, it takes no other. */
 	busy: boolean
+	/** Whether a row has been fixed or dropped. */
+	edited: boolean
 	progress: { done: number; total: number } | null
 	change: (id: string, changes: Partial<DraftRow>) => Promise<void>
 	send: () => Promise<void>
@@ -38,6 +40,7 @@ export function useDraft(items: PreviewRow[]): Draft {
 	const [check, checking] = useWrite(checkRows)
 	const [invite] = useWrite(inviteInBulk)
 	const [progress, setProgress] = useState<Draft['progress']>(null)
+	const [edited, setEdited] = useState(false)
 	const [rows, setRows] = useState<DraftRow[]>(() =>
 		items.map((row, index) => ({ ...row, id: String(index) }))
 	)
@@ -55,6 +58,7 @@ export function useDraft(items: PreviewRow[]): Draft {
 		)
 		const reply = await check({ params, body: { items: open.map(toSend) } })
 		setRows(answered(changed, open, reply.items))
+		setEdited(true)
 	}
 
 	async function send(): Promise<void> {
@@ -81,5 +85,12 @@ export function useDraft(items: PreviewRow[]): Draft {
 		}
 	}
 
-	return { rows, busy: checking.busy || !!progress, progress, change, send }
+	return {
+		rows,
+		busy: checking.busy || !!progress,
+		edited,
+		progress,
+		change,
+		send
+	}
 }
