@@ -19,6 +19,7 @@ import { waiting } from './waiting.ts'
 export { type Batch, type Outcome, inviteAcross, inviteMany } from './invite.ts'
 export { type Inviter, loadInviter } from './inviter.ts'
 export { type Verdict, judgeRows } from './judge.ts'
+export { WAYS_ON } from './landing.ts'
 export { type PendingInvite, pendingInvites } from './queries.ts'
 export { invitesWithCodes } from './reads.ts'
 

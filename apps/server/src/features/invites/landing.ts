@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify'
 import { ADDRESS_NEEDED } from '@crime-watch/contract/invite-replies'
 import { sayCode, tidyCode } from '@crime-watch/contract/invites'
 import { sayDay } from '@crime-watch/contract/london'
-import { ROLE_MEANINGS } from '@crime-watch/contract/roles'
+import { ROLE_LABELS, ROLE_MEANINGS } from '@crime-watch/contract/roles'
 
 import type { Server } from '#access/feature'
 import { Refusal } from '#access/refusal'
@@ -11,16 +11,18 @@ import { type Page, sendPage } from '#platform/pages/page'
 
 import { joinPath } from './codes.ts'
 import type { FullInvitation } from './invitations.ts'
-import { sayOffer } from './letter.ts'
+import { sayCredentials, sayOffer } from './letter.ts'
 import { type Held, lookUpCode } from './look-up.ts'
 import { sentWith } from './together.ts'
 
-const WAYS_ON = `<a class="button" href="crimewatch://app<%= it.path %>">Open the app</a>
-<a class="button outline" href="/app<%= it.path %>">Carry on in the browser</a>`
+/** The browser comes first: where the app is installed, the link usually opens it and never gets here. */
+export const WAYS_ON = `<a class="button" href="/app<%= it.path %>">Carry on in the browser</a>
+<a class="button outline" href="crimewatch://app<%= it.path %>">Open the app, if you have it</a>`
 
 const INVITATION = `<h1>Join <%= it.schemeName %></h1>
 <div class="card">
-<p><strong><%= it.inviterName %></strong><% if (it.badge) { %> (<%= it.badge %>)<% } %> has invited you to join <%= it.offer %>.</p>
+<p><strong><%= it.inviterName %></strong> has invited you to join <%= it.offer %>.</p>
+<% if (it.credentials) { %><p><%= it.credentials %></p><% } %>
 <p class="quiet"><%= it.meaning %></p>
 <% if (it.others.length) { %><p>You can join these at the same time: <%= it.others.join(', ') %>.</p><% } %>
 <% if (it.note) { %><p class="typed">“<%= it.note %>”</p><% } %>
@@ -45,10 +47,10 @@ function invitationPage(
 		template: INVITATION,
 		data: {
 			...invite,
-			badge: invite.inviterBadge?.label,
+			credentials: sayCredentials(invite),
 			others: others.map(other => other.schemeName),
 			offer: sayOffer(invite),
-			meaning: ROLE_MEANINGS[invite.role],
+			meaning: `${ROLE_LABELS[invite.role]}: ${ROLE_MEANINGS[invite.role]}`,
 			lastDay: sayDay(invite.expiresAt),
 			code: sayCode(code),
 			path: joinPath(code, proven ? proof : undefined)

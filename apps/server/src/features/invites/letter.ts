@@ -1,5 +1,6 @@
 import { sayCode } from '@crime-watch/contract/invites'
 import { sayDay } from '@crime-watch/contract/london'
+import { isUnverified } from '@crime-watch/contract/people'
 import { aRole } from '@crime-watch/contract/roles'
 
 import type { Server } from '#access/feature'
@@ -21,6 +22,18 @@ export function sayOffer({
 	return `${schemeName} in ${town} as ${aRole(role)}${premises ? `, for ${premises}` : ''}`
 }
 
+/** A sentence of its own, since a badge in brackets could be typed into a name. */
+export function sayCredentials({
+	inviterName: displayName,
+	inviterBadge: badge
+}: FullInvitation): string | undefined {
+	if (isUnverified({ displayName, badge }))
+		return 'Crime Watch has not confirmed that they work for the police or a council.'
+	return badge
+		? `They hold a Crime Watch badge for ${badge.label}.`
+		: undefined
+}
+
 /** One email, for one or more invitations from one person to one address. */
 export function invitationLetter(
 	{ config, keys }: Server,
@@ -28,44 +41,40 @@ export function invitationLetter(
 	reminder: boolean
 ): Letter {
 	const [first, ...others] = enclosed
-	const { inviterName, inviterBadge, name } = first
+	const { inviterName, name } = first
 	const codeOf = (invite: FullInvitation): string =>
 		openCode(keys, invite.sealedCode)
-	const what =
-		others.length > 0 ? `${enclosed.length} schemes` : first.schemeName
-	const who = inviterBadge
-		? `${inviterName} (${inviterBadge.label})`
-		: inviterName
+	const several = others.length > 0
+	const what = several ? `${enclosed.length} schemes` : first.schemeName
 	const lastDay = sayDay(first.expiresAt)
 
-	const offer =
-		others.length > 0
-			? [
-					`${who} has invited you to join these schemes:`,
-					enclosed
-						.map(
-							invite =>
-								`${sayOffer(invite)}: code ${sayCode(codeOf(invite))}`
-						)
-						.join('\n'),
-					`Use the button before ${lastDay} to accept them together. Or enter one code in the Crime Watch app, and the rest will be waiting once you have confirmed this address.`
-				]
-			: [
-					`${who} has invited you to join ${sayOffer(first)}.`,
-					`Use the button, or enter the code in the Crime Watch app. It works once, until ${lastDay}.`
-				]
+	const offer = several
+		? [
+				`${inviterName} has invited you to join the schemes below.`,
+				sayCredentials(first),
+				...enclosed.map(
+					invite =>
+						`${sayOffer(invite)}.\nCode ${sayCode(codeOf(invite))}`
+				)
+			]
+		: [
+				`${inviterName} has invited you to join ${sayOffer(first)}.`,
+				sayCredentials(first)
+			]
 	return {
 		to: first.email,
 		subject: `${reminder ? 'Reminder: ' : ''}${inviterName} has invited you to join ${what}`,
 		heading: `Join ${what}`,
-		paragraphs: [...(name ? [`Hello ${name},`] : []), ...offer],
+		paragraphs: [name && `Hello ${name},`, ...offer].flatMap(
+			text => text || []
+		),
 		quote: first.note ?? undefined,
-		code: codeOf(first),
+		instruction: several
+			? `Open the invitations before ${lastDay} to accept them together. Or enter one code in the Crime Watch app, and the rest will be waiting once you have confirmed this address.`
+			: `Open the invitation, or enter this code in the Crime Watch app. It works once, until ${lastDay}.`,
+		code: several ? undefined : sayCode(codeOf(first)),
 		action: {
-			label:
-				others.length > 0
-					? 'See the invitations'
-					: 'See the invitation',
+			label: several ? 'Open the invitations' : 'Open the invitation',
 			url: joinLink(config, codeOf(first), proofOf(keys, first))
 		},
 		footer: 'Crime Watch is where businesses, police and councils work together against local crime. This link is for you alone, so do not forward it. If you were not expecting this, you can ignore it.',

@@ -8,9 +8,11 @@ import {
 	resendInvite,
 	revokeInvite
 } from '@crime-watch/contract/invite-follow-up'
+import { readCode } from '@crime-watch/contract/invite-replies'
 import { inviteInBulk } from '@crime-watch/contract/invites'
 
 import { write } from '#access/write'
+import { createLog } from '#platform/log'
 import { castOf, enrol, newPerson } from '#test/cast'
 import { inviteSteps, proofIn } from '#test/invites'
 import { startTestServer } from '#test/server'
@@ -19,12 +21,19 @@ import { inviteAcross, loadInviter } from './index.ts'
 
 const received: { to: string; mail: ParsedMail }[] = []
 const busy = new Set<string>()
+let suspended = false
 const refusal = (responseCode: number, message: string) =>
 	Object.assign(new Error(message), { responseCode })
 
 const smtp = new SMTPServer({
 	disabledCommands: ['AUTH', 'STARTTLS'],
 	closeTimeout: 1,
+	onMailFrom: (_from, _, done) =>
+		done(
+			suspended
+				? refusal(550, 'Account watch-ops is suspended')
+				: undefined
+		),
 	onRcptTo({ address }, _, done) {
 		if (address.startsWith('nobody'))
 			return done(refusal(550, 'No such mailbox'))
@@ -39,6 +48,8 @@ const smtp = new SMTPServer({
 			return done(
 				refusal(554, `Blocked link ?proof=${proofIn(mail.text)}`)
 			)
+		if (to.startsWith('deferred'))
+			return done(refusal(451, `Checking ${/https:\S+/.exec(mail.text)}`))
 		received.push({ to, mail })
 		done()
 	}
@@ -46,9 +57,13 @@ const smtp = new SMTPServer({
 await new Promise<void>(listening => smtp.listen(0, '127.0.0.1', listening))
 afterAll(() => new Promise<void>(closed => smtp.close(closed)))
 
-const t = await startTestServer({
-	SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`
-})
+const logged: string[] = []
+const t = await startTestServer(
+	{
+		SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`
+	},
+	{ log: createLog('debug', { write: line => logged.push(line) }) }
+)
 const { address, invite, join, reread, sweep } = inviteSteps(t)
 
 async function inbox(email: string) {
@@ -74,6 +89,22 @@ test('the email says who invited them to what, and typed text adds no header or 
 	for (const part of [mail.text, mail.html])
 		expect(part).toMatch(new RegExp(`as an Authority[^]*${sent.code}`))
 	expect((await reread(cast, sent)).state).toBe('sent')
+	const copied = String(mail.html).replace(/<[^>]*>/g, ' ')
+	expect(readCode(copied)?.code, 'pasted whole').toBe(sent.code)
+})
+
+test('trouble with the operator’s mail account delays the mail, and is not quoted to the inviter', async () => {
+	const cast = await castOf(t)
+	suspended = true
+	const sent = await invite(cast)
+	await sweep()
+	suspended = false
+	const { state, stateReason } = await reread(cast, sent)
+	expect(state).toBe('waiting')
+	expect(stateReason).toContain('could not use its mail server')
+	expect(stateReason).not.toContain('watch-ops')
+	await t.advance({ minutes: 2 })
+	expect(await inbox(sent.email)).toHaveLength(1)
 })
 
 test('a refusal for good shows its reason, never the proof, and a correction puts it right', async () => {
@@ -116,6 +147,20 @@ test('a temporary failure is tried again later', async () => {
 	expect(await inbox(email), 'before the pause is over').toHaveLength(0)
 	await t.advance({ minutes: 2 })
 	expect(await inbox(email)).toHaveLength(1)
+})
+
+test('a link that the mail server quotes stays out of the log', async () => {
+	const cast = await castOf(t)
+	const sent = await invite(cast, { email: 'deferred@example.com' })
+	await sweep()
+	expect((await reread(cast, sent)).stateReason).toContain(
+		`/join/${sent.code}?proof=…`
+	)
+	expect(logged.join()).toContain('put off an invitation')
+	expect(logged.join()).not.toContain(sent.code)
+	await t.call(cast.coordinator, revokeInvite, {
+		params: { ...cast.params, inviteId: sent.id }
+	})
 })
 
 test('only the latest code of an open invitation is sent', async () => {
@@ -267,7 +312,7 @@ test('invitations to several schemes share one email', async () => {
 		{
 			subject: 'Cora Dunn has invited you to join 2 schemes',
 			text: expect.stringMatching(
-				/Harbour Pubs.*code.*\nRiverside Shops.*code/
+				/Harbour Pubs.*\nCode .*\n\nRiverside Shops.*\nCode /
 			)
 		}
 	])

@@ -26,10 +26,11 @@ interface Envelope {
 
 const INVITE_MAIL: Queue<Envelope> = {
 	name: 'invite-mail',
-	retries: 10,
 	givesWay: true
 }
 const REASON_LENGTH = 300
+const MAIL_IS_DOWN =
+	'Crime Watch could not use its mail server. If this goes on, tell whoever runs it.'
 
 type Mailable = Pick<
 	StoredInvite,
@@ -113,9 +114,11 @@ export const sendInviteMail = job(
 		} catch (error) {
 			if (!(error instanceof MailError)) throw error
 			// A spam filter may quote the link that it refused, and the inviter reads this.
-			const mailReason = error.message
-				.replace(new RegExp(proofOf(keys, first), 'gi'), '…')
-				.slice(0, REASON_LENGTH)
+			const mailReason = error.aboutLetter
+				? `The mail server said: ${error.message}`
+						.replace(new RegExp(proofOf(keys, first), 'gi'), '…')
+						.slice(0, REASON_LENGTH)
+				: MAIL_IS_DOWN
 			const givenUp = error.permanent || last
 			await record(
 				server,
@@ -123,7 +126,10 @@ export const sendInviteMail = job(
 				givenUp ? { mailReason, delivery: 'failed' } : { mailReason }
 			)
 			if (givenUp) return
-			throw error
+			// Such a quotation must not reach the log either.
+			throw error.aboutLetter
+				? new Error('The mail server put off an invitation')
+				: error
 		}
 		await record(server, wanted, {
 			delivery: config.smtpUrl ? 'sent' : 'filed',

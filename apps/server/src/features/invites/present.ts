@@ -28,7 +28,9 @@ function whyNotEmailed(
 		return 'They have asked for no more email from this scheme.'
 	if (delivery === 'unverified' && config.smtpUrl)
 		return 'The sender has not yet confirmed their own email address. Share the code instead.'
-	return 'No mail server was set up. Share the code instead.'
+	return config.isPrivate && delivery !== 'unverified'
+		? 'No mail server is set up. Share the code, or look for its link in the terminal where this server runs.'
+		: 'No mail server was set up. Share the code instead.'
 }
 
 export function stateReason(
@@ -39,12 +41,9 @@ export function stateReason(
 		case 'waiting':
 			if (row.delivery === 'held')
 				return 'The day’s allowance of email is used up, so this waits its turn on a later day. The code works now.'
-			return (
-				row.mailReason &&
-				`It will be tried again. The mail server said: ${row.mailReason}`
-			)
+			return row.mailReason && `It will be tried again. ${row.mailReason}`
 		case 'undelivered':
-			return `The mail server said: ${row.mailReason}`
+			return row.mailReason
 		case 'not_emailed':
 			return whyNotEmailed(server, row)
 		case 'revoked':

@@ -17,6 +17,7 @@ import { createPremises, getPremises } from '@crime-watch/contract/premises'
 import { createPreset, updatePreset } from '@crime-watch/contract/presets'
 
 import { createLog } from '#platform/log'
+import { provenPerson } from '#test/badges'
 import { castOf, editMembership, enrol, newPerson } from '#test/cast'
 import { inviteSteps, proofIn } from '#test/invites'
 import { startTestServer } from '#test/server'
@@ -385,4 +386,21 @@ describe('guessing', () => {
 		expect(everything).not.toContain(sent.code)
 		expect(everything).not.toContain(proof)
 	})
+})
+
+test('a name cannot pass for a badge, in the email or on the landing page', async () => {
+	const cast = await castOf(t)
+	async function shownFor(domain: string, name: string) {
+		const inviter = await provenPerson(t, domain, name)
+		await enrol(t, cast.schemeId, inviter, 'coordinator')
+		const { email, code } = await invite(cast, {}, inviter)
+		const [mail] = await t.mailTo(email)
+		return [mail?.text, (await t.app.http.inject(`/join/${code}`)).body]
+	}
+	for (const text of await shownFor('kent.police.uk', 'Jo'))
+		expect(text).toContain('badge for Kent Police')
+	for (const text of await shownFor('example.com', 'Jo (Kent Police)')) {
+		expect(text).toContain('has not confirmed')
+		expect(text).not.toContain('badge')
+	}
 })

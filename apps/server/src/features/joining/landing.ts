@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify'
 import { sayPlace } from '@crime-watch/contract/schemes'
 
 import type { Server } from '#access/feature'
+import { WAYS_ON } from '#features/invites'
 import { type Page, sendPage } from '#platform/pages/page'
 
 import { DEAD_LINK, askPath, findLinkedScheme } from './tokens.ts'
@@ -13,8 +14,7 @@ const TEMPLATE = `<h1>Ask to join <%= it.name %></h1>
 <p>Members use Crime Watch to warn each other and work with the police.</p>
 <p class="quiet">Give your name, your premises and your email address. Someone who runs the scheme will then check your request.</p>
 </div>
-<a class="button" href="crimewatch://app<%= it.path %>">Open the app</a>
-<a class="button outline" href="/app<%= it.path %>">Carry on in the browser</a>`
+${WAYS_ON}`
 
 const NO_LINK: Page = {
 	title: 'This link does not work',

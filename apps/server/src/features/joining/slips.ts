@@ -10,6 +10,13 @@ const PER_PAGE = 4
 const HEIGHT = (A4.height - 2 * MARGIN) / PER_PAGE
 const QR_SIDE = 120
 
+/** Geist would draw a box for each letter of another script. */
+function printable(text: string | null): string | undefined {
+	return text
+		?.replace(/[^\p{ASCII}\p{P}\p{sc=Latin}\p{sc=Cyrillic}]/gu, '')
+		.trim()
+}
+
 function drawSlip(
 	{ doc, write, drawQr }: Paper,
 	top: number,
@@ -24,7 +31,8 @@ function drawSlip(
 		height
 	})
 	const quiet = { size: 10, colour: INKS.quiet }
-	const addressee = [name, premises].filter(Boolean).join(', ') || email
+	const addressee =
+		[name, premises].map(printable).filter(Boolean).join(', ') || email
 
 	write(`For ${addressee}`, row(14, 20), {
 		size: 12,

@@ -9,6 +9,8 @@ export interface Letter {
 	paragraphs: string[]
 	/** Somebody's own words, set apart from ours. */
 	quote?: string
+	/** What to do with the code or the button. */
+	instruction?: string
 	code?: string
 	action?: { label: string; url: string }
 	footer?: string
@@ -17,6 +19,9 @@ export interface Letter {
 
 const { light, dark } = PALETTES
 const FONT = `Geist,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif`
+
+const lines = (variable: string): string =>
+	`<% for (const [at, line] of ${variable}.split('\\n').entries()) { %><% if (at) { %><br><% } %><%= line %><% } %>`
 
 // Tables and inline styles, because many mail programs understand nothing else.
 const TEMPLATE = `<!doctype html>
@@ -43,10 +48,13 @@ const TEMPLATE = `<!doctype html>
 <tr><td class="card" style="padding:24px 24px 8px;border-radius:0 0 ${SHAPE.cornerLarge}px ${SHAPE.cornerLarge}px;background:${light.card};color:${light.ink}">
 <h1 style="margin:0 0 16px;font-size:24px;line-height:1.25"><%= it.heading %></h1>
 <% for (const paragraph of it.paragraphs) { %>
-<p style="margin:0 0 16px;white-space:pre-line"><%= paragraph %></p>
+<p style="margin:0 0 16px">${lines('paragraph')}</p>
 <% } %>
 <% if (it.quote) { %>
-<blockquote style="margin:0 0 16px;padding:4px 16px;border-left:4px solid ${light.highlight};white-space:pre-line"><%= it.quote %></blockquote>
+<blockquote style="margin:0 0 16px;padding:4px 16px;border-left:4px solid ${light.highlight}">${lines('it.quote')}</blockquote>
+<% } %>
+<% if (it.instruction) { %>
+<p style="margin:0 0 16px"><%= it.instruction %></p>
 <% } %>
 <% if (it.code) { %>
 <p class="inset" style="margin:0 0 16px;padding:16px 8px;border-radius:${SHAPE.corner}px;background:${light.page};font-size:28px;font-weight:700;letter-spacing:4px;text-align:center"><%= it.code %></p>
@@ -78,6 +86,7 @@ export function letterAsText(letter: Letter): string {
 		letter.heading,
 		...letter.paragraphs,
 		letter.quote?.replace(/^/gm, '> '),
+		letter.instruction,
 		letter.code,
 		action && `${action.label}:\n${action.url}`,
 		letter.footer,

@@ -12,10 +12,13 @@ export type { Letter }
 export class MailError extends Error {
 	/** The recipient or the message was refused for good: do not try again. */
 	readonly permanent: boolean
+	/** Otherwise the fault is the operator's, and the message may name their hosts or account. */
+	readonly aboutLetter: boolean
 
-	constructor(message: string, permanent: boolean) {
+	constructor(message: string, permanent: boolean, aboutLetter = permanent) {
 		super(message)
 		this.permanent = permanent
+		this.aboutLetter = aboutLetter
 	}
 }
 
@@ -57,7 +60,8 @@ function toMailError(failure: SmtpFailure): MailError {
 	const aboutThisLetter = command === 'RCPT TO' || command === 'DATA'
 	return new MailError(
 		oneLine(response ?? failure.message),
-		aboutThisLetter && responseCode >= 500
+		aboutThisLetter && responseCode >= 500,
+		aboutThisLetter
 	)
 }
 
