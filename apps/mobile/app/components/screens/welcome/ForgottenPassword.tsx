@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
 
 import { askForReset } from '@crime-watch/contract/account'
 
-import { EntryPage } from '@/components/layout/EntryPage'
+import { Section } from '@/components/ui/Section'
 import { Button } from '@/components/ui/button/Button'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
@@ -34,30 +35,36 @@ export function ForgottenPassword({
 		}
 	})
 	return (
-		<EntryPage
+		<Section
 			title='Reset your password'
-			intro={
+			hint={
 				sentTo
 					? `If ${sentTo} has an account, a code is on its way there.`
 					: 'Enter your address to get a code by email.'
 			}
 		>
-			{sentTo ? (
-				<ResetForm email={sentTo} onDone={onLeave} />
-			) : (
-				<>
-					<TextField
-						form={form}
-						name='email'
-						label='Email address'
-						kind='email'
-						onChangeText={email => onDraft({ email })}
-						submits
-					/>
-					<SubmitButton form={form} label='Send code' />
-				</>
-			)}
-			<Button variant='quiet' label='Back to sign in' onPress={onLeave} />
-		</EntryPage>
+			<View className='gap-4'>
+				{sentTo ? (
+					<ResetForm email={sentTo} onDone={onLeave} />
+				) : (
+					<>
+						<TextField
+							form={form}
+							name='email'
+							label='Email address'
+							kind='email'
+							onChangeText={email => onDraft({ email })}
+							submits
+						/>
+						<SubmitButton form={form} label='Send code' />
+					</>
+				)}
+				<Button
+					variant='quiet'
+					label='Back to sign in'
+					onPress={onLeave}
+				/>
+			</View>
+		</Section>
 	)
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react'
 
 import { TWO_STEP_NEEDED, signIn } from '@crime-watch/contract/auth'
 
+import { Button } from '@/components/ui/button/Button'
 import { PasswordField } from '@/components/ui/field/PasswordField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
@@ -10,6 +11,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { ApiError } from '@/services/api/api-error'
 import { enterWithPassword } from '@/services/session/entry.service'
 
+import { ForgottenPassword } from './ForgottenPassword'
 import { SecondStepForm } from './SecondStepForm'
 import type { Drafting } from './draft.types'
 
@@ -18,6 +20,7 @@ export function SignInForm({ draft, onDraft }: Drafting): ReactNode {
 		email: string
 		password: string
 	}>()
+	const [forgotten, setForgotten] = useState(false)
 	const form = useSchemaForm({
 		schema: signIn.body,
 		defaults: { email: draft.email, password: '' },
@@ -29,6 +32,17 @@ export function SignInForm({ draft, onDraft }: Drafting): ReactNode {
 				else throw error
 			})
 	})
+	if (forgotten)
+		return (
+			<ForgottenPassword
+				draft={draft}
+				onDraft={onDraft}
+				onLeave={() => {
+					form.reset({ email: draft.email, password: '' })
+					setForgotten(false)
+				}}
+			/>
+		)
 	if (firstStep)
 		return (
 			<SecondStepForm
@@ -54,6 +68,11 @@ export function SignInForm({ draft, onDraft }: Drafting): ReactNode {
 				submits
 			/>
 			<SubmitButton form={form} label='Sign in' />
+			<Button
+				variant='quiet'
+				label='Forgotten your password?'
+				onPress={() => setForgotten(true)}
+			/>
 		</>
 	)
 }

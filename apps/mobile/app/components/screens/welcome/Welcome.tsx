@@ -4,13 +4,11 @@ import { EntryPage } from '@/components/layout/EntryPage'
 import { JoinByCode } from '@/components/screens/enter-code/JoinByCode'
 import { Notice } from '@/components/ui/Notice'
 import { Tabs } from '@/components/ui/Tabs'
-import { Button } from '@/components/ui/button/Button'
 
 import { useSession } from '@/hooks/useSession'
 import type { Ending } from '@/store/session/session.slice'
 import { optionsFrom } from '@/utils/options'
 
-import { ForgottenPassword } from './ForgottenPassword'
 import { SignInForm } from './SignInForm'
 import { SignUpForm } from './SignUpForm'
 import { useDraft } from './useDraft'
@@ -31,17 +29,8 @@ const ENDINGS: Partial<Record<Ending, string>> = {
 export function Welcome(): ReactNode {
 	const { ending } = useSession()
 	const [mode, setMode] = useState<keyof typeof MODES>('signIn')
-	const [forgotten, setForgotten] = useState(false)
 	const drafting = useDraft()
 	const explanation = ending && ENDINGS[ending]
-
-	if (forgotten)
-		return (
-			<ForgottenPassword
-				{...drafting}
-				onLeave={() => setForgotten(false)}
-			/>
-		)
 
 	return (
 		<EntryPage
@@ -53,13 +42,6 @@ export function Welcome(): ReactNode {
 				<Notice tone='warning'>{explanation}</Notice>
 			)}
 			{mode === 'signIn' && <SignInForm {...drafting} />}
-			{mode === 'signIn' && (
-				<Button
-					variant='quiet'
-					label='Forgotten your password?'
-					onPress={() => setForgotten(true)}
-				/>
-			)}
 			{mode === 'signUp' && <SignUpForm {...drafting} />}
 			{mode === 'code' && <JoinByCode {...drafting} />}
 		</EntryPage>
