@@ -80,7 +80,8 @@ test('a Coordinator invites and follows up, and a newcomer joins from the email'
 
 	await button(ann, 'More for Invitations').click()
 	await button(ann, 'Choose several').click()
-	await ann.getByRole('checkbox', { name: /^Rhian Pask/ }).click()
+	await ann.getByRole('checkbox', { name: 'Choose all 2 shown' }).click()
+	await ann.getByRole('checkbox', { name: /^Dev Marchant/ }).click()
 	await checkScreen(ann, 'invitations-choosing')
 	await button(ann, 'Revoke 1 invitation').click()
 	await button(ann, 'Revoke').click()

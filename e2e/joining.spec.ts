@@ -70,6 +70,9 @@ test('a newcomer asks by the join link and is approved, and the poster and slips
 		params: { token: url.split('/').at(-1) },
 		body: { premises: 'A van' }
 	})
+	const cal = await phoneOf(stranger)
+	const asked = cal.getByText('You have asked to join Mill Shops')
+	await expect(asked).toBeVisible()
 	await open(/^Requests to join/)
 	await expect(button(ann, 'Decline Cal Moss')).toBeVisible()
 	await checkScreen(ann, 'join-requests')
@@ -84,11 +87,12 @@ test('a newcomer asks by the join link and is approved, and the poster and slips
 	await button(ann, 'Decline Cal Moss').click()
 	await button(ann, 'Decline').click()
 	await expect(ann.getByText('Nobody is waiting')).toBeVisible()
+	await expect(asked).toBeHidden()
 
 	await button(ann, 'Back').click()
 	await open(/^Invitations/)
 	await button(ann, 'More for Invitations').click()
-	await button(ann, 'Choose several').click()
+	await button(ann, 'Print slips').click()
 	await ann.getByRole('checkbox', { name: /^Dev Marchant/ }).click()
-	expect(await saved(ann, 'Print slips')).toBe('invitation-slips.pdf')
+	expect(await saved(ann, 'Print 1 slip')).toBe('invitation-slips.pdf')
 })

@@ -4,11 +4,13 @@ import { View } from 'react-native'
 
 import { EmptyState } from '@/components/ui/EmptyState'
 
+import { WaitingRequests } from '../join-ask/WaitingRequests'
 import { Entries } from '../my-schemes/Entries'
 
 export function NoScheme(): ReactNode {
 	return (
 		<View className='w-full max-w-column self-center'>
+			<WaitingRequests />
 			<EmptyState
 				icon={ShieldCheck}
 				title='You are not in a scheme yet'

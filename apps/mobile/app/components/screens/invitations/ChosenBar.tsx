@@ -16,9 +16,10 @@ import type { BulkActions } from './useBulkActions'
 interface Props {
 	ids: string[]
 	bulk: BulkActions
+	slipsOnly: boolean
 }
 
-export function ChosenBar({ ids, bulk }: Props): ReactNode {
+export function ChosenBar({ ids, bulk, slipsOnly }: Props): ReactNode {
 	const what = counted(ids.length, 'invitation')
 	const none = ids.length === 0
 	const { schemeId } = useScheme()
@@ -30,6 +31,18 @@ export function ChosenBar({ ids, bulk }: Props): ReactNode {
 			content: () =>
 				callApi(printSlips, { params: { schemeId }, body: { ids } })
 		})
+	if (slipsOnly)
+		return (
+			<Button
+				label={
+					none
+						? 'Print slips'
+						: `Print ${counted(ids.length, 'slip')}`
+				}
+				disabled={none}
+				onPress={saveSlips}
+			/>
+		)
 	return (
 		<>
 			<Text variant='label' aria-live='polite' className='text-center'>

@@ -60,6 +60,11 @@ export function InvitationRow({ invite, actions, tick }: Props): ReactNode {
 							invite.usedAt ?? invite.sentAt ?? invite.createdAt
 						)}
 					</Text>
+					{state === 'undelivered' && (
+						<Text variant='small' tone='danger' className='w-full'>
+							{invite.stateReason}
+						</Text>
+					)}
 				</>
 			}
 			onPress={() =>

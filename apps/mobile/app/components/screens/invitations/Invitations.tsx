@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban'
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MailPlus from 'lucide-react-native/icons/mail-plus'
+import Printer from 'lucide-react-native/icons/printer'
 import Send from 'lucide-react-native/icons/send'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
@@ -30,6 +31,7 @@ import type { ScreenProps } from '@/navigation/navigation.types'
 import { callApi } from '@/services/api/call-api.service'
 import { toggled } from '@/utils/options'
 
+import { ChooseAll } from './ChooseAll'
 import { ChosenBar } from './ChosenBar'
 import { CorrectAddress } from './CorrectAddress'
 import { InvitationRow } from './InvitationRow'
@@ -48,6 +50,7 @@ export function Invitations({
 	const [q, setSearch] = useState('')
 	const [shown, setShown] = useState<Shown>('all')
 	const [ticked, setTicked] = useState<string[] | null>(null)
+	const [slipsOnly, setSlipsOnly] = useState(false)
 	const [correcting, setCorrecting] = useState<Invite | null>(null)
 	const matching = { q, state: shown === 'all' ? undefined : shown }
 	const narrowed = q !== '' || shown !== 'all'
@@ -58,6 +61,10 @@ export function Invitations({
 	const { save } = useSaveFile()
 
 	const these = narrowed ? 'all that match' : 'all that are unanswered'
+	function startChoosing(slips: boolean): void {
+		setSlipsOnly(slips)
+		setTicked([])
+	}
 	const inviteList = {
 		label: 'Invite a list',
 		icon: Users,
@@ -68,7 +75,12 @@ export function Invitations({
 		{
 			label: 'Choose several',
 			icon: ListChecks,
-			onPress: () => setTicked([])
+			onPress: () => startChoosing(false)
+		},
+		{
+			label: 'Print slips',
+			icon: Printer,
+			onPress: () => startChoosing(true)
 		},
 		{
 			label: `Resend ${these}`,
@@ -113,7 +125,7 @@ export function Invitations({
 			}
 			footer={
 				ticked ? (
-					<ChosenBar ids={ticked} bulk={bulk} />
+					<ChosenBar ids={ticked} bulk={bulk} slipsOnly={slipsOnly} />
 				) : (
 					<Button
 						label='Invite someone'
@@ -129,7 +141,7 @@ export function Invitations({
 				header={
 					(narrowed || list.items.length > 0) && (
 						<>
-							{progress && (
+							{progress && !ticked && (
 								<ProgressRow
 									progress={progress}
 									onPress={() =>
@@ -154,6 +166,13 @@ export function Invitations({
 								value={shown}
 								onChange={setShown}
 							/>
+							{ticked && (
+								<ChooseAll
+									list={list}
+									ticked={ticked}
+									onChange={setTicked}
+								/>
+							)}
 						</>
 					)
 				}

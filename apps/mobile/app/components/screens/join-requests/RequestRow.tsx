@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import type { JoinRequest } from '@crime-watch/contract/joining'
+import { isUnverified } from '@crime-watch/contract/people'
 
 import { Avatar } from '@/components/ui/Avatar'
 import { Tag } from '@/components/ui/Tag'
@@ -39,6 +40,11 @@ export function RequestRow({ request, onAnswer, tick }: Props): ReactNode {
 				]
 					.filter(Boolean)
 					.join(' · ')}
+				trailing={
+					isUnverified(request) && (
+						<Tag label='Unverified' tone='warning' />
+					)
+				}
 				{...tick}
 			/>
 		)
