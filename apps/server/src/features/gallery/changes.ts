@@ -11,7 +11,6 @@ import {
 	whyNotRemoveEntry
 } from '@crime-watch/contract/gallery'
 import { may } from '@crime-watch/contract/policy'
-import { premisesKey } from '@crime-watch/contract/premises'
 
 import type { Change } from '#access/change'
 import { type Endpoint, writes } from '#access/http/endpoint'
@@ -32,15 +31,13 @@ import {
 	presentEntry
 } from './queries.ts'
 import { endShares } from './share-ends.ts'
+import { venueColumns } from './venues.ts'
 
 /** Folding spells out ligatures, and a key must still fit in its index. */
 const KEY_LENGTH = 800
 
 function columnsOf(fields: EntryFields) {
 	const { kind, name, alias, reason, banStart, banEnd } = fields
-	const venues = new Map(
-		fields.venues.map(venue => [premisesKey(venue), venue])
-	)
 	return {
 		kind,
 		name,
@@ -50,8 +47,7 @@ function columnsOf(fields: EntryFields) {
 			KEY_LENGTH
 		),
 		reason,
-		venues: [...venues.values()],
-		venueKeys: [...venues.keys()],
+		...venueColumns(fields.venues),
 		banStart,
 		banEnd
 	}

@@ -11,7 +11,7 @@ import {
 	removeEntry
 } from '@crime-watch/contract/gallery'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
-import { createPremises } from '@crime-watch/contract/premises'
+import { createPremises, editPremises } from '@crime-watch/contract/premises'
 import { editScheme } from '@crime-watch/contract/schemes'
 
 import { scopeOf } from '#access/standing'
@@ -244,6 +244,39 @@ test('the venue filter finds bans that name it and bans from everywhere', async 
 	expect(await names(member, params, { q: '%' })).toEqual(['Ben'])
 	expect((await t.call(member, listGalleryVenues, { params })).items).toEqual(
 		['Bus station', 'Café Noor', 'The "Ship", Quay']
+	)
+})
+
+test('a ban follows a premises to its new name, in that scheme alone', async () => {
+	const { params, schemeId, coordinator, member } = await castOf(t)
+	const elsewhere = await castOf(t)
+	const venues = ['the ship', 'Bus station']
+	const { id: premisesId } = await t.call(coordinator, createPremises, {
+		params,
+		body: { name: 'The Ship' }
+	})
+	const ours = await addEntry(t, coordinator, schemeId, { venues })
+	const theirs = await addEntry(
+		t,
+		elsewhere.coordinator,
+		elsewhere.schemeId,
+		{ venues }
+	)
+
+	await t.call(coordinator, editPremises, {
+		params: { ...params, premisesId },
+		body: { name: 'The Anchor' }
+	})
+
+	expect(await names(member, params, { venue: 'The Anchor' })).toEqual([
+		ours.name
+	])
+	expect((await t.call(member, openEntry, ours)).venues).toEqual([
+		'The Anchor',
+		'Bus station'
+	])
+	expect((await t.call(elsewhere.member, openEntry, theirs)).venues).toEqual(
+		venues
 	)
 })
 

@@ -7,6 +7,7 @@ import { search } from './search.ts'
 import { reactions } from './share-ends.ts'
 import { sharing } from './sharing.ts'
 import { daily } from './sweeps.ts'
+import { followRename } from './venues.ts'
 
 export {
 	ENTRY_ORDER,
@@ -24,7 +25,7 @@ export {
 
 export const feature: Feature = {
 	endpoints: [...reads, ...changes, ...search, ...sharing],
-	reactions,
+	reactions: [...reactions, followRename],
 	attachments: [
 		{ itemType: ITEM_TYPE, visible: entryById, outlivesUploader: true }
 	],
