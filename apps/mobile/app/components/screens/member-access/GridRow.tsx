@@ -14,7 +14,7 @@ import { cn } from '@/utils/cn'
 import { sayPermissions, sayPosition } from '../members/describe-member'
 import { PERMISSION_ICONS } from './permission-icons.data'
 
-export const CELL = 'w-7 items-center lg:w-24'
+export const CELL = 'w-6 items-center lg:w-24'
 
 export function GridRow({ member }: { member: Member }): ReactNode {
 	const stack = useStack()

@@ -1,7 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round'
 import { type ReactNode, useState } from 'react'
 
-import { countMembers } from '@crime-watch/contract/members'
 import type { Permission } from '@crime-watch/contract/roles'
 
 import { Page } from '@/components/layout/Page'
@@ -9,19 +8,16 @@ import { Chips } from '@/components/ui/Chips'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { PagedList } from '@/components/ui/list/PagedList'
 
-import { useRead } from '@/hooks/useRead'
-import { useScheme } from '@/hooks/useScheme'
-
 import { PERMISSION_OPTIONS } from '../members/describe-member'
+import { useCounts } from '../members/useCounts'
 import { useDirectory } from '../members/useDirectory'
 import { GridKey } from './GridKey'
 import { GridRow } from './GridRow'
 
 export function PermissionGrid(): ReactNode {
-	const { schemeId } = useScheme()
 	const [q, setQ] = useState('')
 	const [held, setHeld] = useState<Permission | 'any'>('any')
-	const counts = useRead(countMembers, { params: { schemeId } }).data
+	const counts = useCounts({ q })
 	const list = useDirectory({
 		q,
 		permission: held === 'any' ? undefined : held

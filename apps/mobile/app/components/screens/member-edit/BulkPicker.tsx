@@ -38,7 +38,11 @@ export function BulkPicker({
 }: Props): ReactNode {
 	const { holder } = useScheme()
 	const [q, setQ] = useState('')
-	const list = useDirectory({ ...filter, q: q || filter.q })
+	// One page holds as many as can be ticked, so that "Tick all" misses nobody.
+	const list = useDirectory(
+		{ ...filter, q: q || filter.q },
+		MEMBER_LIMITS.bulk
+	)
 	const ids = new Set(chosen.map(member => member.id))
 
 	function whyNotPick(member: Member): string | null {
@@ -50,6 +54,11 @@ export function BulkPicker({
 	)
 	const full = chosen.length >= MEMBER_LIMITS.bulk
 	const canAdd = unticked.length > 0 && !full
+	const ticks = Math.min(unticked.length, MEMBER_LIMITS.bulk - chosen.length)
+	const tickLabel =
+		list.hasMore || ticks < unticked.length
+			? `Tick the first ${ticks}`
+			: 'Tick all'
 
 	return (
 		<Sheet
@@ -78,7 +87,8 @@ export function BulkPicker({
 						<Button
 							variant='quiet'
 							className='-my-2 self-end'
-							label={canAdd ? 'Tick all' : 'Untick all'}
+							label={canAdd ? tickLabel : 'Untick all'}
+							disabled={!list.isCurrent}
 							onPress={() =>
 								onChange(
 									canAdd
@@ -96,7 +106,11 @@ export function BulkPicker({
 					<TickRow
 						avatar={<PersonAvatar person={member} size='small' />}
 						label={member.displayName}
-						hint={sayWho(member)}
+						hint={
+							member.status === 'suspended'
+								? `Suspended · ${sayWho(member)}`
+								: sayWho(member)
+						}
 						checked={ids.has(member.id)}
 						whyNot={
 							whyNotPick(member) ??

@@ -7,9 +7,15 @@ import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { FormSheet } from '@/components/ui/overlay/FormSheet'
 
 import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useScheme } from '@/hooks/useScheme'
 import { optionsFrom } from '@/utils/options'
 
 import type { EditSheetProps } from './edit.types'
+
+const RESETS =
+	'A new role replaces their permissions with that role’s usual ones.'
+const TWO_STEP =
+	'An Authority or Coordinator is kept out of this scheme until they turn on two-step sign-in.'
 
 export function RoleSheet({
 	who,
@@ -17,6 +23,7 @@ export function RoleSheet({
 	onApply,
 	onClose
 }: EditSheetProps): ReactNode {
+	const { requireTwoStep } = useScheme().scheme
 	const form = useSchemaForm({
 		schema: memberEdit.pick({ role: true }).required(),
 		defaults: { role: member?.role },
@@ -33,7 +40,7 @@ export function RoleSheet({
 				form={form}
 				name='role'
 				label='Role'
-				hint='A new role replaces their permissions with that role’s usual ones.'
+				hint={requireTwoStep ? `${RESETS} ${TWO_STEP}` : RESETS}
 				options={optionsFrom(ROLE_LABELS, ROLE_MEANINGS).reverse()}
 			/>
 		</FormSheet>

@@ -16,12 +16,13 @@ import type { Action, Actions } from '@/components/ui/overlay/ActionCard'
 import { toast } from '@/components/ui/toast'
 
 import { type Question, useConfirm } from '@/hooks/useConfirm'
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useScheme } from '@/hooks/useScheme'
 import { asApiError } from '@/services/api/api-error'
 import { callApi } from '@/services/api/call-api.service'
 
-import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
 import { EDITS, type EditKind } from './edits.data'
+import { useLeave } from './useLeave'
 import { whyNotChangeMember } from './why-not'
 
 export interface MemberActions {
@@ -62,9 +63,20 @@ function askToRestore({
 			}
 }
 
+function sayDone(
+	{ displayName }: Member,
+	{ status, role }: MemberEdit
+): string {
+	if (status === 'removed') return `${displayName} has been removed.`
+	if (status === 'suspended')
+		return `${displayName} is suspended and has no access.`
+	return role ? `${displayName} is now ${aRole(role)}.` : 'Saved.'
+}
+
 export function useMemberActions(): MemberActions {
 	const { schemeId, holder } = useScheme()
 	const confirm = useConfirm()
+	const leave = useLeave()
 	const whyNotOffline = useNeedsConnection()
 	const [editing, setEditing] = useState<{
 		member: Member
@@ -122,9 +134,7 @@ export function useMemberActions(): MemberActions {
 					params: paramsOf(member),
 					body: { status: 'suspended' }
 				})
-				toast.success(
-					`${member.displayName} is suspended and has no access.`
-				)
+				toast.success(sayDone(member, { status: 'suspended' }))
 			}
 		}
 	}
@@ -141,7 +151,7 @@ export function useMemberActions(): MemberActions {
 			edit(member, 'role'),
 			edit(member, 'preset'),
 			edit(member, 'endDate'),
-			other && edit(member, 'remove')
+			other ? edit(member, 'remove') : { ...leave, destructive: true }
 		]
 	}
 
@@ -173,11 +183,7 @@ export function useMemberActions(): MemberActions {
 			)
 		}
 		setEditing(null)
-		toast.success(
-			change.status === 'removed'
-				? `${member.displayName} has been removed.`
-				: 'Saved.'
-		)
+		toast.success(sayDone(member, change))
 	}
 
 	function sheetFor({

@@ -1,9 +1,9 @@
 import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactNode } from 'react'
 
-import type { MemberCounts } from '@crime-watch/contract/members'
 import { listCoordinators } from '@crime-watch/contract/schemes'
 
+import { Notice } from '@/components/ui/Notice'
 import { Text } from '@/components/ui/Text'
 import { PagedList } from '@/components/ui/list/PagedList'
 
@@ -20,18 +20,11 @@ interface Props {
 	/** Drawn first, and scrolls away with the list. */
 	tabs: ReactNode
 	filters: Filters
-	counts: MemberCounts | undefined
 	q: string
 	onSearch: (text: string) => void
 }
 
-export function Directory({
-	tabs,
-	filters,
-	counts,
-	q,
-	onSearch
-}: Props): ReactNode {
+export function Directory({ tabs, filters, q, onSearch }: Props): ReactNode {
 	const { schemeId, may } = useScheme()
 	const list = useDirectory({ ...filters.query, q })
 	const { actionsFor, sheet } = useMemberActions()
@@ -53,9 +46,15 @@ export function Directory({
 						{tabs}
 						<DirectoryFilters
 							filters={filters}
-							counts={counts}
+							q={q}
 							onSearch={onSearch}
 						/>
+						{list.savedInPart && (
+							<Notice>
+								Only the start of this list is saved on this
+								device. The rest needs a connection.
+							</Notice>
+						)}
 						{soleCoordinator && (
 							<Text variant='small' tone='quiet'>
 								{coordinators.items.length === 1
@@ -69,7 +68,7 @@ export function Directory({
 					icon: UsersRound,
 					title: 'Nobody matches',
 					hint: manager
-						? 'Try part of a name, premises or email address.'
+						? 'Try part of a name, premises or email address. Invited and former members are listed apart.'
 						: 'Try part of a name or premises.',
 					action: filters.narrowed
 						? {

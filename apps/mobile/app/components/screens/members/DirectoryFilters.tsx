@@ -1,46 +1,48 @@
 import ListFilter from 'lucide-react-native/icons/list-filter'
-import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
-import type { MemberCounts } from '@crime-watch/contract/members'
 import { ROLE_LABELS } from '@crime-watch/contract/roles'
 
+import { AppliedFilters } from '@/components/ui/AppliedFilters'
 import { Chips } from '@/components/ui/Chips'
 import { SearchBox } from '@/components/ui/SearchBox'
-import { Button } from '@/components/ui/button/Button'
 import { IconButton } from '@/components/ui/button/IconButton'
 
 import { FilterSheet } from './FilterSheet'
+import { useCounts } from './useCounts'
 import type { Filters } from './useFilters'
-import { VIEWS, type ViewName } from './views.data'
+import { VIEWS, type ViewName, narrows } from './views.data'
 
 interface Props {
 	filters: Filters
-	counts: MemberCounts | undefined
+	q: string
 	onSearch: (text: string) => void
 }
 
-export function DirectoryFilters({
-	filters,
-	counts,
-	onSearch
-}: Props): ReactNode {
+export function DirectoryFilters({ filters, q, onSearch }: Props): ReactNode {
 	const { view, role, premises, choose } = filters
 	const [open, setOpen] = useState(false)
+	const totals = useCounts()
+	const counts = useCounts({ ...filters.query, q })
 	const views = (Object.keys(VIEWS) as ViewName[])
+		.filter(value => {
+			const known = counts ?? totals
+			return (
+				value === 'everyone' ||
+				value === view ||
+				(known && narrows(value, known))
+			)
+		})
 		.map(value => ({
 			value,
 			label: VIEWS[value].label,
 			count: counts && VIEWS[value].count(counts)
 		}))
-		.filter(
-			({ value, count }) =>
-				value === 'everyone' || value === view || !!count
-		)
-	const narrowing = [role && ROLE_LABELS[role], premises?.name]
-		.filter(Boolean)
-		.join(' at ')
+	const applied = [
+		role && ({ name: 'role', label: ROLE_LABELS[role] } as const),
+		premises && ({ name: 'premises', label: premises.name } as const)
+	].filter(one => !!one)
 
 	return (
 		<>
@@ -51,7 +53,7 @@ export function DirectoryFilters({
 				<IconButton
 					icon={ListFilter}
 					label='Filter by role or premises'
-					filled={!!narrowing}
+					filled={applied.length > 0}
 					onPress={() => setOpen(true)}
 				/>
 			</View>
@@ -61,16 +63,10 @@ export function DirectoryFilters({
 				value={view}
 				onChange={chosen => choose({ view: chosen })}
 			/>
-			{!!narrowing && (
-				<Button
-					variant='outline'
-					icon={X}
-					label={narrowing}
-					spoken={`Clear the filter: ${narrowing}`}
-					className='self-start'
-					onPress={() => choose({ role: null, premises: null })}
-				/>
-			)}
+			<AppliedFilters
+				applied={applied}
+				onClear={name => choose({ [name]: null })}
+			/>
 			{open && (
 				<FilterSheet
 					filters={filters}

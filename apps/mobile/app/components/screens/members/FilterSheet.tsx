@@ -27,6 +27,8 @@ export function FilterSheet({ filters, counts, onClose }: Props): ReactNode {
 	const [picking, setPicking] = useState(false)
 	const howMany = (count?: number): string | undefined =>
 		count === undefined ? undefined : counted(count, 'person', 'people')
+	const inAnyRole =
+		counts && ROLES.reduce((sum, name) => sum + counts.role[name], 0)
 
 	if (picking)
 		return (
@@ -53,7 +55,7 @@ export function FilterSheet({ filters, counts, onClose }: Props): ReactNode {
 						{
 							value: 'any',
 							label: 'Any role',
-							hint: howMany(counts?.listed)
+							hint: howMany(inAnyRole)
 						},
 						...ROLES.map(value => ({
 							value,
@@ -78,7 +80,7 @@ export function FilterSheet({ filters, counts, onClose }: Props): ReactNode {
 					<Row
 						icon={Store}
 						title={premises?.name ?? 'Any premises'}
-						preview={howMany(premises?.staffCount)}
+						preview={premises && howMany(counts?.listed)}
 						onPress={() => setPicking(true)}
 					/>
 				</Card>

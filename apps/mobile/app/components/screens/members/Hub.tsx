@@ -6,8 +6,6 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import type { MemberCounts } from '@crime-watch/contract/members'
-
 import { Avatar } from '@/components/ui/Avatar'
 import { Card } from '@/components/ui/Card'
 import { Count } from '@/components/ui/Count'
@@ -20,16 +18,17 @@ import { useScheme } from '@/hooks/useScheme'
 import { useStack } from '@/hooks/useStack'
 
 import { HUB_GROUPS } from './hub-rows.data'
+import { useCounts } from './useCounts'
 
 interface Props {
-	counts: MemberCounts | undefined
 	onShowAwaiting: () => void
 }
 
 /** Leads to everything else about the membership, and to each thing that turns the tile red. */
-export function Hub({ counts, onShowAwaiting }: Props): ReactNode {
+export function Hub({ onShowAwaiting }: Props): ReactNode {
 	const { schemeId, membership, may } = useScheme()
 	const stack = useStack()
+	const counts = useCounts()
 	const inviting = !useInviter().whyNot
 	const groups = Object.entries(HUB_GROUPS)
 		.map(([title, rows]) => ({

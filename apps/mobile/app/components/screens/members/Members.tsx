@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import { type ReactNode, useState } from 'react'
 
-import { countMembers, exportMembers } from '@crime-watch/contract/members'
+import { exportMembers } from '@crime-watch/contract/members'
 
 import { Page } from '@/components/layout/Page'
 import { Tabs } from '@/components/ui/Tabs'
@@ -11,13 +11,12 @@ import { Button } from '@/components/ui/button/Button'
 import { MoreButton } from '@/components/ui/button/MoreButton'
 
 import { useInviter } from '@/hooks/useInviter'
-import { useRead } from '@/hooks/useRead'
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useSaveFile } from '@/hooks/useSaveFile'
 import { useScheme } from '@/hooks/useScheme'
 import type { ScreenProps } from '@/navigation/navigation.types'
 import { callApi } from '@/services/api/call-api.service'
 
-import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
 import { BulkChange } from '../member-edit/BulkChange'
 import { Directory } from './Directory'
 import { Hub } from './Hub'
@@ -29,7 +28,6 @@ export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
 	const [q, setQ] = useState('')
 	const [selecting, setSelecting] = useState(false)
 	const filters = useFilters()
-	const counts = useRead(countMembers, { params: { schemeId } }).data
 	const whyNotOffline = useNeedsConnection()
 	const manager = may('manageMembers')
 	const inviting = !useInviter().whyNot
@@ -104,7 +102,6 @@ export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
 				<Directory
 					tabs={tabs}
 					filters={filters}
-					counts={counts}
 					q={q}
 					onSearch={setQ}
 				/>
@@ -112,7 +109,6 @@ export function Members({ navigation }: ScreenProps<'Members'>): ReactNode {
 				<>
 					{tabs}
 					<Hub
-						counts={counts}
 						onShowAwaiting={() => {
 							filters.choose({ ...UNFILTERED, view: 'awaiting' })
 							setTab('people')

@@ -13,6 +13,7 @@ import { useScheme } from '@/hooks/useScheme'
 import { matches } from '@/utils/words'
 
 import { isUnseen } from './describe-member'
+import { useCounts } from './useCounts'
 
 /** Read ahead this far, so that all of a usual scheme is saved for reading offline. */
 const READ_AHEAD = 2 * PAGE_SIZE.most
@@ -44,10 +45,16 @@ function passes(member: Member, filter: MemberFilter): boolean {
 	)
 }
 
+interface Directory extends List<Member> {
+	/** Offline, with more people in the scheme than were saved. */
+	savedInPart: boolean
+}
+
 /** The server searches and filters. Offline, the saved list is narrowed here instead. */
-export function useDirectory(filter: MemberFilter): List<Member> {
+export function useDirectory(filter: MemberFilter, limit?: number): Directory {
 	const { schemeId } = useScheme()
 	const online = useOnline()
+	const listed = useCounts()?.listed ?? 0
 	const unlisted = filter.status === 'invited' || filter.status === 'removed'
 	const asked = online
 		? filter
@@ -55,7 +62,7 @@ export function useDirectory(filter: MemberFilter): List<Member> {
 	const whole = !Object.values(asked).some(Boolean)
 	const list = useList(listMembers, {
 		params: { schemeId },
-		query: { ...asked, limit: whole ? PAGE_SIZE.most : undefined }
+		query: { ...asked, limit: whole ? PAGE_SIZE.most : limit }
 	})
 
 	const { hasMore, items, loadMore, isFetching, error } = list
@@ -70,7 +77,9 @@ export function useDirectory(filter: MemberFilter): List<Member> {
 		if (behind) loadMore()
 	}, [behind, loadMore])
 
-	return online
-		? list
-		: { ...list, items: items.filter(member => passes(member, filter)) }
+	return {
+		...list,
+		items: online ? items : items.filter(member => passes(member, filter)),
+		savedInPart: !online && whole && !error && items.length < listed
+	}
 }

@@ -9,7 +9,7 @@ import { VIEWS, type ViewName } from './views.data'
 export interface Choices {
 	view: ViewName
 	role: Role | null
-	premises: Pick<Premises, 'id' | 'name' | 'staffCount'> | null
+	premises: Pick<Premises, 'id' | 'name'> | null
 }
 
 export interface Filters extends Choices {

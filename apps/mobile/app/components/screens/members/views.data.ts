@@ -27,7 +27,14 @@ export const VIEWS = {
 		filter: { unseen: true },
 		count: counts => counts.unseen
 	},
+	active: byStatus('Active', 'active'),
 	removed: byStatus('Former members', 'removed')
 } satisfies Record<string, DirectoryView>
 
 export type ViewName = keyof typeof VIEWS
+
+/** Whether a view would show someone, and something other than everyone. */
+export function narrows(view: ViewName, counts: MemberCounts): boolean {
+	const count = VIEWS[view].count(counts)
+	return count > 0 && (view !== 'active' || count < counts.listed)
+}
