@@ -36,13 +36,12 @@ test('a Coordinator runs the membership, and a member sees it at once', async ({
 	await tile(ann, 'Members').click()
 
 	await test.step('acceptance 11: the last Coordinator cannot leave', async () => {
-		await row(ann, 'Ann Reed').click()
+		await button(ann, 'More for Ann Reed').click()
 		await button(ann, 'Leave this scheme').click()
 		await button(ann, 'Leave').click()
 		await expect(
 			text(ann, /must always have an active Coordinator/)
 		).toBeVisible()
-		await back(ann)
 	})
 
 	await test.step('name a preset', async () => {
@@ -198,8 +197,9 @@ test('a scheme of 5,000 scrolls with few rows mounted, and can be searched offli
 	await sql`
 		with people as (
 			insert into users (id, "displayName", "nameKey", email, "createdAt")
-			select id, 'Trader ' || n, 'trader ' || n, id || '@example.com', now()
-			from generate_series(1001, 5999) as n, concat(${scheme.id}::text, n) as id
+			select id, name, lower(name), id || '@example.com', now()
+			from generate_series(1001, 5999) as n, concat(${scheme.id}::text, n) as id,
+				concat('Trader ', n, case when n % 40 = 0 then ' Night' end) as name
 			returning id
 		)
 		insert into memberships (id, "schemeId", "userId", role, permissions, status, "joinedAt")
@@ -217,8 +217,23 @@ test('a scheme of 5,000 scrolls with few rows mounted, and can be searched offli
 	expect(await row(page, 'Trader').count()).toBeLessThan(150)
 
 	await page.mouse.wheel(0, -200_000)
+	await page.getByRole('searchbox').fill('night')
+	await expect(radio(page, 'Everyone')).toContainText('124')
+	await button(page, 'More for Members').click()
+	await button(page, 'Change several people').click()
+	await button(page, 'Tick all').click()
+	await expect(button(page, 'Choose a change for 124 people')).toBeVisible()
+	await button(page, 'Close').last().click()
+
 	await page.context().setOffline(true)
 	await page.getByRole('searchbox').fill('1333')
+	await expect(
+		text(page, /Only the start of this list is saved/)
+	).toBeVisible()
+	await row(page, 'Trader 1333').click()
+	await expect(
+		page.getByRole('switch', { name: 'Open votes' })
+	).toBeDisabled()
 	await button(page, 'More for Trader 1333').click()
 	await expect(row(page, 'Suspend now')).toContainText(
 		'This needs a connection.'

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { getMember } from '@crime-watch/contract/members'
-
 import { Page } from '@/components/layout/Page'
 import { Loaded } from '@/components/ui/Loaded'
 import { Section } from '@/components/ui/Section'
 import { Button } from '@/components/ui/button/Button'
 import { MoreButton } from '@/components/ui/button/MoreButton'
 
-import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
+import { DeletionNotice } from '../deletions/DeletionNotice'
 import { useMemberActions } from '../member-edit/useMemberActions'
 import { MemberPremises } from '../premises/MemberPremises'
 import { MemberAffiliation } from '../scheme-organisations/MemberAffiliation'
@@ -24,13 +22,14 @@ import { MemberHeading } from './MemberHeading'
 import { MemberHistory } from './MemberHistory'
 import { MemberPermissions } from './MemberPermissions'
 import { MemberTerms } from './MemberTerms'
+import { useMember } from './useMember'
 
 export function MemberDetail({
 	route
 }: ScreenProps<'MemberDetail'>): ReactNode {
-	const { schemeId, membershipId } = route.params
+	const { membershipId } = route.params
 	const { may, membership } = useScheme()
-	const read = useRead(getMember, { params: { schemeId, membershipId } })
+	const read = useMember(membershipId)
 	const actions = useMemberActions()
 	const manager = may('manageMembers')
 	const own = membershipId === membership.id
@@ -76,7 +75,8 @@ export function MemberDetail({
 				{member => (
 					<>
 						<MemberHeading member={member} />
-						{manager && (
+						<DeletionNotice membershipId={membershipId} />
+						{manager && member.barrier !== undefined && (
 							<AccessNotice
 								member={member}
 								restore={actions.restore(member)}
