@@ -21,6 +21,7 @@ import { Text } from '@/components/ui/Text'
 import { Row } from '@/components/ui/list/Row'
 
 import { useScheme } from '@/hooks/useScheme'
+import { useStack } from '@/hooks/useStack'
 import { useWrite } from '@/hooks/useWrite'
 
 import { MemberSheet } from './MemberSheet'
@@ -33,6 +34,7 @@ interface Props {
 
 export function PremisesStaff({ premises, staff }: Props): ReactNode {
 	const { schemeId, holder, may } = useScheme()
+	const stack = useStack()
 	const [attach] = useWrite(attachStaff)
 	const actionsFor = useStaffActions()
 	const [choosing, setChoosing] = useState(false)
@@ -70,6 +72,15 @@ export function PremisesStaff({ premises, staff }: Props): ReactNode {
 						)}
 					</>
 				)
+			}
+			onPress={
+				one.suspended && !may('manageMembers')
+					? undefined
+					: () =>
+							stack.navigate('MemberDetail', {
+								schemeId,
+								membershipId: one.membershipId
+							})
 			}
 			actions={
 				looksAfterStaff(holder, premises)

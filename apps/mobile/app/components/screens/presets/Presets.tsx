@@ -8,7 +8,11 @@ import {
 	deletePreset,
 	listPresets
 } from '@crime-watch/contract/presets'
-import { ROLE_LABELS, type RoleDefaults } from '@crime-watch/contract/roles'
+import {
+	PERMISSION_WORDS,
+	ROLE_LABELS,
+	type RoleDefaults
+} from '@crime-watch/contract/roles'
 
 import { Page } from '@/components/layout/Page'
 import { Card } from '@/components/ui/Card'
@@ -20,12 +24,12 @@ import { Button } from '@/components/ui/button/Button'
 import { Row } from '@/components/ui/list/Row'
 
 import { useConfirm } from '@/hooks/useConfirm'
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 import { callApi } from '@/services/api/call-api.service'
 import { counted } from '@/utils/words'
 
-import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
 import { sayPermissions } from '../members/describe-member'
 import { DefaultsForm } from './DefaultsForm'
 import { PresetForm } from './PresetForm'
@@ -81,18 +85,19 @@ export function Presets(): ReactNode {
 										key={preset.id}
 										icon={Tags}
 										title={preset.name}
-										preview={sayPermissions(
-											preset.permissions
+										preview={counted(
+											preset.holders,
+											'person',
+											'people'
 										)}
-										tags={
+										tags={preset.permissions.map(name => (
 											<Tag
-												label={counted(
-													preset.holders,
-													'person',
-													'people'
-												)}
+												key={name}
+												label={
+													PERMISSION_WORDS[name].label
+												}
 											/>
-										}
+										))}
 										onPress={
 											locked
 												? undefined

@@ -18,12 +18,12 @@ import { Button } from '@/components/ui/button/Button'
 import { Row } from '@/components/ui/list/Row'
 import { SwitchRow } from '@/components/ui/list/SwitchRow'
 
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useRead } from '@/hooks/useRead'
 import { useScheme } from '@/hooks/useScheme'
 import type { ScreenProps } from '@/navigation/navigation.types'
 import { callApi } from '@/services/api/call-api.service'
 
-import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
 import { DormancyForm } from './DormancyForm'
 import { sayTally, totalOf } from './describe-review'
 

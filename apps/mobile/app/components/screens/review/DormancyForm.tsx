@@ -31,7 +31,7 @@ export function DormancyForm({ days, onClose }: Props): ReactNode {
 		<FormSheet
 			title='Suspend unseen members'
 			form={form}
-			action='Turn on'
+			action={days ? 'Save' : 'Turn on'}
 			onClose={onClose}
 		>
 			<Text tone='quiet'>

@@ -8,11 +8,11 @@ import type { Member } from '@crime-watch/contract/members'
 import { type Decision, decideReview } from '@crime-watch/contract/reviews'
 
 import { Button } from '@/components/ui/button/Button'
+import { toast } from '@/components/ui/toast'
 
 import { useConfirm } from '@/hooks/useConfirm'
+import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { callApi } from '@/services/api/call-api.service'
-
-import { useNeedsConnection } from '../../../hooks/useNeedsConnection'
 
 interface Props {
 	member: Member
@@ -30,6 +30,8 @@ export function ReviewChoices({ member, onDecided }: Props): ReactNode {
 			params: { schemeId, membershipId },
 			body: { decision }
 		})
+		if (decision !== 'keep')
+			toast.success(`${displayName} no longer has access.`)
 		await onDecided()
 	}
 

@@ -13,6 +13,7 @@ import { Card } from '@/components/ui/Card'
 import { Detail } from '@/components/ui/Detail'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Loaded } from '@/components/ui/Loaded'
+import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 import { toast } from '@/components/ui/toast'
@@ -82,13 +83,13 @@ export function ReviewPass({
 									<Text variant='label' tone='quiet'>
 										{done} reviewed, {remaining} to go
 									</Text>
-									<View className='h-1.5 flex-row overflow-hidden rounded-full bg-rule'>
-										<View
-											className='bg-action'
-											style={{ flex: done }}
-										/>
-										<View style={{ flex: remaining }} />
-									</View>
+									<ProgressBar
+										label='Members reviewed'
+										percent={Math.round(
+											(100 * done) /
+												(done + remaining || 1)
+										)}
+									/>
 								</View>
 							)}
 							<MemberHeading member={member} />
