@@ -7,11 +7,12 @@ export default defineConfig({
 		maxWorkers: Math.max(2, availableParallelism() - 1),
 		projects: [
 			'apps/server',
-			'packages/contract',
 			{
 				test: {
-					name: 'tooling',
-					include: ['{scripts,bench/support}/**/*.test.ts'],
+					name: 'contract and tooling',
+					include: [
+						'{packages/contract/src,scripts,bench/support}/**/*.test.ts'
+					],
 					testTimeout: 60_000
 				}
 			}

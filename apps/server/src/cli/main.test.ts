@@ -6,6 +6,7 @@ import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { expect, onTestFinished, test } from 'vitest'
 
+import { onPostgres } from '#test/database'
 import { freshFolder } from '#test/platform'
 
 const MAIN = join(import.meta.dirname, 'main.ts')
@@ -70,7 +71,7 @@ test('a newer release’s folder is refused, and gains no file', async () => {
 	expect(await readdir(DATA_DIR)).toEqual(['lock', 'release.json'])
 })
 
-test(
+test.skipIf(onPostgres)(
 	'it serves over TLS, takes commands running or killed, and stops cleanly',
 	{ timeout: 180_000 },
 	async () => {
