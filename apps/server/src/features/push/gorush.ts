@@ -1,8 +1,10 @@
+import { getUnixTime } from 'date-fns/getUnixTime'
 import { z } from 'zod'
 
 import type { Notification } from '@crime-watch/contract/notifications'
 import {
 	type DevicePlatform,
+	PUSH_LIMITS,
 	channelOf,
 	payloadOf,
 	slotOf
@@ -14,6 +16,8 @@ export const BATCH_SIZE = 100
 const PUSH_PATH = '/api/push'
 const TIMEOUT_MS = 30_000
 const PLATFORM_CODES = { ios: 1, android: 2 }
+/** Left to themselves, Apple and Google hold a push for weeks while a phone is off. */
+const FRESH_SECONDS = PUSH_LIMITS.freshHours * 3600
 
 /** What Apple and Google say of a token that will never work again. */
 const DEAD_TOKEN =
@@ -45,8 +49,7 @@ function inRelayForm(push: Push, appId: string | undefined): object {
 		// Gorush masks tokens in its reply, so failures are matched by this.
 		notif_id: push.sessionId,
 		tokens: [push.token],
-		platform: PLATFORM_CODES[push.platform],
-		priority: 'high'
+		platform: PLATFORM_CODES[push.platform]
 	}
 	if (push.platform === 'ios')
 		return {
@@ -56,12 +59,16 @@ function inRelayForm(push: Push, appId: string | undefined): object {
 			message: push.text,
 			sound: 'default',
 			push_type: 'alert',
+			priority: 'high',
+			expiration: getUnixTime(push.createdAt) + FRESH_SECONDS,
 			collapse_id: slotOf(push),
 			data: { body }
 		}
 	// Data alone, so that the app's own code draws it. A `topic` here would broadcast.
 	return {
 		...common,
+		// Before 1.21.3 Gorush drops a top-level priority from such a push, and a dozing phone gets it late.
+		android: { priority: 'high', ttl: `${FRESH_SECONDS}s` },
 		data: {
 			title: push.title,
 			message: push.text,

@@ -61,7 +61,7 @@ test('each platform gets ids and the kind of item, in the form that the app read
 	const iphone = await phoneOf(cast.member)
 	const android = await phoneOf(cast.authority, 'android')
 	const authors = await phoneOf(cast.coordinator)
-	const { id: targetId } = await post(cast, true)
+	const { id: targetId, createdAt } = await post(cast, true)
 	const payload = {
 		id: expect.any(String),
 		schemeId: cast.schemeId,
@@ -74,19 +74,21 @@ test('each platform gets ids and the kind of item, in the form that the app read
 			platform: 1,
 			topic: 'org.example.watch',
 			title: 'Riverside Shops',
-			message: 'Urgent post'
+			message: 'Urgent post',
+			priority: 'high',
+			expiration: Math.floor(Date.parse(createdAt) / 1000) + 86_400
 		}
 	])
 	expect(relay.to(iphone)[0].data).toEqual({
 		body: { ...payload, userId: cast.member.id }
 	})
 	const [{ data, ...outer }] = relay.to(android)
-	expect(Object.keys(outer).sort()).toEqual([
-		'notif_id',
-		'platform',
-		'priority',
-		'tokens'
-	])
+	expect(outer).toEqual({
+		notif_id: expect.any(String),
+		platform: 2,
+		tokens: [android],
+		android: { priority: 'high', ttl: '86400s' }
+	})
 	expect({ ...data, body: JSON.parse(data.body as string) }).toEqual({
 		title: 'Riverside Shops',
 		message: 'Urgent post',
