@@ -24,7 +24,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
 	'READ_CALENDAR',
 	'WRITE_CALENDAR',
 	'READ_EXTERNAL_STORAGE',
-	'WRITE_EXTERNAL_STORAGE',
 	'READ_MEDIA_IMAGES'
 ]
 
@@ -75,6 +74,7 @@ const config: ExpoConfig = {
 	},
 	experiments: { baseUrl: '/app' },
 	plugins: [
+		'./plugins/with-old-android-camera',
 		'./plugins/with-tls-only',
 		'expo-background-task',
 		[

@@ -23,8 +23,13 @@ assert.deepEqual(named(manifest, /permission\.(\w+)"(?![^>]*"remove")/g), [
 	'INTERNET',
 	'USE_BIOMETRIC',
 	'USE_FINGERPRINT',
-	'VIBRATE'
+	'VIBRATE',
+	'WRITE_EXTERNAL_STORAGE'
 ])
+assert.match(
+	manifest,
+	/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:replace="android:maxSdkVersion"/
+)
 // Libraries ask for these in their own manifests, which the build merges in.
 assert.deepEqual(named(manifest, /permission\.(\w+)"[^>]*"remove"/g), [
 	'READ_CALENDAR',
@@ -32,8 +37,7 @@ assert.deepEqual(named(manifest, /permission\.(\w+)"[^>]*"remove"/g), [
 	'READ_MEDIA_IMAGES',
 	'RECORD_AUDIO',
 	'SYSTEM_ALERT_WINDOW',
-	'WRITE_CALENDAR',
-	'WRITE_EXTERNAL_STORAGE'
+	'WRITE_CALENDAR'
 ])
 assert.match(manifest, /android:allowBackup="false"/)
 assert.match(manifest, /android:scheme="crimewatch"/)
