@@ -6,6 +6,7 @@ import {
 	CACHE,
 	DOWNLOADS,
 	filesUnder,
+	putFile,
 	storage
 } from '../jest/fakes/file-system'
 import { network } from '../jest/fakes/network'
@@ -96,6 +97,13 @@ test('picking compresses photos, refuses what cannot be sent, and leaves no copy
 	await expect(pick('camera')).rejects.toThrow(
 		/not allowed to use the camera/
 	)
+	expect([...storage.files.keys()]).toEqual([])
+})
+
+test('copies left by an app that was ended part of the way through go at its next start', async () => {
+	for (const folder of ['scratch/any', 'ImagePicker', 'uploads'])
+		putFile(`${CACHE}${folder}/left`, PHOTO.bytes)
+	await openFileServices()
 	expect(filesUnder(CACHE)).toEqual([])
 })
 

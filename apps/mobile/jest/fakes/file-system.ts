@@ -5,7 +5,12 @@ export const DOWNLOADS = 'file:///downloads/'
 
 export const storage = hardware('file system', () => ({
 	files: new Map<string, Uint8Array>(),
-	folders: new Set([CACHE, DOWNLOADS, 'file:///app/documents/']),
+	folders: new Set([
+		CACHE,
+		DOWNLOADS,
+		'file:///app/documents/',
+		'file:///app/tmp/'
+	]),
 	/** Whether the person picks a folder when asked for one. */
 	grantsFolder: true
 }))

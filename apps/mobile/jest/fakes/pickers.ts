@@ -17,20 +17,37 @@ export const pickers = hardware('pickers', () => ({
 	previewed: [] as string[]
 }))
 
+const IOS_INBOX = 'file:///app/tmp/org.example.crimewatch-Inbox'
+
 let copies = 0
 
 function copyInto(folder: string, bytes: Uint8Array) {
-	const uri = `${CACHE}${folder}/copy-${++copies}`
+	const uri = `${folder}/copy-${++copies}`
 	putFile(uri, bytes)
 	return uri
 }
 
-function pick(folder: string, describe: (choice: Choice) => object) {
-	return async () => {
+// iOS always copies a document into the app, and Android never does.
+function pickedDocument({ name, bytes }: Choice, { copyToCacheDirectory }) {
+	const given =
+		require('react-native').Platform.OS === 'ios'
+			? copyInto(IOS_INBOX, bytes)
+			: `content://documents/${name}`
+	const uri = copyToCacheDirectory
+		? copyInto(`${CACHE}DocumentPicker`, bytes)
+		: given
+	return { uri, name, size: bytes.length }
+}
+
+function pickedPhoto(bytes: Uint8Array, fileName: string | null) {
+	return { uri: copyInto(`${CACHE}ImagePicker`, bytes), fileName }
+}
+
+function pick(describe: (choice: Choice, options) => object) {
+	return async options => {
 		const assets = pickers.choices.splice(0).map(choice => ({
-			uri: copyInto(folder, choice.bytes),
 			mimeType: choice.mimeType,
-			...describe(choice)
+			...describe(choice, options)
 		}))
 		return assets.length > 0
 			? { canceled: false, assets }
@@ -42,26 +59,25 @@ function manipulate(uri: string, bounds: object) {
 	const release = () => {}
 	const saveAsync = async (options: object) => {
 		pickers.conversions.push({ ...bounds, ...options })
-		return { uri: copyInto('ImageManipulator', storage.files.get(uri)) }
+		return {
+			uri: copyInto(`${CACHE}ImageManipulator`, storage.files.get(uri))
+		}
 	}
 	return { release, renderAsync: async () => ({ release, saveAsync }) }
 }
 
 Object.assign(globalThis.expo.modules, {
 	ExpoDocumentPicker: {
-		getDocumentAsync: pick('DocumentPicker', ({ name, bytes }) => ({
-			name,
-			size: bytes.length
-		}))
+		getDocumentAsync: pick(pickedDocument)
 	},
 	ExponentImagePicker: {
 		requestCameraPermissionsAsync: async () => ({
 			granted: pickers.cameraAllowed
 		}),
-		launchCameraAsync: pick('ImagePicker', () => ({ fileName: null })),
-		launchImageLibraryAsync: pick('ImagePicker', ({ name }) => ({
-			fileName: name
-		}))
+		launchCameraAsync: pick(({ bytes }) => pickedPhoto(bytes, null)),
+		launchImageLibraryAsync: pick(({ bytes, name }) =>
+			pickedPhoto(bytes, name)
+		)
 	},
 	ExpoImageManipulator: { manipulate },
 	ExpoSharing: {

@@ -8,6 +8,7 @@ import {
 	launchImageLibraryAsync,
 	requestCameraPermissionsAsync
 } from 'expo-image-picker'
+import { Platform } from 'react-native'
 
 import {
 	ATTACHMENT_LIMITS,
@@ -40,8 +41,14 @@ const UNREADABLE =
 	'That photo cannot be read on this device. Save it as a JPEG and try again.'
 
 async function documentCopies(options: DocumentPickerOptions): Promise<Copy[]> {
-	// A browser would otherwise read the whole file, whatever its size.
-	return (await getDocumentAsync({ ...options, base64: false })).assets ?? []
+	const { assets } = await getDocumentAsync({
+		...options,
+		// A browser would otherwise read the whole file, whatever its size.
+		base64: false,
+		// iOS has made a copy already, which a second would leave behind.
+		copyToCacheDirectory: Platform.OS !== 'ios'
+	})
+	return assets ?? []
 }
 
 async function photoCopies(source: Source, most: number): Promise<Copy[]> {

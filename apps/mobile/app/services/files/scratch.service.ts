@@ -4,8 +4,15 @@ import { Directory, File, Paths } from 'expo-file-system'
 import type { LocalFile } from './file.types'
 
 const SCRATCH = 'scratch'
-// Where Expo's pickers and image manipulator leave their copies.
-const PICKER_FOLDERS = ['ImagePicker', 'DocumentPicker', 'ImageManipulator']
+// Where Expo's pickers, image manipulator and, on iOS, uploads leave their copies.
+const EXPO_FOLDERS = [
+	'ImagePicker',
+	'DocumentPicker',
+	'ImageManipulator',
+	'uploads'
+]
+// Where iOS itself copies a picked document, outside the cache.
+const IOS_INBOX = /\/tmp\/[^/]+-Inbox\//
 
 /** A plain copy, for a system service that takes only a path. */
 export async function writeScratch({
@@ -24,15 +31,16 @@ export function readCopy(uri: string): Promise<Uint8Array> {
 	return new File(uri).bytes()
 }
 
-/** Deletes a picker's copy. Anything outside the cache is the person's own. */
+/** Deletes a picker's copy. A file anywhere else is the person's own. */
 export function deleteCopy(uri: string): void {
 	const file = new File(uri)
-	if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete()
+	const isCopy = uri.startsWith(Paths.cache.uri) || IOS_INBOX.test(uri)
+	if (isCopy && file.exists) file.delete()
 }
 
 /** Deletes every plain copy, such as those left when the app was closed. */
 export function clearScratch(): void {
-	for (const name of [SCRATCH, ...PICKER_FOLDERS]) {
+	for (const name of [SCRATCH, ...EXPO_FOLDERS]) {
 		const folder = new Directory(Paths.cache, name)
 		if (folder.exists) folder.delete()
 	}
