@@ -162,6 +162,26 @@ test('without contact the gallery goes after 72 hours, the rest after 14 days', 
 	expect(await rowsAfter(15 * 24 * HOUR)).toEqual([false, false])
 })
 
+test('replies saved by a release with another version are dropped, not shown', async () => {
+	const { member, params } = await schemeWithPost()
+	const reads = [[listPosts, { params }]]
+	await openLists(member, reads)
+	setConnected(false)
+	expect(titles((await openLists(null, reads)).lists[0])).toEqual([TITLE])
+
+	await closeApp()
+	const { vault } = appModule('services/storage/vault.service')
+	const { SAVED_ITEM } = appModule('store/store')
+	const stored = JSON.parse(await vault.getItem(SAVED_ITEM))
+	const { version } = JSON.parse(stored._persist)
+	expect(version).toBe(appModule('store/saved/saved.slice').SAVED_VERSION)
+	const _persist = JSON.stringify({ version: version + 1 })
+	await vault.setItem(SAVED_ITEM, JSON.stringify({ ...stored, _persist }))
+
+	expect(titles((await openLists(null, reads)).lists[0])).toEqual([])
+	expect(state().session.user.id).toBe(member.id)
+})
+
 test('winding the clock back empties the cache at once', async () => {
 	const { member, params } = await schemeWithPost()
 	await openLists(member, [[listPosts, { params }]])
