@@ -27,6 +27,25 @@ const APP_BARRELS = [
 	}
 ]
 
+/** Node and browsers have these, so no test would fail, but the phone's engine does not. */
+const NOT_IN_HERMES = [
+	...[
+		'toSorted',
+		'fromAsync',
+		'toBase64',
+		'fromBase64',
+		'toHex',
+		'fromHex',
+		'getOrInsert',
+		'getOrInsertComputed'
+	].map(property => ({ property })),
+	{ object: 'Intl' },
+	{ object: 'Temporal' }
+].map(missing => ({
+	...missing,
+	message: 'Hermes lacks it, or has only part.'
+}))
+
 export default defineConfig(
 	globalIgnores([
 		'**/{dist,.expo,.tools,test-results}/',
@@ -149,6 +168,11 @@ export default defineConfig(
 				}
 			]
 		}
+	},
+	{
+		files: ['{apps/mobile/app,packages/contract/src}/**/*.{ts,tsx}'],
+		ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+		rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] }
 	},
 	{
 		files: [
