@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 import { muteType } from '@crime-watch/contract/account'
 import { createThread, sendMessage } from '@crime-watch/contract/chat'
 import { createEntry } from '@crime-watch/contract/gallery'
@@ -89,9 +91,9 @@ function start() {
 	return openApp()
 }
 
-/** The system starts the bundle for the task alone. */
+/** Android starts the bundle for the task alone. iOS can only start the whole app, unseen. */
 async function checkInBackground() {
-	await openBundle()
+	await (Platform.OS === 'ios' ? openApp() : openBundle())
 	expect(await runBackgroundTasks()).toEqual([SUCCESS])
 }
 
@@ -237,7 +239,13 @@ test('with no relay, the background check raises only what the socket missed', a
 	await checkInBackground()
 	await checkInBackground()
 	expect(phone.alerts).toEqual(['New post', 'New post'])
+	await until(() =>
+		expect(Object.values(state().api.queries)).not.toContainEqual(
+			expect.objectContaining({ status: 'pending' })
+		)
+	)
 	expect(await seen.execute()).toEqual(before)
+	await closeApp()
 	tap()
 	await (await start()).findByText('Missed')
 })
@@ -376,6 +384,7 @@ test('with no relay, reminders are set on the phone, follow changes and show onc
 	await server.advance(31 * MINUTE)
 	await checkInBackground()
 	expect(phone.alerts).toEqual([reminder])
+	await closeApp()
 	tap()
 	await (await start()).findByText('The Anchor')
 })

@@ -25,8 +25,6 @@ export type InputArgs<R extends Route, Rest extends unknown[] = []> =
 		: [input: Input<R>, ...Rest]
 
 export interface CallOptions {
-	/** Set by background checks, which never count as the person being seen. */
-	background?: boolean
 	signal?: AbortSignal
 }
 

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native'
+
 import {
 	BACKGROUND_HEADER,
 	type Route,
@@ -9,18 +11,17 @@ import { createSignal } from '@/utils/signal'
 import { ApiError, offlineError, unexpectedError } from './api-error'
 import { SERVER_URL } from './server-address.service'
 
-// An upload of 20 MB on a poor signal needs far longer than a list does.
+// A file on a poor signal needs far longer than a list does.
 const PATIENCE_MS = { json: 20_000, file: 600_000 }
 
 export interface HttpRequest {
 	method: Route['method']
 	url: string
 	body?: unknown
-	/** The body is bytes or a form, to be sent as it is. */
+	/** The body is bytes, to be sent as it is. */
 	raw?: boolean
 	/** A file goes up or comes down. */
 	slow?: boolean
-	background?: boolean
 	signal?: AbortSignal
 }
 
@@ -33,8 +34,9 @@ function headersFor(
 ): Record<string, string> {
 	const headers: Record<string, string> = {}
 	if (token) headers.authorization = `Bearer ${token}`
-	if (request.background) headers[BACKGROUND_HEADER] = '1'
-	if (request.body !== undefined && !(request.body instanceof FormData))
+	// iOS runs the whole app for a background check, so any request may be part of one.
+	if (AppState.currentState === 'background') headers[BACKGROUND_HEADER] = '1'
+	if (request.body !== undefined)
 		headers['content-type'] = request.raw
 			? 'application/octet-stream'
 			: 'application/json'

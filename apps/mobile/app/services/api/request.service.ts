@@ -23,7 +23,7 @@ function tokenWasRefused(error: unknown): boolean {
 }
 
 async function exchangeSignedIn(request: ApiRequest): Promise<unknown> {
-	const token = await currentToken(request.background)
+	const token = await currentToken()
 	if (!token) {
 		if (request.access === 'public') return exchange(request)
 		throw signedOutError()
@@ -32,7 +32,7 @@ async function exchangeSignedIn(request: ApiRequest): Promise<unknown> {
 		return await exchange(request, token)
 	} catch (error) {
 		if (!tokenWasRefused(error)) throw error
-		return exchange(request, await renewToken(token, request.background))
+		return exchange(request, await renewToken(token))
 	}
 }
 

@@ -27,11 +27,7 @@ async function recheck(changedId: string | null): Promise<void> {
 			])
 		).values()
 	]
-	const { items } = await callApi(
-		recheckEntries,
-		{ body: { entries } },
-		{ background: true }
-	)
+	const { items } = await callApi(recheckEntries, { body: { entries } })
 	const standing = new Map(items.map(item => [keyOf(item), item.photoIds]))
 	const gone = new Set(entries.map(keyOf).filter(key => !standing.has(key)))
 	const lostPhotos = saved.flatMap(entry =>

@@ -40,8 +40,6 @@ import type { Held, PushGateway } from './push.types'
 
 export const BACKGROUND_CHECK = 'notification-check'
 
-const UNSEEN = { background: true }
-
 function payloadIn(request: NotificationRequest): PushPayload | undefined {
 	return pushPayload.safeParse(request.content.data).data
 }
@@ -86,7 +84,7 @@ export const gateway: PushGateway = {
 		await registerTaskAsync(BACKGROUND_CHECK, {
 			minimumInterval: PUSH_LIMITS.checkMinutes
 		})
-		const { pushRelay } = await callApi(getHealth, {}, UNSEEN)
+		const { pushRelay } = await callApi(getHealth)
 		// A build without the operator's push credentials is refused a token.
 		const device =
 			pushRelay && (await getDevicePushTokenAsync().catch(() => null))
@@ -94,7 +92,7 @@ export const gateway: PushGateway = {
 			return 'check'
 		const platform = devicePlatform.parse(device.type)
 		const body = { token: String(device.data), platform }
-		await callApi(saveDeviceToken, { body }, UNSEEN)
+		await callApi(saveDeviceToken, { body })
 		return 'relay'
 	},
 

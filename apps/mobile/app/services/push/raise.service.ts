@@ -49,11 +49,7 @@ export async function raise(
 
 /** Raises what has come while the socket was closed. */
 export async function raiseMissed(userId: string): Promise<void> {
-	const { items } = await callApi(
-		checkNotifications,
-		{},
-		{ background: true }
-	)
+	const { items } = await callApi(checkNotifications)
 	// The last to be raised lies on top.
 	for (const item of items.reverse()) await raise(item, userId)
 }

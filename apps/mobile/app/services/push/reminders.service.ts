@@ -10,13 +10,11 @@ import type { LocalNotification, PushWay } from './push.types'
 import { isSignedIn } from './raise.service'
 import { noteScheduled, occasionKey } from './shown.service'
 
-const UNSEEN = { background: true }
-
 /** The server has already left out what is muted, switched off or declined. */
 async function remindersToCome(userId: string): Promise<LocalNotification[]> {
-	const { items } = await callApi(listMyMeetings, {}, UNSEEN)
+	const { items } = await callApi(listMyMeetings)
 	if (items.length === 0) return []
-	const mine = await callApi(listMySchemes, {}, UNSEEN)
+	const mine = await callApi(listMySchemes)
 	return items
 		.flatMap(({ id: targetId, schemeId, reminders }) => {
 			const place = mine.items.find(one => one.scheme.id === schemeId)

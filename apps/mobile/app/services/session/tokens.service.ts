@@ -86,7 +86,7 @@ function settleRenewal(used: Tokens, reply: SignedIn | null): Promise<string> {
 	})
 }
 
-async function renew(stale: string, background?: boolean): Promise<string> {
+async function renew(stale: string): Promise<string> {
 	const stored = await readSecret<Tokens>(TOKENS)
 	if (!held) throw signedOutError()
 	if (stored?.userId !== held.userId) {
@@ -101,8 +101,7 @@ async function renew(stale: string, background?: boolean): Promise<string> {
 	const reply = await exchange({
 		method: refresh.method,
 		url: refresh.path,
-		body: { refreshToken: stored.refreshToken },
-		background
+		body: { refreshToken: stored.refreshToken }
 	}).catch((error: unknown) => {
 		if (error instanceof ApiError && error.status === 401) return null
 		throw error
@@ -113,15 +112,10 @@ async function renew(stale: string, background?: boolean): Promise<string> {
 let renewal: Promise<string> | null = null
 
 /** Replaces a stale access token. Callers and tabs share the one refresh. */
-export function renewToken(
-	stale: string,
-	background?: boolean
-): Promise<string> {
-	renewal ??= exclusively('refresh', () => renew(stale, background)).finally(
-		() => {
-			renewal = null
-		}
-	)
+export function renewToken(stale: string): Promise<string> {
+	renewal ??= exclusively('refresh', () => renew(stale)).finally(() => {
+		renewal = null
+	})
 	return renewal
 }
 
@@ -130,11 +124,7 @@ function isDue(tokens: Tokens): boolean {
 }
 
 /** An access token with time left in it, or null when nobody is signed in. */
-export async function currentToken(
-	background?: boolean
-): Promise<string | null> {
+export async function currentToken(): Promise<string | null> {
 	if (!held) return null
-	return isDue(held)
-		? renewToken(held.accessToken, background)
-		: held.accessToken
+	return isDue(held) ? renewToken(held.accessToken) : held.accessToken
 }
