@@ -2,7 +2,7 @@ import type { Change } from '#access/change'
 import type { Events } from '#access/events'
 import { job } from '#access/feature'
 import type { Queue } from '#platform/jobs/jobs'
-import { MailError } from '#platform/mail/mailer'
+import { dropIfRefused } from '#platform/mail/mailer'
 
 import { deliverable } from './queries.ts'
 
@@ -59,9 +59,6 @@ export const sendUrgentMail = job(
 				},
 				footer: 'To stop these emails, switch off Noticeboard posts under Profile, Notify.'
 			})
-			.catch((error: unknown) => {
-				if (!(error instanceof MailError && error.permanent))
-					throw error
-			})
+			.catch(dropIfRefused)
 	}
 )
