@@ -9,13 +9,10 @@ import {
 } from '@crime-watch/contract/handovers'
 import { getAffiliation } from '@crime-watch/contract/holdings'
 import { londonInstant } from '@crime-watch/contract/london'
+import { getMember } from '@crime-watch/contract/members'
 import { listMySchemes } from '@crime-watch/contract/my-schemes'
 import { removeColleague } from '@crime-watch/contract/organisations'
-import {
-	attachStaff,
-	createPremises,
-	listWorkplaces
-} from '@crime-watch/contract/premises'
+import { attachStaff, createPremises } from '@crime-watch/contract/premises'
 
 import { castOf, editMembership, enrol, newPerson } from '#test/cast'
 import { handoverSteps } from '#test/handovers'
@@ -125,10 +122,10 @@ test('someone in no organisation names anyone, who must accept, and who takes on
 	const { id: membershipId } = await placeOf(successor, cast)
 	expect(
 		(
-			await t.call(coordinator, listWorkplaces, {
+			await t.call(coordinator, getMember, {
 				params: { ...params, membershipId }
 			})
-		).items
+		).premises
 	).toMatchObject([{ name: 'Kettle' }])
 })
 

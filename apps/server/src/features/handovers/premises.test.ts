@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest'
 
 import { startHandover } from '@crime-watch/contract/handovers'
+import { getMember } from '@crime-watch/contract/members'
 import {
 	attachStaff,
 	changeHands,
-	createPremises,
-	listWorkplaces
+	createPremises
 } from '@crime-watch/contract/premises'
 
 import { enrol } from '#test/cast'
@@ -49,10 +49,10 @@ async function scene(options = {}) {
 			t.call(officer, startHandover, plan(t, successor, [cast], rest)),
 		async taken() {
 			const { id: membershipId } = await placeOf(successor, cast)
-			const { items } = await t.call(coordinator, listWorkplaces, {
+			const { premises } = await t.call(coordinator, getMember, {
 				params: { ...params, membershipId }
 			})
-			return items.map(({ name, manager }) => [name, manager])
+			return premises.map(({ name, manager }) => [name, manager])
 		}
 	}
 }
