@@ -145,12 +145,17 @@ test('an officer earns a badge, joins three schemes, posts to all, hands over an
 		).split('-')
 		await fillIn(officer, {
 			'Who takes over': leah.email,
-			'The leaver’s access ends on': `${day}/${month}/${year}`
+			'Your access ends on': `${day}/${month}/${year}`
 		})
 		await button(officer, 'Tick all').click()
 		await checkScreen(officer, 'handover-form')
 		await button(officer, 'Start the handover').click()
 		await expect(shown(officer, 'Not yet accepted')).toHaveCount(3)
+		await button(officer, 'Name a successor or cover').click()
+		await expect(
+			officer.getByRole('checkbox', { disabled: true })
+		).toHaveCount(3)
+		await button(officer, 'Back').click()
 
 		const successor = await phoneOf(leah)
 		await row(successor, 'Handovers').click()
@@ -221,7 +226,7 @@ test('a chain claims a premises, sees its coverage and removes a leaver', async 
 	}
 
 	await openOrganisations(manager)
-	await button(manager, 'Set up a business').click()
+	await row(manager, 'Set up a business').click()
 	await fillIn(manager, { 'Business name': 'Copper Kettle' })
 	await button(manager, 'Set up').click()
 	await expect(shown(manager, 'kettle.example.com')).toBeVisible()
@@ -246,7 +251,7 @@ test('a chain claims a premises, sees its coverage and removes a leaver', async 
 
 	await openOrganisations(manager)
 	await row(manager, 'Copper Kettle').click()
-	await expect(shown(manager, 'Nobody holds this scheme')).toBeVisible()
+	await expect(shown(manager, 'You have nobody here')).toBeVisible()
 	await manager.getByRole('tab', { name: 'People' }).click()
 	await button(manager, 'Invite a colleague').click()
 	await fillIn(manager, { 'Their email address': sam.email })
@@ -283,7 +288,7 @@ test('a chain claims a premises, sees its coverage and removes a leaver', async 
 	await shown(manager, 'Name a successor or cover').click()
 	await fillIn(manager, {
 		'Who takes over': dana.email,
-		'The leaver’s access ends on': ''
+		'Their access ends on': ''
 	})
 	await manager.getByRole('checkbox', { name: /^Mill Shops/ }).click()
 	await button(manager, 'Start the handover').click()

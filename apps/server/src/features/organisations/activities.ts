@@ -38,7 +38,7 @@ export const UNTRUSTED = done(
 export const HELD = activity(
 	'member.held_for_organisation',
 	'membership',
-	'had the membership of {subject} held for an organisation'
+	'recorded {subject} as being here for an organisation'
 )
 export const MADE_PERSONAL = activity(
 	'member.made_personal',

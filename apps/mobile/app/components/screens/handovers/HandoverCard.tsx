@@ -7,26 +7,28 @@ import {
 	cancelHandover,
 	isAgreed
 } from '@crime-watch/contract/handovers'
-import { ROLE_LABELS } from '@crime-watch/contract/roles'
 
 import { Card } from '@/components/ui/Card'
 import { Detail } from '@/components/ui/Detail'
 import { Heading } from '@/components/ui/Heading'
+import { Notice } from '@/components/ui/Notice'
 import { PersonName } from '@/components/ui/PersonName'
 import { ProgressBar } from '@/components/ui/ProgressBar'
-import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
 import { YesOrNo } from '@/components/ui/button/YesOrNo'
 
 import { useConfirm } from '@/hooks/useConfirm'
+import { useMe } from '@/hooks/useMe'
 import { useWrite } from '@/hooks/useWrite'
+import { counted } from '@/utils/words'
 
-import { sayDate } from './describe-handover'
-import { STATE_TAGS } from './states.data'
+import { HandoverSchemes } from './HandoverSchemes'
+import { sayDate, sayNextStep, sayTitle } from './describe-handover'
 
 export function HandoverCard({ handover }: { handover: Handover }): ReactNode {
-	const { kind, leaver, successor, namedBy, schemes } = handover
+	const { kind, leaver, successor, namedBy, schemes, mayAnswer } = handover
+	const me = useMe()
 	const params = { handoverId: handover.id }
 	const [answer] = useWrite(answerHandoverOffer)
 	const [cancel] = useWrite(cancelHandover)
@@ -34,6 +36,7 @@ export function HandoverCard({ handover }: { handover: Handover }): ReactNode {
 	const live = schemes.filter(part => part.state !== 'cancelled')
 	const agreed = live.filter(part => isAgreed(part.state)).length
 	const progress = `${agreed} of ${live.length} approved`
+	const nextStep = handover.mayCancel && sayNextStep(handover)
 
 	async function callOff(): Promise<void> {
 		const sure = await confirm({
@@ -52,33 +55,48 @@ export function HandoverCard({ handover }: { handover: Handover }): ReactNode {
 	return (
 		<Card>
 			<View className='gap-0.5'>
-				<Heading>
-					{kind === 'cover' ? 'Temporary cover' : 'Handover'}
-				</Heading>
+				<Heading>{sayTitle(handover, me.id)}</Heading>
 				{live.some(part => !part.leaverStays) && (
 					<Text variant='small' tone='quiet'>
 						{sayDate(handover)}
 					</Text>
 				)}
 			</View>
-			<Detail label='From' value={<PersonName person={leaver} />} />
-			<Detail
-				label='To'
-				value={
-					successor ? (
-						<PersonName person={successor} />
-					) : (
-						handover.successorEmail
-					)
-				}
-			/>
-			{namedBy.id !== leaver.id && (
+			{!mayAnswer && (
+				<Detail
+					label={kind === 'cover' ? 'Who covers' : 'Who takes over'}
+					value={
+						successor ? (
+							<PersonName person={successor} />
+						) : (
+							handover.successorEmail
+						)
+					}
+				/>
+			)}
+			{(mayAnswer || namedBy.id !== leaver.id) && (
 				<Detail
 					label='Arranged by'
 					value={<PersonName person={namedBy} />}
 				/>
 			)}
-			{live.length > 1 && (
+			{mayAnswer && (
+				<>
+					<Text variant='small'>
+						Accept, and {counted(live.length, 'scheme')} will be
+						shown your name and email address, and asked to let you
+						in.
+					</Text>
+					<YesOrNo
+						yes='Accept'
+						about={`from ${leaver.displayName}`}
+						onAnswer={accept =>
+							answer({ params, body: { accept } })
+						}
+					/>
+				</>
+			)}
+			{successor && live.length > 1 && (
 				<View className='gap-1.5'>
 					<Text variant='label'>{progress}</Text>
 					<ProgressBar
@@ -87,33 +105,11 @@ export function HandoverCard({ handover }: { handover: Handover }): ReactNode {
 					/>
 				</View>
 			)}
-			{schemes.map(({ id, scheme, role, state, leaverStays }) => (
-				<View key={id} className='gap-1 border-t border-rule pt-3'>
-					<Text variant='strong'>{scheme.name}</Text>
-					<View className='flex-row flex-wrap items-center justify-between gap-1'>
-						<Text variant='small' tone='quiet'>
-							{ROLE_LABELS[role]}
-						</Text>
-						<Tag {...STATE_TAGS[state]} />
-					</View>
-					{leaverStays && (
-						<Text variant='small' tone='quiet'>
-							{leaver.displayName} is its last Coordinator, so
-							stays until a successor is approved.
-						</Text>
-					)}
-				</View>
-			))}
-			{handover.mayAnswer && (
-				<YesOrNo
-					yes='Accept'
-					about={`from ${leaver.displayName}`}
-					onAnswer={accept => answer({ params, body: { accept } })}
-				/>
-			)}
+			{!!nextStep && <Notice>{nextStep}</Notice>}
+			<HandoverSchemes handover={handover} />
 			{handover.mayCancel && (
 				<Button
-					variant='quiet'
+					variant='outline'
 					label='Call off'
 					spoken={`Call off for ${leaver.displayName}`}
 					onPress={callOff}

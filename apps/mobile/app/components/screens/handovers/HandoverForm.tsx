@@ -4,25 +4,26 @@ import { useWatch } from 'react-hook-form'
 import { startHandover } from '@crime-watch/contract/handovers'
 import { londonDay, shift } from '@crime-watch/contract/london'
 import { listColleagues } from '@crime-watch/contract/organisations'
-import { ROLE_LABELS } from '@crime-watch/contract/roles'
 
 import { Page } from '@/components/layout/Page'
 import { Detail } from '@/components/ui/Detail'
 import { Loaded } from '@/components/ui/Loaded'
+import { Notice } from '@/components/ui/Notice'
 import { PersonName } from '@/components/ui/PersonName'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { DateField } from '@/components/ui/field/DateField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
 import { TextField } from '@/components/ui/field/TextField'
-import { TickListField } from '@/components/ui/field/TickListField'
 
-import { useMySchemes } from '@/hooks/useMySchemes'
 import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { skip, useRead } from '@/hooks/useRead'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import type { ScreenProps } from '@/navigation/navigation.types'
 import { optionsFrom } from '@/utils/options'
+
+import { SchemesField } from '../my-schemes/SchemesField'
+import { useSchemesToHandOver } from './useSchemesToHandOver'
 
 const KINDS = optionsFrom(
 	{ handover: 'Hand over for good', cover: 'Temporary cover' },
@@ -37,7 +38,6 @@ export function HandoverForm({
 	route
 }: ScreenProps<'HandoverForm'>): ReactNode {
 	const { organisationId, leaverId } = route.params ?? {}
-	const own = useMySchemes().schemes
 	const read = useRead(
 		listColleagues,
 		organisationId
@@ -56,24 +56,22 @@ export function HandoverForm({
 			endsOn: null
 		},
 		onSubmit: async body => {
-			await start({ body })
+			await start({ body: { ...body, schemeIds: ticked } })
 			navigation.popTo('Handovers')
 		}
 	})
-	const cover = useWatch({ control: form.control, name: 'kind' }) === 'cover'
-	const schemes = organisationId
-		? (read.data?.items[0]?.schemes ?? [])
-		: own
-				.filter(
-					({ barrier }) =>
-						!barrier ||
-						barrier === 'agreement' ||
-						barrier === 'two_step'
-				)
-				.map(({ scheme, membership }) => ({
-					...scheme,
-					role: membership.role
-				}))
+	const [kind = 'handover', endsOn, schemeIds] = useWatch({
+		control: form.control,
+		name: ['kind', 'endsOn', 'schemeIds']
+	})
+	const cover = kind === 'cover'
+	const colleague = read.data?.items[0]
+	const whose = organisationId ? 'Their' : 'Your'
+	const schemes = useSchemesToHandOver(kind, colleague)
+	// A change of kind can turn off a scheme that was ticked.
+	const ticked: string[] = schemes
+		.filter(one => !one.whyNot && schemeIds.includes(one.value))
+		.map(one => one.value)
 
 	return (
 		<Page
@@ -88,7 +86,7 @@ export function HandoverForm({
 		>
 			{!!organisationId && (
 				<Loaded read={read}>
-					{({ items: [colleague] }) => (
+					{() => (
 						<Detail
 							label='For'
 							value={
@@ -109,14 +107,15 @@ export function HandoverForm({
 			<TextField
 				form={form}
 				name='successorEmail'
-				label='Who takes over'
-				hint='The email address of their Crime Watch account. They get the same role and permissions as each scheme approves, and no private chats.'
+				label={cover ? 'Who covers' : 'Who takes over'}
+				placeholder='Their email address'
+				hint='As each scheme approves, they get the same role and permissions there, and no private chats.'
 				kind='otherEmail'
 			/>
 			<DateField
 				form={form}
 				name='endsOn'
-				label={cover ? 'Cover ends on' : 'The leaver’s access ends on'}
+				label={cover ? 'Cover ends on' : `${whose} access ends on`}
 				hint={
 					cover
 						? 'It ends as this day begins.'
@@ -124,17 +123,20 @@ export function HandoverForm({
 				}
 				earliest={londonDay(shift(new Date(), { days: cover ? 1 : 0 }))}
 			/>
-			<TickListField
-				form={form}
-				name='schemeIds'
-				label='Schemes'
-				tickAll
-				options={schemes.map(({ id, name, town, role }) => ({
-					value: id,
-					label: name,
-					hint: `${ROLE_LABELS[role]} · ${town}`
-				}))}
-			/>
+			{!cover && endsOn === londonDay(new Date()) && (
+				<Notice tone='warning'>
+					{whose} access will end at once, and calling off the
+					handover will not bring it back.
+				</Notice>
+			)}
+			{(colleague || !organisationId) && (
+				<SchemesField
+					form={form}
+					name='schemeIds'
+					label={`Schemes (${ticked.length} of ${schemes.length} ticked)`}
+					options={schemes}
+				/>
+			)}
 		</Page>
 	)
 }

@@ -16,6 +16,9 @@ import { WaitingRequests } from './WaitingRequests'
 
 export function Handovers({ navigation }: ScreenProps<'Handovers'>): ReactNode {
 	const list = useList(listHandovers)
+	const offersFirst = [...list.items].sort(
+		(a, b) => Number(b.mayAnswer) - Number(a.mayAnswer)
+	)
 	const { schemes } = useMySchemes()
 	return (
 		<Page
@@ -31,7 +34,7 @@ export function Handovers({ navigation }: ScreenProps<'Handovers'>): ReactNode {
 			}
 		>
 			<PagedList
-				list={list}
+				list={{ ...list, items: offersFirst }}
 				layout='cards'
 				keyOf={handover => handover.id}
 				header={<WaitingRequests />}

@@ -72,7 +72,7 @@ export function RequestCard({
 				</Notice>
 			)}
 			<Detail
-				label='In their own words'
+				label='Rank and team, in their own words'
 				value={officer && sayOfficer(officer)}
 			/>
 			<Detail

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/navigation.types'
 
 import { Entries } from './Entries'
 import { SchemeList } from './SchemeList'
+import { Unanswered } from './Unanswered'
 import { useEntries } from './useEntries'
 
 const TITLE = 'My schemes'
@@ -26,7 +27,12 @@ export function MySchemes({ navigation }: ScreenProps<'MySchemes'>): ReactNode {
 		>
 			<SchemeList
 				onChosen={() => navigation.popToTop()}
-				header={<Entries place='above' />}
+				header={
+					<>
+						<Unanswered />
+						<Entries place='above' />
+					</>
+				}
 				footer={<Entries place='beneath' />}
 			/>
 		</Page>

@@ -3,7 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import Star from 'lucide-react-native/icons/star'
 import type { ReactNode } from 'react'
 
-import { sayDay } from '@crime-watch/contract/london'
 import type { Barrier } from '@crime-watch/contract/membership'
 import { type MyScheme, arrangeScheme } from '@crime-watch/contract/my-schemes'
 
@@ -16,6 +15,7 @@ import type { Actions } from '@/components/ui/overlay/ActionCard'
 import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { callApi } from '@/services/api/call-api.service'
 import { callsFrom } from '@/utils/waiting'
+import { sayWhen } from '@/utils/words'
 
 import { describeScheme, describeWaiting } from './describe-scheme'
 import { TYPE_ICONS } from './type-icons.data'
@@ -68,6 +68,11 @@ export function SchemeRow({ mine, current, brief, onPress }: Props): ReactNode {
 	const waiting = describeWaiting(mine)
 	const calls = callsFrom(mine)
 	const tags = [
+		waiting && (
+			<Text key='waiting' variant='small' className='w-full'>
+				{waiting}
+			</Text>
+		),
 		current && <Tag key='current' tone='accent' label='Current' />,
 		urgent > 0 && (
 			<Tag key='urgent' tone='danger' label={`${urgent} urgent`} />
@@ -78,12 +83,7 @@ export function SchemeRow({ mine, current, brief, onPress }: Props): ReactNode {
 		mine.favourite && <Tag key='favourite' icon={Star} label='Favourite' />,
 		mine.muted && <Tag key='muted' icon={BellOff} label='Muted' />,
 		membership.endsAt && (
-			<Tag key='ends' label={`Ends ${sayDay(membership.endsAt)}`} />
-		),
-		waiting && (
-			<Text key='waiting' variant='small' className='shrink'>
-				{waiting}
-			</Text>
+			<Tag key='ends' label={`Until ${sayWhen(membership.endsAt)}`} />
 		)
 	].filter(Boolean)
 	return (

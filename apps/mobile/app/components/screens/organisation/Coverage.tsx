@@ -79,7 +79,7 @@ export function Coverage({
 					: counts?.total
 						? {
 								title: 'No gaps',
-								hint: 'Somebody holds every scheme.'
+								hint: 'You have somebody in every scheme.'
 							}
 						: nothing)
 			}}

@@ -26,19 +26,23 @@ interface Props {
 export function CoverageCard({ organisationId, scheme }: Props): ReactNode {
 	const { id, name, town, holders, premises, lastCoordinator } = scheme
 	const [dismiss] = useWrite(dismissGap)
+	const ends = holders.map(holder => holder.endsAt).sort()
+	const emptyFrom = !ends.includes(null) && ends.at(-1)
 	return (
-		<Card>
+		<Card className='gap-2'>
 			<View className='gap-0.5'>
-				<Text variant='heading'>{name}</Text>
+				<Text variant='strong'>{name}</Text>
 				<Text variant='small' tone='quiet'>
-					{[town, ...premises].join(' · ')}
+					{town}
+					{premises.length > 0 &&
+						` · Your premises: ${premises.join('; ')}`}
 				</Text>
 			</View>
 			{holders.map(({ person, endsAt }) => (
-				<View key={person.id} className='flex-row items-center gap-3'>
-					<PersonAvatar person={person} />
-					<View className='flex-1 gap-0.5'>
-						<PersonName person={person} />
+				<View key={person.id} className='flex-row items-center gap-2'>
+					<PersonAvatar person={person} size='small' />
+					<View className='flex-1'>
+						<PersonName person={person} variant='label' />
 						<Text variant='small' tone='quiet'>
 							{person.role && ROLE_LABELS[person.role]}
 							{endsAt && ` until ${sayEnd(endsAt)}`}
@@ -46,6 +50,12 @@ export function CoverageCard({ organisationId, scheme }: Props): ReactNode {
 					</View>
 				</View>
 			))}
+			{!!emptyFrom && (
+				<Tag
+					tone='warning'
+					label={`Nobody from ${sayEnd(emptyFrom)}`}
+				/>
+			)}
 			{lastCoordinator && (
 				<Notice tone='warning' title='Needs a new Coordinator'>
 					{lastCoordinator.displayName} has left you, but keeps access
@@ -55,7 +65,7 @@ export function CoverageCard({ organisationId, scheme }: Props): ReactNode {
 			)}
 			{holders.length === 0 && (
 				<View className='flex-row flex-wrap items-center justify-between gap-2'>
-					<Tag tone='danger' label='Nobody holds this scheme' />
+					<Tag tone='danger' label='You have nobody here' />
 					{scheme.dismissible && (
 						<Button
 							variant='quiet'

@@ -25,6 +25,11 @@ import { YourPlace } from './YourPlace'
 
 const PARTS = { coverage: 'Coverage', people: 'People', you: 'You' }
 const TABS = optionsFrom(PARTS)
+const ABOUT = {
+	coverage:
+		'Which of your people are in each scheme. A gap is a scheme where you have nobody.',
+	people: 'Choose someone to name their successor, arrange cover or remove them as a leaver.'
+}
 
 export function Organisation({
 	route
@@ -54,11 +59,18 @@ export function Organisation({
 	const part = mine.admin ? tab : 'you'
 	const header = (
 		<>
-			<Text variant='small' tone='quiet'>
-				{sayKind(mine)}
-			</Text>
+			{mine.kind === 'business' && (
+				<Text variant='small' tone='quiet'>
+					{sayKind(mine)}
+				</Text>
+			)}
 			{mine.admin && (
 				<Tabs options={TABS} value={tab} onChange={setTab} />
+			)}
+			{part !== 'you' && (
+				<Text variant='small' tone='quiet'>
+					{ABOUT[part]}
+				</Text>
 			)}
 		</>
 	)

@@ -71,9 +71,23 @@ export function YourPlace({
 
 	return (
 		<>
+			<Card rows>
+				<Row
+					icon={ArrowRightLeft}
+					title='Handovers'
+					preview='Name a successor, or arrange cover.'
+					onPress={() => stack.navigate('Handovers')}
+				/>
+			</Card>
+			{kind === 'business' && (
+				<Text variant='small' tone='quiet'>
+					To claim a premises for the business, open its scheme, then
+					Members, Premises.
+				</Text>
+			)}
 			<Section
 				title={`Held for ${name}`}
-				hint='Its administrators can see these, hand them over and end them.'
+				hint='You are in these for work. Its administrators can see that, hand them over, and end them when you leave.'
 			>
 				{held.length > 0 ? (
 					rows(held)
@@ -84,23 +98,14 @@ export function YourPlace({
 				)}
 			</Section>
 			{personal.length > 0 && (
-				<Section title='Personal' hint='Only you can see this list.'>
+				<Section
+					title='Personal'
+					hint='Only you can see this list. If you are in one because of this job, hold it for work.'
+				>
 					{rows(personal)}
 				</Section>
 			)}
-			{kind === 'business' && (
-				<Text variant='small' tone='quiet'>
-					To claim a premises for the business, open its scheme, then
-					Members, Premises.
-				</Text>
-			)}
 			<Card rows>
-				<Row
-					icon={ArrowRightLeft}
-					title='Handovers'
-					preview='Name a successor, or arrange cover.'
-					onPress={() => stack.navigate('Handovers')}
-				/>
 				<Row icon={LogOut} title={`Leave ${name}`} onPress={leave} />
 			</Card>
 		</>

@@ -31,7 +31,8 @@ function sayStanding({ badge, expiresAt }: MyBadge, email: string): string {
 			? `Lasts until ${sayDay(expiresAt)}.`
 			: `Your badge ran out on ${sayDay(expiresAt)}.`
 	const kind = badgeKindFor(domainOf(email))
-	if (!kind) return 'A badge needs a police, council or company address.'
+	if (!kind)
+		return 'A badge needs a police, council or company email address.'
 	return kind === 'business'
 		? 'Join your business and prove its address for a badge.'
 		: `Your address can earn a ${kind} badge.`

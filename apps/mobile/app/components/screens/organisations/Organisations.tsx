@@ -1,15 +1,14 @@
-import Building2 from 'lucide-react-native/icons/building-2'
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left'
+import Plus from 'lucide-react-native/icons/plus'
 import { type ReactNode, useState } from 'react'
 
 import { listMyOrganisations } from '@crime-watch/contract/organisations'
 
 import { Page } from '@/components/layout/Page'
 import { Card } from '@/components/ui/Card'
-import { EmptyState } from '@/components/ui/EmptyState'
 import { Loaded } from '@/components/ui/Loaded'
 import { Section } from '@/components/ui/Section'
 import { Tag } from '@/components/ui/Tag'
-import { Button } from '@/components/ui/button/Button'
 import { Row } from '@/components/ui/list/Row'
 
 import { useRead } from '@/hooks/useRead'
@@ -33,60 +32,63 @@ export function Organisations({
 		</Section>
 	)
 	return (
-		<Page
-			title='Organisations'
-			footer={
-				<Button
-					label='Set up a business'
-					variant='outline'
-					onPress={() => setCreating(true)}
-				/>
-			}
-		>
+		<Page title='Organisations'>
 			{read.data?.invitations.map(invitation => (
 				<InvitationCard key={invitation.id} invitation={invitation} />
 			))}
 			<WaitingClaims />
 			{!belongs && badge}
-			<Section title='Your organisations'>
+			<Section
+				title='Your organisations'
+				hint={
+					belongs
+						? 'Each can see which schemes you are in for work, and nothing inside them.'
+						: 'You are in none. Ask an administrator at your force, council or company to invite you. The person who runs this server appoints the first for a force or council.'
+				}
+			>
 				<Loaded read={read}>
-					{({ items }) =>
-						items.length === 0 ? (
-							<EmptyState
-								icon={Building2}
-								title='You are not in an organisation'
-								hint='Ask your force, council or company to invite you. The person who runs this server sets up forces and councils.'
+					{({ items }) => (
+						<Card rows>
+							{items.map(one => (
+								<Row
+									key={one.id}
+									icon={ORGANISATION_ICONS[one.kind]}
+									title={one.name}
+									preview={sayKind(one)}
+									tags={
+										one.admin && (
+											<Tag
+												tone='accent'
+												label='Administrator'
+											/>
+										)
+									}
+									onPress={() =>
+										navigation.navigate('Organisation', {
+											organisationId: one.id
+										})
+									}
+								/>
+							))}
+							<Row
+								icon={Plus}
+								title='Set up a business'
+								preview='For a chain with people in several schemes.'
+								onPress={() => setCreating(true)}
 							/>
-						) : (
-							<Card rows>
-								{items.map(one => (
-									<Row
-										key={one.id}
-										icon={ORGANISATION_ICONS[one.kind]}
-										title={one.name}
-										preview={sayKind(one)}
-										tags={
-											one.admin && (
-												<Tag
-													tone='accent'
-													label='Administrator'
-												/>
-											)
-										}
-										onPress={() =>
-											navigation.navigate(
-												'Organisation',
-												{ organisationId: one.id }
-											)
-										}
-									/>
-								))}
-							</Card>
-						)
-					}
+						</Card>
+					)}
 				</Loaded>
 			</Section>
 			{belongs && badge}
+			<Card rows>
+				<Row
+					icon={ArrowRightLeft}
+					title='Handovers'
+					preview='Name a successor, arrange cover or take over.'
+					onPress={() => navigation.navigate('Handovers')}
+				/>
+			</Card>
 			{creating && <BusinessSheet onClose={() => setCreating(false)} />}
 		</Page>
 	)

@@ -8,7 +8,6 @@ import { sayPlace } from '@crime-watch/contract/schemes'
 import { Page } from '@/components/layout/Page'
 import { ChoiceField } from '@/components/ui/field/ChoiceField'
 import { SubmitButton } from '@/components/ui/field/SubmitButton'
-import { TickListField } from '@/components/ui/field/TickListField'
 
 import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useOpenSchemes } from '@/hooks/useOpenSchemes'
@@ -17,6 +16,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { uploadPicked } from '@/services/files/upload.service'
 
+import { SchemesField } from '../my-schemes/SchemesField'
 import { PostFields } from './PostFields'
 import { type Outcome, SeveralResults } from './SeveralResults'
 import { BLANK_POST, priorityOptions } from './post-options'
@@ -74,12 +74,11 @@ export function PostToSeveral(): ReactNode {
 						: 'None of your schemes lets you mark a post as urgent.'
 				)}
 			/>
-			<TickListField
+			<SchemesField
 				form={form}
 				name='schemeIds'
-				label='Schemes'
+				label={`Schemes (${chosen.length} of ${schemes.length} ticked)`}
 				hint='Each keeps its own comments, and is not told of the others.'
-				tickAll
 				options={schemes.map(({ scheme, may }) => ({
 					value: scheme.id,
 					label: scheme.name,
