@@ -29,13 +29,13 @@ export function AreaOffer({ area }: { area?: ListedArea }): ReactNode {
 						onPress: () => setAsking(true)
 					}}
 				>
-					Ask {counted(area.unasked, 'scheme')} for access in one go.
+					You have yet to ask {counted(area.unasked, 'scheme')} here.
 					Each decides for itself.
 				</Notice>
 			)}
 			{asking && (
 				<AskAsOfficer
-					title={`Ask every listed scheme in ${area.name}`}
+					title={`Ask ${counted(area.unasked, 'scheme')} in the ${area.name} area`}
 					which={{ forceArea: area.id }}
 					onClose={() => setAsking(false)}
 				/>

@@ -16,6 +16,7 @@ import {
 import { Chips } from '@/components/ui/Chips'
 import { SearchBox } from '@/components/ui/SearchBox'
 import { Tag } from '@/components/ui/Tag'
+import { Text } from '@/components/ui/Text'
 import { Select } from '@/components/ui/field/Select'
 import { PagedList } from '@/components/ui/list/PagedList'
 import { Row } from '@/components/ui/list/Row'
@@ -67,7 +68,7 @@ export function FindScheme(): ReactNode {
 								{ value: ANY, label: 'Every force area' },
 								...areas.map(({ id, name }) => ({
 									value: id,
-									label: name
+									label: `${name} area`
 								}))
 							]}
 						/>
@@ -89,6 +90,13 @@ export function FindScheme(): ReactNode {
 						preview={[sayPlace(scheme), !area && scheme.forceName]
 							.filter(Boolean)
 							.join(' · ')}
+						trailing={
+							scheme.state === 'none' && (
+								<Text variant='label' tone='link'>
+									Ask
+								</Text>
+							)
+						}
 						tags={
 							scheme.state !== 'none' && (
 								<Tag {...STATE_TAGS[scheme.state]} />

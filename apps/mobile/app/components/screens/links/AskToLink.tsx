@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { askToLink } from '@crime-watch/contract/links'
 
+import { Text } from '@/components/ui/Text'
 import { SwitchField } from '@/components/ui/field/SwitchField'
 import { TextField } from '@/components/ui/field/TextField'
 import { FormSheet } from '@/components/ui/overlay/FormSheet'
@@ -16,10 +17,12 @@ import { DIRECTIONS, type Direction } from './directions.data'
 
 interface Props {
 	slug: string
+	/** Given for a scheme picked from the directory. */
+	name?: string
 	onClose: () => void
 }
 
-export function AskToLink({ slug, onClose }: Props): ReactNode {
+export function AskToLink({ slug, name, onClose }: Props): ReactNode {
 	const { schemeId } = useScheme()
 	const form = useSchemaForm({
 		schema: linkForm,
@@ -39,27 +42,33 @@ export function AskToLink({ slug, onClose }: Props): ReactNode {
 	})
 	return (
 		<FormSheet
-			title='Ask to link'
+			title={name ? `Ask ${name} to link` : 'Ask to link'}
 			form={form}
 			action='Send the request'
 			onClose={onClose}
 		>
-			<TextField
-				form={form}
-				name='slug'
-				kind='exact'
-				label='Their web address'
-				hint='Such as riverside-shops. Their Coordinator will see your name.'
-			/>
-			{(Object.keys(DIRECTIONS) as Direction[]).map(name => (
-				<SwitchField
-					key={name}
+			{!name && (
+				<TextField
 					form={form}
-					name={name}
-					label={DIRECTIONS[name].label}
-					hint={DIRECTIONS[name].hint}
+					name='slug'
+					kind='exact'
+					label='Their web address'
+					hint='Such as riverside-shops. Their Coordinator can give it to you.'
+				/>
+			)}
+			{(Object.keys(DIRECTIONS) as Direction[]).map(direction => (
+				<SwitchField
+					key={direction}
+					form={form}
+					name={direction}
+					label={DIRECTIONS[direction].label}
+					hint={DIRECTIONS[direction].hint}
 				/>
 			))}
+			<Text variant='small' tone='quiet'>
+				Their Coordinator will see your name. Nothing is shared until
+				they accept.
+			</Text>
 		</FormSheet>
 	)
 }

@@ -9,19 +9,24 @@ import { useNeedsConnection } from '@/hooks/useNeedsConnection'
 import { useScheme } from '@/hooks/useScheme'
 import { useWrite } from '@/hooks/useWrite'
 
-function sayState({ gallery, sends, receives, theirs }: Link): string {
+import { flowOf } from './describe-link'
+
+const SHARING = {
+	both: 'Approvers in either scheme can share one entry at a time.',
+	out: 'Your approvers can share entries. Theirs cannot reach you.',
+	back: 'Their approvers can share entries. Yours cannot reach them.',
+	none: 'Nothing passes while sending and receiving are off.'
+}
+
+function sayState(link: Link): string {
+	const { gallery, theirs } = link
 	if (!gallery)
 		return theirs.gallery
 			? 'They have switched this on. Nothing is shared until you do too.'
 			: 'Off until a Coordinator of each scheme switches it on.'
-	if (!theirs.gallery) return 'Waiting for their Coordinator to switch it on.'
-	const [out, back] = [sends && theirs.receives, receives && theirs.sends]
-	if (out && back)
-		return 'Approvers in either scheme can share one entry at a time.'
-	if (out) return 'Your approvers can share entries. Theirs cannot reach you.'
-	if (back)
-		return 'Their approvers can share entries. Yours cannot reach them.'
-	return 'Nothing passes while sending and receiving are off.'
+	return theirs.gallery
+		? SHARING[flowOf(link)]
+		: 'Waiting for their Coordinator to switch it on.'
 }
 
 export function GallerySwitch({ link }: { link: Link }): ReactNode {

@@ -1,6 +1,6 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Unlink from 'lucide-react-native/icons/unlink'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
 import { type Link, acceptLink, endLink } from '@crime-watch/contract/links'
@@ -8,9 +8,8 @@ import { sayPlace } from '@crime-watch/contract/schemes'
 
 import { Card } from '@/components/ui/Card'
 import { PersonName } from '@/components/ui/PersonName'
-import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
-import { Button } from '@/components/ui/button/Button'
+import { YesOrNo } from '@/components/ui/button/YesOrNo'
 import { Row } from '@/components/ui/list/Row'
 import { toast } from '@/components/ui/toast'
 
@@ -22,6 +21,7 @@ import { callApi } from '@/services/api/call-api.service'
 import { TYPE_ICONS } from '../my-schemes/type-icons.data'
 import { DirectionSwitches } from './DirectionSwitches'
 import { GallerySwitch } from './GallerySwitch'
+import { LinkTags } from './LinkTags'
 
 const ENDINGS = {
 	incoming: {
@@ -42,7 +42,17 @@ const ENDINGS = {
 	}
 }
 
-export function LinkedSchemeCard({ link }: { link: Link }): ReactNode {
+interface Props {
+	link: Link
+	/** Keeps its switches out of sight until it is pressed. */
+	folds?: boolean
+}
+
+export function LinkedSchemeCard({ link, folds = false }: Props): ReactNode {
+	// Holds the id, so that a recycled card starts folded.
+	const [openFor, setOpenFor] = useState<string | null>(null)
+	const open = !folds || openFor === link.id
+	const toggle = (): void => setOpenFor(open ? null : link.id)
 	const { may } = useScheme()
 	const confirm = useConfirm()
 	const offline = useNeedsConnection()
@@ -69,30 +79,21 @@ export function LinkedSchemeCard({ link }: { link: Link }): ReactNode {
 			<Row
 				icon={TYPE_ICONS[other.type]}
 				title={other.name}
-				preview={`${sayPlace(other)} · ${other.slug}`}
-				tags={
-					<>
-						{status === 'incoming' && (
-							<Tag tone='danger' label='Asks to link' />
-						)}
-						{status === 'outgoing' && (
-							<Tag tone='info' label='Awaiting their answer' />
-						)}
-						{other.verified ? (
-							<Tag
-								tone='success'
-								icon={BadgeCheck}
-								label='Verified'
-							/>
-						) : (
-							<Tag tone='warning' label='Not verified' />
-						)}
-						{link.otherClosed && (
-							<Tag tone='warning' label='Closed' />
-						)}
-					</>
+				preview={
+					open
+						? `${sayPlace(other)} · ${other.slug}`
+						: sayPlace(other)
 				}
+				tags={<LinkTags link={link} />}
+				onPress={folds ? toggle : undefined}
 				actions={[
+					folds && {
+						label: open
+							? 'Hide what is shared'
+							: 'Show what is shared',
+						icon: SlidersHorizontal,
+						onPress: toggle
+					},
 					may('runScheme') &&
 						status !== 'incoming' && {
 							label: action,
@@ -103,8 +104,8 @@ export function LinkedSchemeCard({ link }: { link: Link }): ReactNode {
 						}
 				]}
 			/>
-			<DirectionSwitches link={link} />
-			{status === 'active' && <GallerySwitch link={link} />}
+			{open && <DirectionSwitches link={link} />}
+			{open && status === 'active' && <GallerySwitch link={link} />}
 			{askedBy && (
 				<View className='gap-3 p-gutter'>
 					<View className='flex-row flex-wrap items-center gap-x-1'>
@@ -119,24 +120,11 @@ export function LinkedSchemeCard({ link }: { link: Link }): ReactNode {
 							only if you know who runs this one.
 						</Text>
 					)}
-					<View className='flex-row flex-wrap gap-2'>
-						<Button
-							label='Decline'
-							spoken={`Decline ${other.name}`}
-							variant='quiet'
-							className='grow'
-							disabled={!!offline}
-							onPress={end}
-						/>
-						<Button
-							label='Accept'
-							spoken={`Accept ${other.name}`}
-							variant='outline'
-							className='grow'
-							disabled={!!offline}
-							onPress={accept}
-						/>
-					</View>
+					<YesOrNo
+						yes='Accept'
+						about={other.name}
+						onAnswer={yes => (yes ? accept() : end())}
+					/>
 				</View>
 			)}
 		</Card>

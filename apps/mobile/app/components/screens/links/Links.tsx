@@ -20,7 +20,10 @@ export function Links(): ReactNode {
 	const { schemeId, scheme, whyNot } = useScheme()
 	const list = useList(listLinks, { params: { schemeId } })
 	const offline = useNeedsConnection()
-	const [asking, setAsking] = useState<{ slug?: string } | null>(null)
+	const [asking, setAsking] = useState<{
+		slug?: string
+		name?: string
+	} | null>(null)
 	const stop = (): void => setAsking(null)
 	return (
 		<Page
@@ -39,7 +42,22 @@ export function Links(): ReactNode {
 				list={list}
 				layout='cards'
 				keyOf={link => link.id}
-				renderItem={link => <LinkedSchemeCard link={link} />}
+				header={
+					list.items.length > 0 && (
+						<Text variant='small' tone='quiet'>
+							A linked scheme sees only what you address to it,
+							never your member list, chats or incidents.
+						</Text>
+					)
+				}
+				renderItem={link => (
+					<LinkedSchemeCard
+						link={link}
+						folds={
+							list.items.length > 1 && link.status !== 'incoming'
+						}
+					/>
+				)}
 				footer={
 					<Text variant='small' tone='quiet' className='text-center'>
 						A link opens no earlier posts, and nothing is passed on
@@ -56,11 +74,19 @@ export function Links(): ReactNode {
 			{asking &&
 				(asking.slug === undefined ? (
 					<PickScheme
-						onPick={slug => setAsking({ slug })}
+						taken={[
+							schemeId,
+							...list.items.map(link => link.other.id)
+						]}
+						onPick={setAsking}
 						onClose={stop}
 					/>
 				) : (
-					<AskToLink slug={asking.slug} onClose={stop} />
+					<AskToLink
+						slug={asking.slug}
+						name={asking.name}
+						onClose={stop}
+					/>
 				))}
 		</Page>
 	)

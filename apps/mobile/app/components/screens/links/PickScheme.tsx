@@ -11,21 +11,20 @@ import { Row } from '@/components/ui/list/Row'
 import { Sheet } from '@/components/ui/overlay/Sheet'
 
 import { useList } from '@/hooks/useList'
-import { useScheme } from '@/hooks/useScheme'
 
 import { TYPE_ICONS } from '../my-schemes/type-icons.data'
 
 interface Props {
+	/** The ids of schemes to leave out. */
+	taken: string[]
 	/** An empty slug is one still to be typed. */
-	onPick: (slug: string) => void
+	onPick: (scheme: { slug: string; name?: string }) => void
 	onClose: () => void
 }
 
-export function PickScheme({ onPick, onClose }: Props): ReactNode {
-	const { scheme } = useScheme()
+export function PickScheme({ taken, onPick, onClose }: Props): ReactNode {
 	const [q, setQ] = useState('')
 	const list = useList(listDirectory, { query: { q } })
-	const taken = [scheme.id, ...scheme.linkedSchemeIds]
 	return (
 		<Sheet
 			title='Choose a scheme'
@@ -35,7 +34,7 @@ export function PickScheme({ onPick, onClose }: Props): ReactNode {
 				<Button
 					label='Enter a web address instead'
 					variant='outline'
-					onPress={() => onPick('')}
+					onPress={() => onPick({ slug: '' })}
 				/>
 			}
 		>
@@ -53,7 +52,7 @@ export function PickScheme({ onPick, onClose }: Props): ReactNode {
 						icon={TYPE_ICONS[listed.type]}
 						title={listed.name}
 						preview={sayPlace(listed)}
-						onPress={() => onPick(listed.slug)}
+						onPress={() => onPick(listed)}
 					/>
 				)}
 				empty={{
