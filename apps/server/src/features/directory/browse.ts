@@ -11,12 +11,12 @@ import { loadUser } from '#access/people'
 import { forceForEmail } from '#features/forces'
 import { askingStateOf } from '#features/joining'
 
-import { listedSchemes, matching } from './queries.ts'
+import { listedSchemes, matchesSearch } from './queries.ts'
 
 export const browsing: Endpoint[] = [
 	answers(listDirectory, ({ db, now, caller, query }) => {
 		let listed = listedSchemes(db)
-		if (query.q) listed = matching(listed, query.q)
+		if (query.q) listed = listed.where(matchesSearch('schemes', query.q))
 		if (query.type) listed = listed.where('type', '=', query.type)
 		if (query.forceArea)
 			listed = listed.where('forceArea', '=', query.forceArea)

@@ -6,6 +6,8 @@ import { browsing } from './browse.ts'
 import { withdrawLeaversRequests } from './leavers.ts'
 import { listing, unlist } from './listing.ts'
 
+export { matchesSearch } from './queries.ts'
+
 export const feature: Feature = {
 	endpoints: [...listing, ...browsing, ...asking],
 	reactions: [

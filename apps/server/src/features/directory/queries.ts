@@ -1,6 +1,6 @@
-import { type SelectQueryBuilder, sql } from 'kysely'
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 
-import { fold } from '@crime-watch/contract/fold'
+import { PLAIN_LETTERS, fold } from '@crime-watch/contract/fold'
 
 import type { Db, Tables } from '#platform/database/tables'
 
@@ -14,16 +14,24 @@ export function listedSchemes(db: Db): Listed {
 		.where('closedAt', 'is', null)
 }
 
-// The contract's `fold`, as SQL.
-const FOLDED = sql`lower(regexp_replace(
-	normalize(schemes.name || ' ' || schemes.town, nfkd), '[\\u0300-\\u036f''’‘]', '', 'g'
-))`
-
-/** Narrows to schemes with every word in their name or town. */
-export function matching(listed: Listed, search: string): Listed {
-	return listed.where(
-		sql<boolean>`not exists (
-			select from unnest(${fold(search).split(' ')}::text[]) as word where strpos(${FOLDED}, word) = 0
-		)`
+/** The contract's `fold`, as SQL. */
+function folded(text: RawBuilder<unknown>): RawBuilder<unknown> {
+	return Object.entries(PLAIN_LETTERS).reduce(
+		(rest, [letter, plain]) =>
+			// `lower` leaves these alone where the database's locale is C.
+			sql`regexp_replace(${rest}, ${`${letter}|${letter.toUpperCase()}`}, ${plain}, 'g')`,
+		sql`lower(regexp_replace(normalize(${text}, nfkd), '[\\u0300-\\u036f''’‘]', '', 'g'))`
 	)
+}
+
+/** Whether a scheme has every word of a search in its name or town. */
+export function matchesSearch(
+	alias: string,
+	search: string
+): RawBuilder<boolean> {
+	const scheme = sql.id(alias)
+	return sql`not exists (
+		select from unnest(${fold(search).split(' ')}::text[]) as word
+		where strpos(${folded(sql`${scheme}.name || ' ' || ${scheme}.town`)}, word) = 0
+	)`
 }

@@ -119,6 +119,15 @@ test('a Member’s is personal until they give it to their business, and they ca
 	expect((await holdFor(t, cast, cast.member, null)).status).toBe(403)
 })
 
+test('coverage is searched word by word, whatever the accents or apostrophes', async () => {
+	const name = 'St Mary’s Łódź Quarter'
+	const force = await newForce(t, (await castOf(t, name)).authority)
+	const found = async q =>
+		(await coverage(force, { q })).items.map(one => one.name)
+	expect(await found("lodz mary's")).toEqual([name])
+	expect(await found('lodz wharf')).toEqual([])
+})
+
 test('a scheme where nobody has access is a gap', async () => {
 	const { earlier, later, officer, force } = await officerInThree()
 	await editMembership(t, earlier.schemeId, officer, { status: 'suspended' })

@@ -10,6 +10,7 @@ import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { paginate } from '#access/paging'
 import { personAt } from '#access/people'
 import { found } from '#access/refusal'
+import { matchesSearch } from '#features/directory'
 import type { Db } from '#platform/database/tables'
 
 import { GAP_DISMISSED } from './activities.ts'
@@ -67,9 +68,7 @@ export const coverage: Endpoint[] = [
 			const schemes = db.selectFrom(coverageOf(db, organisationId, now))
 			const shown = schemes
 				.selectAll()
-				.where(
-					sql<boolean>`strpos(lower(name || ' ' || town), lower(${query.q ?? ''})) > 0`
-				)
+				.where(matchesSearch('coverage', query.q ?? ''))
 				.$if(!!query.gaps, rows => rows.where('gap', '=', true))
 			return {
 				...(await paginate(shown, query, { by: ['name', 'id'] })),
