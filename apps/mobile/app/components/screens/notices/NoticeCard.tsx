@@ -43,7 +43,7 @@ export function NoticeCard({
 					{sayWhen(createdAt)}
 				</Text>
 			</View>
-			<Text variant={unread ? 'strong' : 'body'}>{text}</Text>
+			<Text>{text}</Text>
 			<Detail label='Reason given' value={reason} />
 			<View className='flex-row flex-wrap items-center justify-between gap-x-2'>
 				<Text
