@@ -14,18 +14,6 @@ const COST = {
 
 const WORD = /[\p{L}\p{N}]+/gu
 
-/** Letters that Unicode does not split into a plain letter and an accent. */
-const PLAIN: Record<string, string> = {
-	ł: 'l',
-	ø: 'o',
-	đ: 'd',
-	ı: 'i',
-	ß: 'ss',
-	æ: 'ae',
-	œ: 'oe'
-}
-const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g')
-
 const SPELLINGS: [RegExp, string][] = [
 	[/^mc/, 'mac'],
 	[/^[kw](?=[nr])/, ''],
@@ -62,10 +50,6 @@ function soundOf(word: string): string {
 		(sound, [from, to]) => sound.replace(from, to),
 		word
 	)
-}
-
-function plainOf(folded: string): string {
-	return folded.replace(UNPLAIN, letter => PLAIN[letter] ?? '')
 }
 
 /** Whether so many letters added, dropped, changed or swapped turn one word into the other. */
@@ -153,7 +137,7 @@ export function isSimilar(score: number): boolean {
  */
 export function nameScorer(search: string): (searchKey: string) => number {
 	if (!search) return () => COST.same
-	const typed = plainOf(fold(search)).match(WORD) ?? []
+	const typed = fold(search).match(WORD) ?? []
 	if (typed.length === 0) return () => Infinity
 	// "Daniel Orrick" finds Dan Orrick, but "Johnson" alone does not find every John.
 	const scorers = typed.map(word => wordScorer(word, typed.length > 1))
@@ -161,8 +145,8 @@ export function nameScorer(search: string): (searchKey: string) => number {
 	const letters = lettersOf(joined)
 
 	/** "Mac Donald" finds McDonald, and "annmarie" finds Anne-Marie. */
-	function scoreUnspaced(plain: string, words: string[]): number {
-		const lacking = countOf(letters & ~lettersOf(plain))
+	function scoreUnspaced(searchKey: string, words: string[]): number {
+		const lacking = countOf(letters & ~lettersOf(searchKey))
 		if (lacking > 1) return Infinity
 		if (lacking === 0 && words.join('').includes(joined)) return COST.within
 		const near = words.some(
@@ -174,8 +158,7 @@ export function nameScorer(search: string): (searchKey: string) => number {
 	}
 
 	return searchKey => {
-		const plain = plainOf(searchKey)
-		const words = plain.match(WORD) ?? []
+		const words = searchKey.match(WORD) ?? []
 		let spare = typed.length >= 3
 		let total = 0
 		for (const scoreWord of scorers) {
@@ -186,7 +169,7 @@ export function nameScorer(search: string): (searchKey: string) => number {
 			if (total === Infinity) break
 		}
 		return total > COST.within && joined.length >= 5
-			? Math.min(total, scoreUnspaced(plain, words))
+			? Math.min(total, scoreUnspaced(searchKey, words))
 			: total
 	}
 }
