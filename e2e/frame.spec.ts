@@ -1,3 +1,5 @@
+import { reportIncident, updateIncident } from '@crime-watch/contract/incidents'
+import { shift } from '@crime-watch/contract/london'
 import { createPost } from '@crime-watch/contract/posts'
 
 import {
@@ -43,6 +45,39 @@ test('someone in two schemes switches, follows addresses and keeps a draft', asy
 		await checkScreen(page, 'switcher')
 		await page.getByRole('button', { name: pubs.name }).click()
 		await expect(link('Home, 1 waiting')).toBeVisible()
+	})
+
+	await test.step('a long list keeps its place, though it changes while covered', async () => {
+		const ids: string[] = []
+		for (let stall = 0; stall < 30; stall++) {
+			const { id } = await ada.call(reportIncident, {
+				params: shops.params,
+				body: {
+					venue: `Stall ${stall}`,
+					category: 'theft',
+					occurredAt: shift(new Date(), { hours: -1 - stall }),
+					description: 'Seen by staff.'
+				}
+			})
+			ids.push(id)
+		}
+		await link('Needs you, 30 waiting').click()
+		await page.getByText('Theft at Stall 0').hover()
+		await page.mouse.wheel(0, 2000)
+		const row = page.getByText('Theft at Stall 12')
+		await row.click({ trial: true })
+		const spot = await row.boundingBox()
+		await row.click()
+		await ada.call(updateIncident, {
+			params: { ...shops.params, incidentId: ids[12] },
+			body: { policeReference: 'WX/12' }
+		})
+		await expect(page.getByText('WX/12', { exact: true })).toBeVisible()
+		await expect(page.getByText('Ref WX/12')).toBeAttached()
+		await button(page, 'Back').click()
+		await expect(page.getByText('Ref WX/12')).toBeInViewport()
+		expect(await row.boundingBox()).toEqual(spot)
+		await button(page, 'Back').click()
 	})
 
 	await test.step('the address follows the screen, and Back works', async () => {

@@ -10,6 +10,7 @@ import { useLook } from '@/hooks/useLook'
 import { useSession } from '@/hooks/useSession'
 import { store } from '@/store/store'
 
+import { PRESENTATION } from './Coverable'
 import { RouteScreen } from './RouteScreen'
 import { linkingAt } from './linking'
 import type { StackParams, Stage, Target } from './navigation.types'
@@ -74,7 +75,10 @@ function Screens({ stage }: { stage: Stage }): ReactNode {
 			onStateChange={settle}
 		>
 			<Stack.Navigator
-				screenOptions={{ headerShown: false }}
+				screenOptions={{
+					headerShown: false,
+					presentation: PRESENTATION
+				}}
 				layout={({ state, children }) => (
 					<Shell
 						stack={stage === 'open' ? state.routes : null}

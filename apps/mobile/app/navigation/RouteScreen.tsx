@@ -9,6 +9,7 @@ import { Spinner } from '@/components/ui/Spinner'
 import { ActionCardProvider } from '@/providers/ActionCardProvider'
 import { ConfirmProvider } from '@/providers/ConfirmProvider'
 
+import { Coverable } from './Coverable'
 import { SchemeGate } from './SchemeGate'
 import type { ScreenRoute } from './area'
 import type { ScreenName, ScreenProps } from './navigation.types'
@@ -56,21 +57,23 @@ export function RouteScreen(props: Props): ReactNode {
 	const schemeId = schemeIdOf(props.route)
 	const screen = <LazyScreen {...props} />
 	return (
-		<BarContext value={bar}>
-			<ConfirmProvider>
-				<ActionCardProvider>
-					{schemeId ? (
-						<SchemeGate
-							schemeId={schemeId}
-							pastBarrier={pastBarrier}
-						>
-							{screen}
-						</SchemeGate>
-					) : (
-						screen
-					)}
-				</ActionCardProvider>
-			</ConfirmProvider>
-		</BarContext>
+		<Coverable>
+			<BarContext value={bar}>
+				<ConfirmProvider>
+					<ActionCardProvider>
+						{schemeId ? (
+							<SchemeGate
+								schemeId={schemeId}
+								pastBarrier={pastBarrier}
+							>
+								{screen}
+							</SchemeGate>
+						) : (
+							screen
+						)}
+					</ActionCardProvider>
+				</ConfirmProvider>
+			</BarContext>
+		</Coverable>
 	)
 }
