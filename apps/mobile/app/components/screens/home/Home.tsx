@@ -18,10 +18,12 @@ import { HomeViews } from './HomeViews'
 import { NoScheme } from './NoScheme'
 import { TileGrid } from './TileGrid'
 import { VerifyPrompt } from './VerifyPrompt'
+import { useHasPrompt } from './useHasPrompt'
 
 export function Home(): ReactNode {
 	const { top, left, right } = useSafeAreaInsets()
 	const desk = useDesk()
+	const hasPrompt = useHasPrompt()
 	const read = useMySchemes()
 	const { chosen } = useChosenScheme()
 
@@ -34,6 +36,7 @@ export function Home(): ReactNode {
 		)
 	}
 
+	const pushOffer = chosen && !chosen.barrier && <PushOffer />
 	const main = <Loaded read={read}>{content}</Loaded>
 	// The way past a barrier comes first, and at a desk the prompts are in view beneath the tiles.
 	const mainLeads = !!chosen && (desk || !!chosen.barrier)
@@ -59,8 +62,10 @@ export function Home(): ReactNode {
 					<VerifyPrompt />
 					<UnreadNotices />
 					<WaitingInvitations />
-					{chosen && !chosen.barrier && <PushOffer />}
+					{!hasPrompt && pushOffer}
 					{!mainLeads && main}
+					{/* A second prompt above the tiles would push them off a phone. */}
+					{hasPrompt && pushOffer}
 				</View>
 			</ScrollView>
 			<OfflineNotice />

@@ -38,7 +38,7 @@ function columnsFor(viewerId: string): Column<Need>[] {
 	return [
 		{
 			title: 'What',
-			share: 7,
+			share: 8,
 			cell(need) {
 				const { text, note } = summarise(need, viewerId)
 				return <Cell strong text={text} note={note} />
@@ -46,12 +46,12 @@ function columnsFor(viewerId: string): Column<Need>[] {
 		},
 		{
 			title: 'Scheme',
-			share: 5,
+			share: 6,
 			cell: ({ schemeId }) => <SchemeCell schemeId={schemeId} />
 		},
 		{
 			title: 'When',
-			share: 2,
+			share: 3,
 			cell(need) {
 				const { at } = summarise(need, viewerId)
 				return at && sayWhen(at)
