@@ -17,6 +17,14 @@ const post = (body: unknown) =>
 	})
 
 describe('a request', () => {
+	test('with empty filters gives the whole list', async () => {
+		const reply = await t.app.http.inject({
+			url: `/schemes/${params.schemeId}/members?q=&status=&cursor=&limit=`,
+			headers: { authorization: `Bearer ${member.accessToken}` }
+		})
+		expect(reply.json().items).toHaveLength(3)
+	})
+
 	test.each([
 		['a wrong type', { title: 7, body: 'Text' }, 'title'],
 		['a missing field', { title: 'Title' }, 'body'],

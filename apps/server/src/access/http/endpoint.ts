@@ -25,7 +25,7 @@ import {
 	scopeOf
 } from '../standing.ts'
 import { VISITOR, write } from '../write.ts'
-import { assertStorable, checked } from './validation.ts'
+import { assertStorable, checked, filledIn } from './validation.ts'
 
 export interface FileReply {
 	content: string | Uint8Array | Readable
@@ -128,7 +128,7 @@ class Passage<R extends Route> {
 		const request = this.#request
 		this.#input ??= {
 			params: request.params,
-			query: query && checked(query, request.query),
+			query: query && checked(query, filledIn(request.query as object)),
 			body:
 				typeof body === 'object'
 					? checked(body, request.body ?? {})

@@ -45,3 +45,10 @@ export function checked<Schema extends z.ZodType>(
 	assertStorable(result.data)
 	return result.data
 }
+
+/** An empty filter, as in `?q=&status=`, is no filter. */
+export function filledIn(query: object): object {
+	return Object.fromEntries(
+		Object.entries(query).filter(([, value]) => value !== '')
+	)
+}
