@@ -88,7 +88,8 @@ create index on activity ("subjectId", "schemeId", at, id) where "subjectId" is 
 
 create table notifications (
 	id text not null,
-	"userId" text not null references users on delete cascade,
+	-- Users are blanked, never deleted, and a reference would lock each one told.
+	"userId" text not null,
 	"schemeId" text references schemes on delete cascade,
 	type text not null,
 	"targetId" text not null,
