@@ -8,7 +8,7 @@ import {
 	listJoinRequests
 } from '@crime-watch/contract/joining'
 import { londonDay, shift } from '@crime-watch/contract/london'
-import { listPosts } from '@crime-watch/contract/posts'
+import { createPost, listPosts, removePost } from '@crime-watch/contract/posts'
 import { createPremises } from '@crime-watch/contract/premises'
 import { editScheme } from '@crime-watch/contract/schemes'
 
@@ -134,6 +134,22 @@ test('an officer earns a badge, joins three schemes, posts to all, hands over an
 					author: { badge: { label: 'Fenmoor Police' } }
 				}
 			])
+	})
+
+	await test.step('a name that imitates the badge is marked', async () => {
+		const mel = await cast.member(schemes[1], 'Mel (Fenmoor Police)')
+		const { id: postId } = await mel.call(createPost, {
+			params: schemes[1].params,
+			body: { title: 'Send us your footage', body: 'By tonight.' }
+		})
+		const posts = officer.getByRole('button')
+		await expect(posts.filter({ hasText: mel.name })).toContainText(
+			'Unverified'
+		)
+		await expect(
+			posts.filter({ hasText: 'Forged notes' })
+		).not.toContainText('Unverified')
+		await mel.call(removePost, { params: { ...schemes[1].params, postId } })
 	})
 
 	await test.step('handover', async () => {
