@@ -1,9 +1,6 @@
-import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 
-import { Page } from '@/components/layout/Page'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { Spinner } from '@/components/ui/Spinner'
+import { CannotInvite } from '@/components/screens/invite/CannotInvite'
 
 import { useInviter } from '@/hooks/useInviter'
 
@@ -20,17 +17,7 @@ export function InviteMany(): ReactNode {
 
 	if (whyNot)
 		return (
-			<Page title={TITLE}>
-				{isLoading ? (
-					<Spinner />
-				) : (
-					<EmptyState
-						icon={Users}
-						title='You cannot invite people here'
-						hint={whyNot}
-					/>
-				)}
-			</Page>
+			<CannotInvite title={TITLE} whyNot={whyNot} isLoading={isLoading} />
 		)
 	return reading ? (
 		<ListReview

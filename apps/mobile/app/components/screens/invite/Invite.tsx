@@ -5,13 +5,12 @@ import { type ReactNode, useState } from 'react'
 import type { IssuedInvite } from '@crime-watch/contract/invites'
 
 import { Page } from '@/components/layout/Page'
-import { EmptyState } from '@/components/ui/EmptyState'
-import { Spinner } from '@/components/ui/Spinner'
 import { Button } from '@/components/ui/button/Button'
 
 import { useInviter } from '@/hooks/useInviter'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
+import { CannotInvite } from './CannotInvite'
 import { InviteForm } from './InviteForm'
 import { InviteSent } from './InviteSent'
 
@@ -27,17 +26,7 @@ export function Invite({
 
 	if (whyNot)
 		return (
-			<Page title={TITLE}>
-				{isLoading ? (
-					<Spinner />
-				) : (
-					<EmptyState
-						icon={UserPlus}
-						title='You cannot invite people here'
-						hint={whyNot}
-					/>
-				)}
-			</Page>
+			<CannotInvite title={TITLE} whyNot={whyNot} isLoading={isLoading} />
 		)
 	if (!sent)
 		return (
