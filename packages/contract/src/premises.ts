@@ -243,15 +243,6 @@ export const changeHands = route({
 	reply: z.object({ removed: z.number(), kept: z.number() })
 })
 
-export const listWorkplaces = route({
-	method: 'GET',
-	path: '/schemes/:schemeId/members/:membershipId/premises',
-	summary: 'The premises to which a member is attached',
-	access: 'member',
-	topics: ['premises'],
-	reply: z.object({ items: z.array(workplace), next: z.null() })
-})
-
 export const attachStaff = route({
 	method: 'PUT',
 	path: '/schemes/:schemeId/premises/:premisesId/staff/:membershipId',

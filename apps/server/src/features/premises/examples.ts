@@ -6,8 +6,7 @@ import {
 	detachStaff,
 	editPremises,
 	getPremises,
-	listPremises,
-	listWorkplaces
+	listPremises
 } from '@crime-watch/contract/premises'
 
 import type { Cast } from '#test/cast'
@@ -44,8 +43,5 @@ export const examples = [
 		...(await aPremises(t, cast)),
 		body: { postcode: 'ab12cd' }
 	})),
-	example(deletePremises, aPremises),
-	example(listWorkplaces, (_, { params, member }) => ({
-		params: { ...params, membershipId: member.membershipId }
-	}))
+	example(deletePremises, aPremises)
 ]

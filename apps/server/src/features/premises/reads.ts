@@ -1,23 +1,19 @@
 import { sql } from 'kysely'
 
-import { may } from '@crime-watch/contract/policy'
 import {
 	getPremises,
 	listPremises,
-	listWorkplaces,
 	premisesKey
 } from '@crime-watch/contract/premises'
 
 import { type Endpoint, answers } from '#access/http/endpoint'
 import { paginate } from '#access/paging'
-import { found } from '#access/refusal'
 
 import {
 	loadPremises,
 	managedByViewer,
 	visiblePremises,
-	visibleStaff,
-	workplacesAt
+	visibleStaff
 } from './queries.ts'
 
 export const reads: Endpoint[] = [
@@ -43,18 +39,5 @@ export const reads: Endpoint[] = [
 			...premises,
 			staff: await visibleStaff(db, standing, premises, now)
 		}
-	}),
-
-	answers(listWorkplaces, async ({ db, standing, params }) => {
-		const member = await db
-			.selectFrom('memberships')
-			.select(workplacesAt('memberships.id').as('items'))
-			.where('id', '=', params.membershipId)
-			.where('schemeId', '=', standing.schemeId)
-			.$if(!may(standing, 'manageMembers'), rows =>
-				rows.where('status', '=', 'active')
-			)
-			.executeTakeFirst()
-		return { items: found(member, 'member').items, next: null }
 	})
 ]
