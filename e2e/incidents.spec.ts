@@ -87,7 +87,7 @@ test('an incident reported offline is sent on reconnecting, and a Coordinator ta
 	await fillIn(ann, { 'Police reference (optional)': 'WX/4021' })
 	await checkScreen(ann, 'incident-update')
 	await button(ann, 'Save').click()
-	await expect(ann.getByText('WX/4021')).toBeVisible()
+	await expect(ann.getByText('WX/4021', { exact: true })).toBeVisible()
 	await checkScreen(ann, 'incident')
 
 	await expect(row(ben)).toContainText('Reviewing')
