@@ -62,7 +62,6 @@ export function EntryGrid(): ReactNode {
 				<Button
 					label='Add an entry'
 					icon={Plus}
-					className='lg:w-80 lg:self-center'
 					whyNot={whyNot('proposeGallery')}
 					onPress={() => stack.navigate('GalleryForm', { schemeId })}
 				/>

@@ -1,13 +1,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import type { ReactNode } from 'react'
 
-import { sayMonth } from '@crime-watch/contract/london'
 import { countActivity } from '@crime-watch/contract/reports'
 
-import { BarChart } from '@/components/ui/BarChart'
 import { Card } from '@/components/ui/Card'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Loaded } from '@/components/ui/Loaded'
+import { MonthChart } from '@/components/ui/MonthChart'
 import { Section } from '@/components/ui/Section'
 
 import { useRead } from '@/hooks/useRead'
@@ -44,12 +43,14 @@ export function MonthlyCounts({ filters }: { filters: Filters }): ReactNode {
 						}
 					>
 						<Card>
-							<BarChart
+							<MonthChart
 								label='Activity by month'
-								bars={months.map(({ month, count }) => ({
-									label: sayMonth(month),
-									value: count
-								}))}
+								months={months
+									.map(({ month }) => month)
+									.reverse()}
+								counts={months
+									.map(({ count }) => count)
+									.reverse()}
 							/>
 						</Card>
 					</Section>
