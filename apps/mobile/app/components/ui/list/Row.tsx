@@ -62,7 +62,11 @@ export function Row({
 
 	const end =
 		typeof trailing === 'string' ? (
-			<Text variant='small' tone='quiet'>
+			<Text
+				variant='small'
+				tone='quiet'
+				className={cn(!stacked && 'max-w-[45%] shrink-0')}
+			>
 				{trailing}
 			</Text>
 		) : (
