@@ -24,6 +24,7 @@ create table "postBoards" (
 	primary key ("postId", "schemeId")
 );
 create index on "postBoards" ("schemeId", pinned, "createdAt", "postId");
+create index on "postBoards" ("schemeId", "createdAt", "postId");
 
 create table "postReads" (
 	"postId" text not null references posts on delete cascade,

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely'
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 
 import type { Page, PageQuery } from '@crime-watch/contract/paging'
 
@@ -89,24 +89,34 @@ export function paginate<Schema, From extends keyof Schema, Row extends object>(
 /**
  * As `paginate`, over any number of schemes. It merges one page of keys from
  * each scheme's index, where a plain join would sort every row of them all.
- * The order must end with the id.
+ * The order must end with the id. An item in several schemes comes once, from
+ * where the `preferring` columns are true.
  */
-export function paginateAcross<From extends keyof Tables, Row extends object>(
+export function paginateAcross<
+	Schema,
+	From extends keyof Schema,
+	Row extends object
+>(
 	{ db, scope }: { db: Db; scope: Scope },
-	visible: (scope: Scope) => Selection<From, Row>,
+	visible: (scope: Scope) => SelectQueryBuilder<Schema, From, Row>,
 	page: PageQuery,
-	order: Order
+	order: Order & { preferring?: string[] }
 ): Promise<Page<Row>> {
-	const { by, descending } = order
+	const { by, descending, preferring } = order
 	const inOne = visible({
 		...scope,
 		mine: sql<Standing>`(select held.*)`.as('mine')
 	})
+	const columns = [...by, ...(preferring ?? [])]
 	const keys = inOne
 		.clearSelect()
-		.select(by.map((column, at) => sql.ref(column).as(`key${at}`)))
-	const sorted = sql.raw(
-		by.map((_, at) => `key${at} ${descending ? 'desc' : 'asc'}`).join()
+		.select(columns.map((column, at) => sql.ref(column).as(`key${at}`)))
+	const keyList = (word: string): RawBuilder<unknown> =>
+		sql.raw(by.map((_, at) => `key${at} ${word}`).join())
+	const sorted = keyList(descending ? 'desc' : 'asc')
+	const once = preferring ? sql`distinct on (${keyList('')})` : sql``
+	const preferred = sql.raw(
+		preferring?.map((_, at) => `key${by.length + at} desc,`).join('') ?? ''
 	)
 	const whole = inOne.where(
 		sql<boolean>`${sql.ref(by.at(-1) ?? '')} = held.${sql.raw(`key${by.length - 1}`)}`
@@ -115,9 +125,9 @@ export function paginateAcross<From extends keyof Tables, Row extends object>(
 		// `offset 0` keeps each row a look-up by its id.
 		const { rows } = await sql<Row>`
 			select item.* from (
-				select * from (select * from ${scope.mine}) as held,
+				select ${once} * from (select * from ${scope.mine}) as held,
 					lateral ${bounded(keys, order, page.limit, after)} as best
-				order by ${sorted} limit ${sql.lit(page.limit + 1)}
+				order by ${sorted}, ${preferred} "schemeId" limit ${sql.lit(page.limit + 1)}
 			) as held, lateral ${whole.offset(sql.lit(0))} as item
 			order by ${sorted}
 		`.execute(db)

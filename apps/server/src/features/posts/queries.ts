@@ -23,12 +23,12 @@ export type PostRow = Omit<Post, 'attachmentIds'> & { postId: string }
 
 const FRESH = sql<boolean>`"postBoards"."createdAt" >= mine."joinedAt"`
 
-/** Whether the viewer has yet to open the post whose id is in a column. */
-export function awaits(scope: Scope, column: string): RawBuilder<boolean> {
-	return sql`exists (
+/** For a row of `postsOn`. */
+export function isUnread(scope: Scope): RawBuilder<boolean> {
+	return sql`(board.fresh and exists (
 		select from notifications
-		where "targetId" = ${sql.ref(column)} and "userId" = ${scope.userId} and type = 'post' and "readAt" is null
-	)`
+		where "targetId" = posts.id and "userId" = ${scope.userId} and type = 'post' and "readAt" is null
+	))`
 }
 
 /** Each place where the viewer can see a post. */
@@ -40,28 +40,16 @@ export function visibleBoards(db: Db, scope: Scope): Boards {
 		.select(FRESH.as('fresh'))
 }
 
-/** One place for each post, newest first: where it counts as unread, and can be commented on, if there is one. */
-export function onceEach(boards: Boards): Boards {
-	return boards
-		.distinctOn(['postBoards.createdAt', 'postBoards.postId'])
-		.orderBy('postBoards.createdAt', 'desc')
-		.orderBy('postBoards.postId', 'desc')
-		.orderBy('fresh', 'desc')
-		.orderBy('postBoards.own', 'desc')
-		.orderBy('postBoards.schemeId')
-}
-
 export function postsOn(
 	db: Db,
-	scope: Scope,
-	boards: Boards
+	scope: Scope
 ): SelectQueryBuilder<
 	Tables & { board: SeenBoard },
 	'board' | 'posts',
 	PostRow
 > {
 	return db
-		.selectFrom(boards.as('board'))
+		.selectFrom(visibleBoards(db, scope).as('board'))
 		.innerJoin('posts', 'posts.id', 'board.postId')
 		.select([
 			'posts.id',
@@ -90,9 +78,7 @@ export function postsOn(
 				'author'
 			),
 			attachmentsOf('post', 'posts.id').as('attachments'),
-			sql<boolean>`board.fresh and ${awaits(scope, 'posts.id')}`.as(
-				'unread'
-			)
+			isUnread(scope).as('unread')
 		])
 }
 
@@ -102,11 +88,7 @@ export function onePost(
 	scope: Scope,
 	postId: string
 ): ReturnType<typeof postsOn> {
-	return postsOn(db, scope, visibleBoards(db, scope)).where(
-		'board.postId',
-		'=',
-		postId
-	)
+	return postsOn(db, scope).where('board.postId', '=', postId)
 }
 
 export async function loadPost(

@@ -13,13 +13,12 @@ import {
 
 import { type Endpoint, answers, writes } from '#access/http/endpoint'
 import { markRead } from '#access/notify'
-import { paginate } from '#access/paging'
+import { paginateAcross } from '#access/paging'
 import { found } from '#access/refusal'
-import { scopeOf } from '#access/standing'
+import { type Scope, scopeOf } from '#access/standing'
 
 import {
-	awaits,
-	onceEach,
+	isUnread,
 	onePost,
 	postsOn,
 	present,
@@ -30,9 +29,10 @@ import {
 const NEWEST = ['board.createdAt', 'board.postId']
 
 const noticeboard = answers(listPosts, async call => {
-	const { db, scope, query } = call
-	const { items, next } = await paginate(
-		postsOn(db, scope, visibleBoards(db, scope)),
+	const { db, query } = call
+	const { items, next } = await paginateAcross(
+		call,
+		scope => postsOn(db, scope),
 		query,
 		{ by: ['board.pinned', ...NEWEST], descending: true }
 	)
@@ -42,14 +42,17 @@ const noticeboard = answers(listPosts, async call => {
 const alerts = answers(listAlerts, async call => {
 	const { db, now, query } = call
 	const scope = scopeOf(call.caller.userId, now, query.schemeId)
-	let boards = visibleBoards(db, scope)
-	if (query.unread) boards = boards.where(awaits(scope, 'postBoards.postId'))
-	let posts = postsOn(db, scope, onceEach(boards))
-	if (query.unread) posts = posts.where('board.fresh', '=', true)
-	if (query.urgent) posts = posts.where('posts.priority', '=', 'urgent')
-	const { items, next } = await paginate(posts, query, {
+	function chosen(within: Scope): ReturnType<typeof postsOn> {
+		let posts = postsOn(db, within)
+		if (query.unread) posts = posts.where(isUnread(within))
+		if (query.urgent) posts = posts.where('posts.priority', '=', 'urgent')
+		return posts
+	}
+	const { items, next } = await paginateAcross({ db, scope }, chosen, query, {
 		by: NEWEST,
-		descending: true
+		descending: true,
+		// Where it counts as unread, and can be commented on.
+		preferring: ['board.fresh', 'board.own']
 	})
 	return { items: items.map(post => present(call, post)), next }
 })
