@@ -14,8 +14,21 @@ interface Props extends ViewerOptions {
 	attachments: readonly Attachment[]
 	/** Names the photos in place of their file names. */
 	title?: string
-	/** The size of each photo, where the usual would crop it badly. */
+	/** One size for every photo, in place of each keeping its own shape. */
 	photoSize?: string
+}
+
+const LONG_EDGE = { alone: 240, among: 152 }
+
+/** Keeps a photo's shape, up to two to one, since a crop can cut off a face. */
+function tileFor(
+	{ width, height }: Attachment,
+	longEdge: number
+): { width: number; height: number } {
+	const ratio = width && height ? width / height : 1
+	const side = (share: number): number =>
+		longEdge * Math.min(1, Math.max(share, 0.5))
+	return { width: side(ratio), height: side(1 / ratio) }
 }
 
 /** An item's photos as tiles and its documents as rows. */
@@ -29,7 +42,7 @@ export function AttachmentList({
 	if (attachments.length === 0) return null
 	const images = attachments.filter(isImage)
 	const documents = attachments.filter(file => !isImage(file))
-	const usualSize = images.length === 1 ? 'h-48 w-56' : 'h-28 w-28'
+	const longEdge = LONG_EDGE[images.length === 1 ? 'alone' : 'among']
 	const viewing = images.find(image => image.id === viewingId)
 	return (
 		<View className='gap-2'>
@@ -45,22 +58,25 @@ export function AttachmentList({
 									: `View ${image.name}`
 							}
 							onPress={() => setViewingId(image.id)}
-							className='active:opacity-70'
+							style={
+								photoSize ? undefined : tileFor(image, longEdge)
+							}
+							className={cn(
+								'max-w-full active:opacity-70',
+								photoSize
+							)}
 						>
 							<RemoteImage
 								image={image}
 								keepOffline={options.keepOffline}
-								className={cn(
-									'rounded-lg',
-									photoSize ?? usualSize
-								)}
+								className='flex-1 rounded-lg'
 							/>
 						</Pressable>
 					))}
 				</View>
 			)}
 			{documents.length > 0 && (
-				<Card rows>
+				<Card rows className='border border-rule'>
 					{documents.map(file => (
 						<AttachmentRow key={file.id} file={file} />
 					))}
