@@ -96,9 +96,10 @@ export function PeoplePicker({
 			renderItem={({ userId, ...member }) => (
 				<TickRow
 					label={member.displayName}
+					person={member}
 					hint={[
 						member.title ?? ROLE_LABELS[member.role],
-						member.badge?.label ?? member.premises[0]?.name
+						member.premises[0]?.name
 					]
 						.filter(Boolean)
 						.join(' · ')}
