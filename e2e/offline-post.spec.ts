@@ -1,4 +1,4 @@
-import { listPosts } from '@crime-watch/contract/posts'
+import { createPost, listPosts } from '@crime-watch/contract/posts'
 
 import { button, fillIn, reopen, tile } from './support/journeys.ts'
 import { chooseFile } from './support/pickers.ts'
@@ -19,13 +19,22 @@ test('acceptance 10: a post written offline is pending, survives a restart and p
 		'Mill Shops'
 	)
 	const ben = await cast.member(scheme, 'Ben Cole')
+	const { params, coordinator } = scheme
+	for (let n = 1; n <= 8; n++)
+		await coordinator.call(createPost, {
+			params,
+			body: { title: `Notice ${n}`, body: 'For all to read.' }
+		})
 	const published = async () =>
-		(await scheme.coordinator.call(listPosts, { params: scheme.params }))
-			.items
+		(await coordinator.call(listPosts, { params })).items.filter(
+			post => post.authorId === ben.id
+		)
 	const page = await phoneOf(ben)
 	const pending = page.getByText('Pending', { exact: true })
 	await tile(page, 'Noticeboard').click()
-	await expect(page.getByText('No posts yet')).toBeVisible()
+	await page.getByText('Notice 8').hover()
+	await page.mouse.wheel(0, 2000)
+	await expect(page.getByText('Notice 1')).toBeInViewport()
 
 	await page.context().setOffline(true)
 	await button(page, 'New post').click()
@@ -38,7 +47,7 @@ test('acceptance 10: a post written offline is pending, survives a restart and p
 	await expect(button(page, `Remove ${NOTE.name}`)).toBeVisible()
 	await checkScreen(page, 'post-form-attachment')
 	await button(page, 'Post').click()
-	await expect(pending).toBeVisible()
+	await expect(pending).toBeInViewport()
 	await checkScreen(page, 'post-pending')
 
 	// A browser needs the network to load the page, so only uploads stay cut off.

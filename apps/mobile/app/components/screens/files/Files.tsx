@@ -2,7 +2,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open'
 import Upload from 'lucide-react-native/icons/upload'
 import { type ReactNode, useState } from 'react'
 
-import { listFiles } from '@crime-watch/contract/files'
+import { type LibraryFile, listFiles } from '@crime-watch/contract/files'
 
 import { Page } from '@/components/layout/Page'
 import { Button } from '@/components/ui/button/Button'
@@ -12,6 +12,7 @@ import { ActionCard } from '@/components/ui/overlay/ActionCard'
 import { useList } from '@/hooks/useList'
 import { usePickFiles } from '@/hooks/usePickFiles'
 import { useScheme } from '@/hooks/useScheme'
+import { useScrollToWritten } from '@/hooks/useScrollToWritten'
 
 import { FileRow } from './FileRow'
 import { UploadCard } from './UploadCard'
@@ -23,6 +24,10 @@ export function Files(): ReactNode {
 	const { schemeId, whyNot } = useScheme()
 	const list = useList(listFiles, { params: { schemeId } })
 	const { uploads, start, dismiss } = useLibraryUploads(schemeId)
+	const view = useScrollToWritten<LibraryFile>(
+		uploads.at(-1)?.file.id,
+		'scrollToTop'
+	)
 	const [choosing, setChoosing] = useState(false)
 	const { actions, picking } = usePickFiles({
 		most: MOST_AT_ONCE,
@@ -43,6 +48,7 @@ export function Files(): ReactNode {
 			}
 		>
 			<PagedList
+				ref={view}
 				list={list}
 				keyOf={file => file.id}
 				renderItem={file => <FileRow file={file} />}

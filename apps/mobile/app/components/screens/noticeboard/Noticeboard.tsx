@@ -15,6 +15,7 @@ import { useList } from '@/hooks/useList'
 import { useOpenSchemes } from '@/hooks/useOpenSchemes'
 import { useOutbox } from '@/hooks/useOutbox'
 import { useScheme } from '@/hooks/useScheme'
+import { useScrollToWritten } from '@/hooks/useScrollToWritten'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
 import { PendingPost } from './PendingPost'
@@ -28,6 +29,11 @@ export function Noticeboard({
 	const { schemeId } = route.params
 	const list = useList(listPosts, { params: { schemeId } })
 	const pending = useOutbox(createPost, { schemeId }, list.items)
+	const items = [...pending.toReversed(), ...list.items]
+	const view = useScrollToWritten<(typeof items)[number]>(
+		pending.at(-1)?.clientId,
+		'scrollToTop'
+	)
 	const { may } = useScheme()
 	const several = useOpenSchemes().length > 1
 	const actionsFor = usePostActions()
@@ -63,10 +69,8 @@ export function Noticeboard({
 			}
 		>
 			<PagedList
-				list={{
-					...list,
-					items: [...[...pending].reverse(), ...list.items]
-				}}
+				ref={view}
+				list={{ ...list, items }}
 				layout='cards'
 				keyOf={post => ('id' in post ? post.id : post.clientId)}
 				empty={{

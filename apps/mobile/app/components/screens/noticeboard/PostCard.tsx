@@ -67,7 +67,7 @@ export function PostCard({ post, schemeName, actions = [] }: Props): ReactNode {
 							{post.title}
 						</Text>
 						<Text tone='quiet' numberOfLines={2}>
-							{post.body}
+							{post.body.replace(/\s+/g, ' ')}
 						</Text>
 					</View>
 				</View>

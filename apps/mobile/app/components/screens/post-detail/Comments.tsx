@@ -15,6 +15,7 @@ import { PagedList } from '@/components/ui/list/PagedList'
 
 import { useList } from '@/hooks/useList'
 import { useOutbox } from '@/hooks/useOutbox'
+import { useScrollToWritten } from '@/hooks/useScrollToWritten'
 
 import { CommentRow } from './CommentRow'
 
@@ -28,9 +29,15 @@ export function Comments({ post, children }: Props): ReactNode {
 	const params = { schemeId: post.viaSchemeId, postId: post.id }
 	const list = useList(listComments, { params })
 	const pending = useOutbox(addComment, params, list.items)
+	const items = [...list.items, ...pending]
+	const view = useScrollToWritten<(typeof items)[number]>(
+		pending.at(-1)?.clientId,
+		'scrollToEnd'
+	)
 	return (
 		<PagedList
-			list={{ ...list, items: [...list.items, ...pending] }}
+			ref={view}
+			list={{ ...list, items }}
 			keyOf={item => ('id' in item ? item.id : item.clientId)}
 			header={
 				<>
