@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import Clock from 'lucide-react-native/icons/clock'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
@@ -10,7 +8,7 @@ import { discard, retry } from '@/services/outbox/outbox.service'
 import type { Queued } from '@/store/outbox/outbox.slice'
 
 import { Card } from './Card'
-import { Tag } from './Tag'
+import { PendingTag } from './PendingTag'
 import { Text } from './Text'
 import { DraftFile } from './attachments/DraftFile'
 import { IconButton } from './button/IconButton'
@@ -41,15 +39,7 @@ export function PendingMark({ item }: { item: Queued<unknown> }): ReactNode {
 			)}
 			<View className='flex-row flex-wrap items-center'>
 				<View aria-live='polite' className='mr-2 grow'>
-					{item.failure ? (
-						<Tag
-							tone='danger'
-							icon={CircleAlert}
-							label='Not sent'
-						/>
-					) : (
-						<Tag tone='warning' icon={Clock} label='Pending' />
-					)}
+					<PendingTag failed={!!item.failure} />
 				</View>
 				<IconButton
 					icon={RotateCw}

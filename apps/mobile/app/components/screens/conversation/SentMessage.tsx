@@ -14,23 +14,30 @@ import { useMe } from '@/hooks/useMe'
 import { cn } from '@/utils/cn'
 
 import { Bubble } from './Bubble'
-import { sayNewDay, sayReadState, sayTime } from './message-words'
+import { sayCaption, sayNewDay } from './message-words'
 
 interface Props {
 	message: Message
-	/** The one above it. */
+	/** Those above and beneath it. */
 	previous?: Message
+	next?: Message
 	seats: Seat[]
 }
 
-export function SentMessage({ message, previous, seats }: Props): ReactNode {
+export function SentMessage({
+	message,
+	previous,
+	next,
+	seats
+}: Props): ReactNode {
 	const { sender, text, attachment } = message
 	const own = sender.id === useMe().id
 	const large = useLargeText()
 	const day = sayNewDay(message, previous)
+	const caption = sayCaption(message, next, own ? seats : null)
 	const startsRun = !!day || previous?.senderId !== sender.id
 	return (
-		<View className={startsRun ? 'pt-3' : 'pt-2'}>
+		<View className={startsRun ? 'pt-3' : 'pt-1'}>
 			{!!day && (
 				<Text
 					variant='caption'
@@ -75,11 +82,11 @@ export function SentMessage({ message, previous, seats }: Props): ReactNode {
 						</View>
 					)}
 					{!!text && <Bubble text={text} own={own} />}
-					<Text variant='caption' tone='quiet' className='px-1'>
-						{own
-							? `${sayTime(message)} · ${sayReadState(message, seats)}`
-							: sayTime(message)}
-					</Text>
+					{!!caption && (
+						<Text variant='caption' tone='quiet' className='px-1'>
+							{caption}
+						</Text>
+					)}
 				</View>
 			</View>
 		</View>

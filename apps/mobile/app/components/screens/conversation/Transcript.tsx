@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { FlashList } from '@shopify/flash-list'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
-import { type ReactNode, useEffect, useMemo, useRef } from 'react'
+import { type ReactNode, useMemo } from 'react'
 import { Platform, View } from 'react-native'
 
 import type { Message, Seat } from '@crime-watch/contract/chat'
@@ -12,6 +12,7 @@ import { Spinner } from '@/components/ui/Spinner'
 import { RetryNotice } from '@/components/ui/list/RetryNotice'
 
 import type { List } from '@/hooks/useList'
+import { useScrollToWritten } from '@/hooks/useScrollToWritten'
 
 import { PendingMessage, type QueuedMessage } from './PendingMessage'
 import { SentMessage } from './SentMessage'
@@ -24,7 +25,8 @@ interface Props {
 }
 
 type Entry =
-	{ message: Message; previous?: Message } | { queued: QueuedMessage }
+	| { message: Message; previous?: Message; next?: Message }
+	| { queued: QueuedMessage }
 
 const FROM_THE_BOTTOM = {
 	startRenderingFromBottom: true,
@@ -41,25 +43,23 @@ function keyOf(entry: Entry): string {
 
 export function Transcript({ list, pending, seats }: Props): ReactNode {
 	const { items, error } = list
-	const view = useRef<FlashListRef<Entry>>(null)
+	const view = useScrollToWritten<Entry>(
+		pending.at(-1)?.clientId,
+		'scrollToEnd'
+	)
 	const entries = useMemo<Entry[]>(
 		() => [
 			...items
 				.map((message, index) => ({
 					message,
-					previous: items[index + 1]
+					previous: items[index + 1],
+					next: items[index - 1]
 				}))
 				.reverse(),
 			...pending.map(queued => ({ queued }))
 		],
 		[items, pending]
 	)
-
-	// Writing brings someone back from wherever they had scrolled to.
-	const justWritten = pending.at(-1)?.clientId
-	useEffect(() => {
-		if (justWritten) view.current?.scrollToEnd({ animated: false })
-	}, [justWritten])
 
 	if (entries.length === 0)
 		return error ? (
