@@ -1,8 +1,6 @@
-import BellRing from 'lucide-react-native/icons/bell-ring'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Avatar } from '@/components/ui/Avatar'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { Button } from '@/components/ui/button/Button'
@@ -32,20 +30,21 @@ export function PushOffer(): ReactNode {
 	if (permission !== 'unasked' || pushPutOff) return null
 	return (
 		<Card>
-			<View className='flex-row gap-3'>
-				<Avatar icon={BellRing} />
-				<View className='flex-1 gap-0.5'>
-					<Text variant='label' className='font-semibold'>
-						Hear about urgent posts
-					</Text>
-					<Text variant='small' tone='quiet'>
-						{WHY_NOTIFY}
-					</Text>
-				</View>
+			<View className='gap-0.5'>
+				<Text variant='label' className='font-semibold'>
+					Hear about urgent posts
+				</Text>
+				<Text variant='small' tone='quiet'>
+					{WHY_NOTIFY}
+				</Text>
 			</View>
 			<View className='flex-row flex-wrap justify-end gap-2'>
 				<Button variant='quiet' label='Not now' onPress={putOff} />
-				<Button label='Turn on notifications' onPress={turnOn} />
+				<Button
+					variant='outline'
+					label='Turn on notifications'
+					onPress={turnOn}
+				/>
 			</View>
 		</Card>
 	)
