@@ -109,6 +109,14 @@ export async function openBundle() {
 	close = finishWrites
 }
 
+export function untilReadsEnd() {
+	return until(() =>
+		expect(
+			Object.values(appModule('store/store').store.getState().api.queries)
+		).not.toContainEqual(expect.objectContaining({ status: 'pending' }))
+	)
+}
+
 /** Waits until the check stops throwing. */
 export async function until(check: () => unknown) {
 	for (let tries = 0; ; tries++) {

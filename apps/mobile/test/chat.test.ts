@@ -4,7 +4,14 @@ import {
 	sendMessage
 } from '@crime-watch/contract/chat'
 
-import { appModule, closeApp, openApp, testServer, until } from '../jest/app'
+import {
+	appModule,
+	closeApp,
+	openApp,
+	testServer,
+	until,
+	untilReadsEnd
+} from '../jest/app'
 import { network, setConnected } from '../jest/fakes/network'
 import { signIn, smallScheme } from '../jest/journeys'
 
@@ -83,6 +90,8 @@ async function followScripted(params, member) {
 	})
 	await signIn(member)
 	await until(() => expect(socket.sent).not.toEqual([]))
+	// Connecting fetches the thread again, and that must not bring what is said next.
+	await untilReadsEnd()
 	return {
 		socket,
 		arrive: message =>

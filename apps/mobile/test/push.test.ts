@@ -18,7 +18,8 @@ import {
 	openApp,
 	openBundle,
 	testServer,
-	until
+	until,
+	untilReadsEnd
 } from '../jest/app'
 import { setAppState } from '../jest/fakes/app-state'
 import { setConnected } from '../jest/fakes/network'
@@ -239,11 +240,7 @@ test('with no relay, the background check raises only what the socket missed', a
 	await checkInBackground()
 	await checkInBackground()
 	expect(phone.alerts).toEqual(['New post', 'New post'])
-	await until(() =>
-		expect(Object.values(state().api.queries)).not.toContainEqual(
-			expect.objectContaining({ status: 'pending' })
-		)
-	)
+	await untilReadsEnd()
 	expect(await seen.execute()).toEqual(before)
 	await closeApp()
 	tap()
