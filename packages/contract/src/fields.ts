@@ -57,12 +57,16 @@ export function line(most: number): z.ZodString {
 		.max(most)
 }
 
+/** Zod's own pattern refuses the ampersand in fox&hounds@example.com. */
+const EMAIL =
+	/^[\w'+&-]+(\.[\w'+&-]+)*@([A-Za-z\d][A-Za-z\d-]*\.)+[A-Za-z]{2,}$/
+
 export const email = z
 	.string()
 	.trim()
 	.toLowerCase()
 	.max(254)
-	.regex(z.regexes.email, 'Enter an email address, such as sam@example.com.')
+	.regex(EMAIL, 'Enter an email address, such as sam@example.com.')
 
 /** An instant in a reply: always UTC, to the millisecond. */
 export const instant = z.string().meta({ format: 'date-time' })

@@ -33,6 +33,17 @@ const proofFor = async (email: string) =>
 	proofIn((await t.mailTo(email)).at(-1)?.text)
 
 describe('joining', () => {
+	test('a pub with an ampersand in its address is emailed and gets in', async () => {
+		const email = 'fox&hounds@example.com'
+		const { code } = await invite(await castOf(t), { email })
+		const { body } = await join({
+			code,
+			email,
+			proof: await proofFor(email)
+		})
+		expect(body.user).toMatchObject({ email, emailVerified: true })
+	})
+
 	test('a newcomer gets what was offered, and the inviter hears of it', async () => {
 		const cast = await castOf(t)
 		const { params, coordinator } = cast
