@@ -7,7 +7,7 @@ import { SOCKET_PATH, type ServerFrame } from '@crime-watch/contract/socket'
 import type { SignIn, TestServer } from './server.ts'
 
 /** The server's address on loopback. It starts listening on first use. */
-export async function addressOf(t: TestServer): Promise<string> {
+async function addressOf(t: TestServer): Promise<string> {
 	if (!t.app.http.server.listening)
 		await t.app.http.listen({ host: '127.0.0.1', port: 0 })
 	return t.app.http.listeningOrigin

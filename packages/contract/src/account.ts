@@ -92,7 +92,7 @@ export const confirmEmailChange = route({
 	reply: user
 })
 
-export const signedInDevice = z.object({
+const signedInDevice = z.object({
 	id,
 	deviceName: z.string().nullable(),
 	createdAt: instant,

@@ -6,7 +6,7 @@ import { person } from './people.ts'
 import { role } from './roles.ts'
 import { route } from './route.ts'
 
-export const agreement = z.object({
+const agreement = z.object({
 	version,
 	text: z.string(),
 	publishedAt: instant,
@@ -19,7 +19,7 @@ export const agreement = z.object({
 })
 export type Agreement = z.infer<typeof agreement>
 
-export const acceptance = z.object({
+const acceptance = z.object({
 	membershipId: id,
 	person,
 	role,

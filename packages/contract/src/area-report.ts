@@ -53,7 +53,7 @@ export function whyNotPeriod({ from, to }: Period): string | null {
 		: null
 }
 
-export const areaChoice = deskFilters.pick({
+const areaChoice = deskFilters.pick({
 	schemeIds: true,
 	from: true,
 	to: true,
@@ -76,7 +76,6 @@ const figures = incidentFigures.extend({
 	/** Null where the viewer may not read the scheme’s reports. */
 	membersActive: z.number().nullable()
 })
-export type Figures = z.infer<typeof figures>
 
 const schemeFigures = figures.extend({
 	schemeId: id,
@@ -96,7 +95,7 @@ const premisesFigures = incidentFigures.extend({
 })
 export type PremisesFigures = z.infer<typeof premisesFigures>
 
-export const areaReport = z.object({
+const areaReport = z.object({
 	from: z.string(),
 	to: z.string(),
 	months: z.array(z.string()),

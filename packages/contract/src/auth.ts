@@ -30,7 +30,7 @@ export const TWO_STEP_NEEDED = 'two_step_needed'
 export const WRONG_TWO_STEP_CODE = 'wrong_code'
 
 /** Shown in the list of signed-in devices, such as "Pixel 9". */
-export const deviceName = line(80).optional()
+const deviceName = line(80).optional()
 
 export const signedIn = z.object({
 	accessToken: z.string(),

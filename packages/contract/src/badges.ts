@@ -54,7 +54,7 @@ export function sayOfficer({
 	return [`${rank} ${collarNumber}`.trim(), team].filter(Boolean).join(', ')
 }
 
-export const myBadge = z.object({
+const myBadge = z.object({
 	badge: badge.nullable(),
 	/** When the last proof runs out, or ran out. */
 	expiresAt: instant.nullable(),

@@ -33,7 +33,7 @@ export const GROUP_TOO_LARGE = `A group can hold up to ${CHAT_LIMITS.groupSize.t
 /** The params that name a thread. */
 export type ThreadParams = { schemeId: string; threadId: string }
 
-export const threadKind = z.enum(['direct', 'group'])
+const threadKind = z.enum(['direct', 'group'])
 
 const threadBase = z.object({
 	id,
@@ -62,7 +62,7 @@ export const thread = threadBase.extend({
 export type Thread = z.infer<typeof thread>
 
 /** Someone in a thread, and how far they have read. */
-export const seat = z.object({
+const seat = z.object({
 	person,
 	/** They are shown only the messages after this. */
 	seesAfter: instant,
@@ -71,7 +71,7 @@ export const seat = z.object({
 })
 export type Seat = z.infer<typeof seat>
 
-export const threadDetail = threadBase.extend({ seats: z.array(seat) })
+const threadDetail = threadBase.extend({ seats: z.array(seat) })
 export type ThreadDetail = z.infer<typeof threadDetail>
 
 export const message = z.object({

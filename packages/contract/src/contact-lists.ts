@@ -82,7 +82,7 @@ const listSheet = z.object({
 })
 export type ListSheet = z.infer<typeof listSheet>
 
-export const listColumn = z.object({
+const listColumn = z.object({
 	index: z.number(),
 	/** Null where the list has no headings. */
 	heading: z.string().nullable(),
@@ -101,7 +101,7 @@ const judgedRow = z.object({
 	reason: z.string().nullable()
 })
 
-export const previewRow = judgedRow.extend({
+const previewRow = judgedRow.extend({
 	/** The line of the text, or the row of the sheet, counted from 1. */
 	line: z.number(),
 	/** Something to check, which does not stop the invitation. */
@@ -109,7 +109,7 @@ export const previewRow = judgedRow.extend({
 })
 export type PreviewRow = z.infer<typeof previewRow>
 
-export const listPreview = z.object({
+const listPreview = z.object({
 	items: z.array(previewRow),
 	/** Empty for a loose list of addresses. */
 	columns: z.array(listColumn),

@@ -45,7 +45,7 @@ export const setListing = route({
 	reply: listing
 })
 
-export const listedScheme = scheme
+const listedScheme = scheme
 	.pick({
 		id: true,
 		name: true,
@@ -75,7 +75,7 @@ export const listDirectory = route({
 	reply: pageOf(listedScheme)
 })
 
-export const listedArea = z.object({
+const listedArea = z.object({
 	id,
 	name: z.string(),
 	listed: z.number(),

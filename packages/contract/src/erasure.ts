@@ -36,7 +36,7 @@ export const exportMyArchive = route({
 	reply: 'application/zip'
 })
 
-export const deletionState = z.object({
+const deletionState = z.object({
 	requestedAt: instant.nullable(),
 	/** The schemes that are asked to confirm, or would be. */
 	schemes: z.array(
@@ -74,7 +74,7 @@ export const cancelDeletion = route({
 	topics: ['me']
 })
 
-export const deletionRequest = z.object({
+const deletionRequest = z.object({
 	membershipId: id,
 	person,
 	requestedAt: instant

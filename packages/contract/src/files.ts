@@ -7,7 +7,7 @@ import { person } from './people.ts'
 import { type Holder, may } from './policy.ts'
 import { route } from './route.ts'
 
-export const libraryFile = z.object({
+const libraryFile = z.object({
 	id,
 	schemeId: id,
 	attachment,

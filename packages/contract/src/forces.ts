@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { id } from './fields.ts'
 import { route } from './route.ts'
 
-export const force = z.object({
+const force = z.object({
 	id,
 	name: z.string(),
 	/** The Office for National Statistics' code for its area, where it has one. */

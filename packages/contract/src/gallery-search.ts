@@ -9,14 +9,14 @@ import { route } from './route.ts'
 /** More entries than fit in a device's saved replies. */
 const RECHECK_MOST = 4000
 
-export const galleryHit = galleryEntry.extend({
+const galleryHit = galleryEntry.extend({
 	schemeName: z.string(),
 	/** It matched only by a similar spelling, or with a word left out. */
 	similar: z.boolean()
 })
 export type GalleryHit = z.infer<typeof galleryHit>
 
-export const unsearchedScheme = z.object({
+const unsearchedScheme = z.object({
 	schemeId: id,
 	name: z.string(),
 	barrier

@@ -6,11 +6,11 @@ import { route } from './route.ts'
 
 export const SHARING_LIMITS = { reason: 500, schemes: 50 } as const
 
-export const shareEnding = z.enum(['withdrawn', 'expired', 'removed', 'link'])
+const shareEnding = z.enum(['withdrawn', 'expired', 'removed', 'link'])
 export type ShareEnding = z.infer<typeof shareEnding>
 
 /** One entry's stay with one linked scheme, as its source sees it. */
-export const entryShare = z.object({
+const entryShare = z.object({
 	id,
 	scheme: z.object({ id, name: z.string() }),
 	reason: z.string(),
@@ -22,7 +22,7 @@ export const entryShare = z.object({
 })
 export type EntryShare = z.infer<typeof entryShare>
 
-export const entrySharing = z.object({
+const entrySharing = z.object({
 	/** Newest first, with those that have ended. */
 	items: z.array(entryShare),
 	/** The linked schemes with which it could be shared now. */

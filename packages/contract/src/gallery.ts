@@ -21,10 +21,10 @@ export const GALLERY_LIMITS = {
 	openingMinutes: 5
 } as const
 
-export const entryKind = z.enum(['ban', 'interest'])
+const entryKind = z.enum(['ban', 'interest'])
 export type EntryKind = z.infer<typeof entryKind>
 
-export const entryStatus = z.enum(['pending', 'active', 'expired', 'removed'])
+const entryStatus = z.enum(['pending', 'active', 'expired', 'removed'])
 export type EntryStatus = z.infer<typeof entryStatus>
 
 export const galleryEntry = z.object({
@@ -53,7 +53,7 @@ export const galleryEntry = z.object({
 })
 export type GalleryEntry = z.infer<typeof galleryEntry>
 
-export const openedEntry = galleryEntry.extend({
+const openedEntry = galleryEntry.extend({
 	photos: z.array(attachment),
 	author: person.nullable(),
 	approver: person.nullable()
@@ -111,7 +111,7 @@ const entryFields = z
 	})
 export type EntryFields = z.output<typeof entryFields>
 
-export const galleryFilters = z.object({
+const galleryFilters = z.object({
 	status: entryStatus.optional(),
 	/** Bans that cover this venue, by name or by covering every premises. */
 	venue: premisesName.optional(),

@@ -19,11 +19,11 @@ export const HANDOVER_LIMITS = {
 } as const
 
 /** A handover ends the leaver's access on its date. Cover ends the stand-in's. */
-export const handoverKind = z.enum(['handover', 'cover'])
+const handoverKind = z.enum(['handover', 'cover'])
 export type HandoverKind = z.infer<typeof handoverKind>
 
 /** `offered` waits on the successor, who may have `refused`; `waiting` on a Coordinator, who may have `declined`. */
-export const handoverState = z.enum([
+const handoverState = z.enum([
 	'offered',
 	'refused',
 	'waiting',
@@ -38,7 +38,7 @@ export function isAgreed(state: HandoverState): boolean {
 	return state === 'approved' || state === 'trusted'
 }
 
-export const handover = z.object({
+const handover = z.object({
 	id,
 	kind: handoverKind,
 	leaver: person,

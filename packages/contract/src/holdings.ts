@@ -7,7 +7,7 @@ import { pageOf, pageQuery } from './paging.ts'
 import { person } from './people.ts'
 import { route } from './route.ts'
 
-export const affiliation = z.object({
+const affiliation = z.object({
 	officer: officerDetails.nullable(),
 	/** Null for a personal membership. */
 	heldFor: organisation.nullable(),

@@ -9,7 +9,7 @@ export const MOST_NOTICES = 10
 export const NOT_FOR_REPORTS =
 	'This is not a way to report a crime. In an emergency call 999, or otherwise 101.'
 
-export const homepage = z.object({
+const homepage = z.object({
 	schemeId: id,
 	headline: z.string(),
 	about: z.string(),

@@ -71,13 +71,13 @@ export const incident = z.object({
 })
 export type Incident = z.infer<typeof incident>
 
-export const incidentFilters = z.object({
+const incidentFilters = z.object({
 	status: incidentStatus.optional(),
 	galleryEntryId: id.optional()
 })
 export type IncidentFilters = z.infer<typeof incidentFilters>
 
-export const incidentEdit = z.object({
+const incidentEdit = z.object({
 	status: incidentStatus.optional(),
 	/** Empty or null clears it. */
 	policeReference: line(INCIDENT_LIMITS.policeReference).nullish()

@@ -14,7 +14,7 @@ import { pageOf, pageQuery } from './paging.ts'
 import { route } from './route.ts'
 
 /** A state, or `open` for any whose code works, or `stranded`. */
-export const inviteFilter = z.enum([...INVITE_STATES, 'open', 'stranded'])
+const inviteFilter = z.enum([...INVITE_STATES, 'open', 'stranded'])
 export type InviteFilter = z.infer<typeof inviteFilter>
 
 type Progress = Pick<Invite, 'state' | 'stranded'>
@@ -53,7 +53,7 @@ export const exportInvites = route({
 
 export const PROGRESS_LIMITS = { weeks: 6, premises: 50 } as const
 
-export const inviteProgress = z.object({
+const inviteProgress = z.object({
 	counts: z.record(inviteState, z.number()),
 	stranded: z.number(),
 	/** The latest weeks, oldest first, each by its Monday. */
@@ -109,13 +109,13 @@ export const revokeInvite = route({
 })
 
 /** The invitations with these ids, or all that match a search and a filter. */
-export const inviteChoice = z.union([
+const inviteChoice = z.union([
 	z.object({ ids: z.array(id).min(1).max(INVITE_LIMITS.rows) }),
 	z.object({ matching: narrowing })
 ])
 export type InviteChoice = z.infer<typeof inviteChoice>
 
-export const bulkResult = z.object({
+const bulkResult = z.object({
 	done: z.number(),
 	skipped: z.array(z.object({ id, email: z.string(), reason: z.string() }))
 })

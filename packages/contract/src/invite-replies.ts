@@ -18,7 +18,7 @@ import { schemeType } from './schemes.ts'
 export const ADDRESS_NEEDED = 'address_needed'
 
 /** An invitation as the person invited sees it. */
-export const invitation = z.object({
+const invitation = z.object({
 	id,
 	/** Shared by invitations that came in one email. */
 	letterId: id,
@@ -36,7 +36,7 @@ export const invitation = z.object({
 })
 export type Invitation = z.infer<typeof invitation>
 
-export const heldCode = z.object({
+const heldCode = z.object({
 	code: inviteCode,
 	proof: inviteProof.optional(),
 	email: email.optional()
@@ -56,7 +56,7 @@ export function readCode(
 		: null
 }
 
-export const codePreview = invitation.extend({
+const codePreview = invitation.extend({
 	/** The invited address with most of it hidden. */
 	emailHint: z.string(),
 	/** Whether the address given, or else the caller's, is the one invited. */

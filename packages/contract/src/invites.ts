@@ -109,7 +109,7 @@ export type IssuedInvite = z.infer<typeof issuedInvite>
 export const inviteeName = line(INVITE_LIMITS.name)
 
 /** What a batch of invitations has in common. */
-export const inviteTerms = z.object({
+const inviteTerms = z.object({
 	presetId: id.nullish(),
 	/** When their access will end. */
 	endsAt: instantInput.nullish(),
@@ -148,7 +148,7 @@ const cell = z
 	.overwrite(text => text.replace(/[\0\p{Cs}]/gu, '\uFFFD'))
 	.nullish()
 
-export const inviteRow = z.object({
+const inviteRow = z.object({
 	email: cell,
 	role: cell,
 	name: cell,

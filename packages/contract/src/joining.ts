@@ -19,7 +19,7 @@ export function readJoinToken(text: string): string | undefined {
 	return /\/join\/ask\/([0-9a-f]+)/.exec(text)?.[1]
 }
 
-export const joinLink = z.object({
+const joinLink = z.object({
 	/** Null while the link is switched off. */
 	url: z.string().nullable(),
 	onHomepage: z.boolean()
@@ -86,7 +86,7 @@ export const printSlips = route({
 	reply: 'application/pdf'
 })
 
-export const linkedScheme = z.object({
+const linkedScheme = z.object({
 	name: z.string(),
 	type: schemeType,
 	town: z.string()
@@ -152,10 +152,10 @@ export const askToJoin = route({
 	body: z.object({ premises: premisesName })
 })
 
-export const askedRole = role.exclude(['coordinator'])
+const askedRole = role.exclude(['coordinator'])
 export type AskedRole = z.infer<typeof askedRole>
 
-export const myJoinRequest = z.object({
+const myJoinRequest = z.object({
 	id,
 	scheme: linkedScheme,
 	role: askedRole,
@@ -209,7 +209,7 @@ export const listJoinRequests = route({
 	reply: pageOf(joinRequest).extend({ total: z.number() })
 })
 
-export const joinAnswer = z.enum(['approve', 'decline'])
+const joinAnswer = z.enum(['approve', 'decline'])
 export type JoinAnswer = z.infer<typeof joinAnswer>
 
 export const answerJoinRequests = route({

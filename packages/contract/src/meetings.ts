@@ -30,7 +30,7 @@ export const DEFAULT_REMINDERS: readonly number[] = [1440, 60]
 export const rsvp = z.enum(['yes', 'maybe', 'no'])
 export type Rsvp = z.infer<typeof rsvp>
 
-export const meetingPeriod = z.enum(['upcoming', 'past'])
+const meetingPeriod = z.enum(['upcoming', 'past'])
 export type MeetingPeriod = z.infer<typeof meetingPeriod>
 
 export const meeting = z.object({
@@ -61,13 +61,13 @@ const wholeMeeting = meeting.extend({
 	rsvps: z.record(id, rsvp)
 })
 
-export const meetingDetail = wholeMeeting.extend({
+const meetingDetail = wholeMeeting.extend({
 	/** Everyone in `rsvps`, by name. */
 	respondents: z.array(person)
 })
 export type MeetingDetail = z.infer<typeof meetingDetail>
 
-export const diaryEntry = meeting.extend({
+const diaryEntry = meeting.extend({
 	/** How many others overlap it. A meeting that the caller has declined clashes with none. */
 	clashCount: z.number(),
 	/** The earliest few of those. */

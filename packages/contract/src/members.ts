@@ -25,7 +25,7 @@ export const MEMBER_LIMITS = {
 } as const
 
 /** A row of the directory. An invited row has the invitation's id and no user. */
-export const member = membership.extend({
+const member = membership.extend({
 	userId: id.nullable(),
 	displayName: z.string(),
 	photoId: id.nullable(),
@@ -54,7 +54,7 @@ export const memberDetail = member.extend({
 })
 export type MemberDetail = z.infer<typeof memberDetail>
 
-export const memberFilter = z.object({
+const memberFilter = z.object({
 	q: search.optional(),
 	status: membershipStatus.optional(),
 	role: role.optional(),
@@ -95,7 +95,7 @@ export const listMembers = route({
 	reply: pageOf(member)
 })
 
-export const memberCounts = z.object({
+const memberCounts = z.object({
 	/** Everyone whom the directory lists when no status is asked for. */
 	listed: z.number(),
 	status: z.record(membershipStatus, z.number()),
@@ -154,7 +154,7 @@ export const getMember = route({
 	reply: memberDetail
 })
 
-export const historyEntry = z.object({
+const historyEntry = z.object({
 	id,
 	at: instant,
 	/** Who did what, as a sentence. */
@@ -194,7 +194,7 @@ export const removeMember = route({
 	reply: membership
 })
 
-export const bulkResult = z.object({
+const bulkResult = z.object({
 	membershipId: id,
 	outcome: z.enum(['changed', 'unchanged', 'refused']),
 	/** Why it was refused. */

@@ -23,7 +23,7 @@ const schemeChoices = z.object({
 	muted: z.boolean()
 })
 
-export const myScheme = schemeChoices.extend({
+const myScheme = schemeChoices.extend({
 	scheme,
 	membership,
 	/** Null while the person has access. Otherwise every count is 0. */

@@ -39,7 +39,7 @@ function needOf<Kind extends NeedKind, Item extends z.ZodType>(
 	return z.object({ kind: z.literal(kind), schemeId: id, item })
 }
 
-export const need = z.discriminatedUnion('kind', [
+const need = z.discriminatedUnion('kind', [
 	// Its id is the scheme's.
 	needOf('rules', z.object({ id })),
 	// No name or photo, which stay behind the gallery's notice and log.

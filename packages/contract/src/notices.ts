@@ -7,7 +7,7 @@ import { route } from './route.ts'
 export const NOTICE_DAYS = 180
 
 /** What a person is told of their own membership, even after losing access. */
-export const notice = z.object({
+const notice = z.object({
 	id,
 	schemeId: id,
 	schemeName: z.string(),

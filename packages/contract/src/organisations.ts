@@ -30,7 +30,7 @@ export type Organisation = z.infer<typeof organisation>
 export const schemeLabel = z.object({ id, name: z.string(), town: z.string() })
 export type SchemeLabel = z.infer<typeof schemeLabel>
 
-export const myOrganisation = organisation.extend({
+const myOrganisation = organisation.extend({
 	admin: z.boolean(),
 	/** The caller's memberships that are held for it, or that they could choose to hold for it. */
 	memberships: z.array(
@@ -39,7 +39,7 @@ export const myOrganisation = organisation.extend({
 })
 export type MyOrganisation = z.infer<typeof myOrganisation>
 
-export const colleague = z.object({
+const colleague = z.object({
 	person,
 	email: z.string(),
 	admin: z.boolean(),
@@ -53,7 +53,7 @@ export const colleague = z.object({
 })
 export type Colleague = z.infer<typeof colleague>
 
-export const coveredScheme = schemeLabel.extend({
+const coveredScheme = schemeLabel.extend({
 	/** Those with access now. Nobody means a gap. */
 	holders: z.array(z.object({ person, endsAt: instant.nullable() })),
 	/** The names of the business's confirmed premises. */
@@ -65,7 +65,7 @@ export const coveredScheme = schemeLabel.extend({
 })
 export type CoveredScheme = z.infer<typeof coveredScheme>
 
-export const departure = z.object({
+const departure = z.object({
 	ended: z.array(schemeLabel),
 	needCoordinator: z.array(schemeLabel)
 })

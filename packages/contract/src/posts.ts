@@ -19,10 +19,10 @@ export const POST_LIMITS = {
 	checkedAtOnce: 500
 } as const
 
-export const priority = z.enum(['normal', 'urgent'])
-export const audience = z.enum(['scheme', 'linked', 'all'])
+const priority = z.enum(['normal', 'urgent'])
+const audience = z.enum(['scheme', 'linked', 'all'])
 
-export const post = z.object({
+const post = z.object({
 	id,
 	/** The scheme in which it was written. */
 	schemeId: id,
@@ -49,7 +49,7 @@ export const post = z.object({
 })
 export type Post = z.infer<typeof post>
 
-export const openPost = post.extend({
+const openPost = post.extend({
 	/** Whether the viewer has marked it as read. An old post is neither this nor unread. */
 	opened: z.boolean(),
 	/** For the author: the schemes that show it, their own included, and the others who have opened it. */
@@ -204,7 +204,7 @@ export const readPost = route({
 	topics: ['posts', 'schemes']
 })
 
-export const comment = z.object({
+const comment = z.object({
 	id,
 	postId: id,
 	authorId: id,

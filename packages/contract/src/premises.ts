@@ -17,7 +17,7 @@ export function premisesKey(name: string): string {
 }
 
 /** Forgives case, spacing, punctuation and O or I typed for the last part's digit. */
-export function tidyPostcode(typed: string): string {
+function tidyPostcode(typed: string): string {
 	const bare = typed
 		.normalize('NFKC')
 		.toUpperCase()
@@ -36,7 +36,7 @@ const postcode = z
 		'Enter a full UK postcode, such as AB1 2CD.'
 	)
 
-export const phone = line(30).refine(
+const phone = line(30).refine(
 	text => text === '' || /^\+?\d{7,15}$/.test(text.replace(/[ ().-]/g, '')),
 	'Enter a phone number, such as 01632 960123.'
 )
@@ -50,7 +50,7 @@ export const workplace = z.object({
 })
 export type Workplace = z.infer<typeof workplace>
 
-export const premises = z.object({
+const premises = z.object({
 	id,
 	schemeId: id,
 	name: z.string(),
@@ -65,7 +65,7 @@ export const premises = z.object({
 })
 export type Premises = z.infer<typeof premises>
 
-export const staffMember = z.object({
+const staffMember = z.object({
 	membershipId: id,
 	person,
 	role,

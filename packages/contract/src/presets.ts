@@ -7,7 +7,7 @@ import { route } from './route.ts'
 export const PRESET_LIMITS = { name: 40, each: 30 } as const
 
 /** A named set of permissions, which its holders show as their title. */
-export const preset = z.object({
+const preset = z.object({
 	id,
 	schemeId: id,
 	name: z.string(),

@@ -49,7 +49,7 @@ export const activityFilter = z
 	.check(daysInOrder)
 export type ActivityFilter = z.infer<typeof activityFilter>
 
-export const activityRow = z.object({
+const activityRow = z.object({
 	id,
 	schemeId: id,
 	/** Null for a visitor, a job or the operator. */
@@ -76,7 +76,7 @@ export const listActivity = route({
 	reply: pageOf(activityRow)
 })
 
-export const monthCount = z.object({
+const monthCount = z.object({
 	/** As 2027-03, in London. */
 	month: z.string(),
 	count: z.number()

@@ -14,7 +14,7 @@ export const REVIEW_LIMITS = {
 	listed: 10
 } as const
 
-export const decision = z.enum(['keep', 'suspend', 'remove'])
+const decision = z.enum(['keep', 'suspend', 'remove'])
 export type Decision = z.infer<typeof decision>
 
 const tally = z.record(decision, z.number())
@@ -26,7 +26,7 @@ const suspendAfterDays = z
 	.max(REVIEW_LIMITS.unseenDays.most)
 	.nullable()
 
-export const reviewState = z.object({
+const reviewState = z.object({
 	dueAt: instant,
 	due: z.boolean(),
 	/** The decisions made so far in the review under way. */

@@ -6,7 +6,7 @@ import { shift } from './london.ts'
 import { person } from './people.ts'
 import { route } from './route.ts'
 
-export const SCHEME_TYPES = ['pub', 'shop', 'town', 'hotel', 'other'] as const
+const SCHEME_TYPES = ['pub', 'shop', 'town', 'hotel', 'other'] as const
 export const schemeType = z.enum(SCHEME_TYPES)
 export type SchemeType = z.infer<typeof schemeType>
 

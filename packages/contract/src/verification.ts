@@ -5,7 +5,7 @@ import { person } from './people.ts'
 import type { Role } from './roles.ts'
 import { route } from './route.ts'
 
-export const verification = z.object({
+const verification = z.object({
 	verifiedAt: instant.nullable(),
 	/** Null unless the scheme is verified on this person's word. */
 	vouchedBy: person.nullable(),

@@ -13,7 +13,7 @@ export const VOTE_LIMITS = {
 
 export const TOO_MANY_OPTIONS = `A vote can have no more than ${VOTE_LIMITS.mostOptions} options.`
 
-export const voteStatus = z.enum(['open', 'closed'])
+const voteStatus = z.enum(['open', 'closed'])
 export type VoteStatus = z.infer<typeof voteStatus>
 
 export const vote = z.object({

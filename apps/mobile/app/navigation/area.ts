@@ -2,7 +2,7 @@ import type { ComponentType } from 'react'
 
 import type { ScreenName, ScreenOptions, ScreenProps } from './navigation.types'
 
-export type AnyScreen = ComponentType<ScreenProps<ScreenName>>
+type AnyScreen = ComponentType<ScreenProps<ScreenName>>
 
 export interface ScreenRoute extends Required<ScreenOptions> {
 	name: ScreenName

@@ -34,7 +34,7 @@ export function job<Data extends object>(
 /** Work that finds for itself what is due, so that downtime loses none. */
 export type Sweep = (server: Server, now: string) => Promise<unknown>
 
-export interface TileCount {
+interface TileCount {
 	tile: CountedTile
 	/** One row for each thing that waits on the viewer. */
 	waiting(db: Db, scope: Scope): Expression<{ schemeId: string }>

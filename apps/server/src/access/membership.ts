@@ -217,7 +217,7 @@ export async function coordinatorRemains(
 	return safe !== undefined
 }
 
-export async function assertCoordinatorRemains(
+async function assertCoordinatorRemains(
 	change: Change,
 	schemeId: string,
 	withoutUserId: string

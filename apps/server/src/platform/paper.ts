@@ -16,7 +16,7 @@ export interface Box {
 	height: number
 }
 
-export interface Type {
+interface Type {
 	size: number
 	bold?: boolean
 	colour?: string

@@ -11,14 +11,9 @@ import { followRename } from './venues.ts'
 
 export {
 	ENTRY_ORDER,
-	type EntryRow,
-	SEES_ENTRY,
 	linkableEntry,
 	pendingApprovals,
-	presentEntry,
-	shownEntries,
 	shownId,
-	statusOn,
 	unapprovedIds,
 	visibleEntries
 } from './queries.ts'

@@ -29,7 +29,7 @@ export const ENTRY_ORDER: Order = {
 }
 
 /** Whether the viewer whose standing is `mine` may see a row of `galleryEntries`. */
-export const SEES_ENTRY = sql<boolean>`("galleryEntries".status in ('active', 'expired') or (
+const SEES_ENTRY = sql<boolean>`("galleryEntries".status in ('active', 'expired') or (
 	"galleryEntries".status = 'pending'
 	and ("galleryEntries"."createdBy" = mine."userId" or ${holds('approveGallery')})
 ))`

@@ -21,7 +21,7 @@ import {
 import { reactions } from './reactions.ts'
 import { starting } from './start.ts'
 
-export { handoverRequests, waitingHandovers }
+export { handoverRequests }
 
 export const feature: Feature = {
 	endpoints: [

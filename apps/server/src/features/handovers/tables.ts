@@ -59,7 +59,7 @@ declare module '#platform/database/tables' {
 	}
 }
 
-export type HandoverRow = Selectable<Tables['handovers']>
+type HandoverRow = Selectable<Tables['handovers']>
 
 /** A part, with what it needs of its handover. */
 export type Part = Selectable<Tables['handoverParts']> &

@@ -16,11 +16,11 @@ import { serveStopPage } from './stop-mail.ts'
 import { eraseOldInvites, releaseHeldMail, sendReminders } from './sweeps.ts'
 import { waiting } from './waiting.ts'
 
-export { type Batch, type Outcome, inviteAcross, inviteMany } from './invite.ts'
+export { inviteAcross } from './invite.ts'
 export { type Inviter, loadInviter } from './inviter.ts'
 export { type Verdict, judgeRows } from './judge.ts'
 export { WAYS_ON } from './landing.ts'
-export { type PendingInvite, pendingInvites } from './queries.ts'
+export { pendingInvites } from './queries.ts'
 export { invitesWithCodes } from './reads.ts'
 
 export const feature: Feature = {

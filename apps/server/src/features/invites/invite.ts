@@ -122,10 +122,7 @@ export async function inviteAcross(
 }
 
 /** One outcome for each row, in order. The scheme must be locked. */
-export async function inviteMany(
-	change: Change,
-	batch: Batch
-): Promise<Outcome[]> {
+async function inviteMany(change: Change, batch: Batch): Promise<Outcome[]> {
 	return (await inviteAcross(change, [batch])).flat()
 }
 

@@ -59,7 +59,7 @@ function stateAt(now: string, mails: boolean): RawBuilder<InviteState> {
 	end`
 }
 
-export const inviterName = sql<string>`(select "displayName" from users where users.id = invites."invitedBy")`
+const inviterName = sql<string>`(select "displayName" from users where users.id = invites."invitedBy")`
 
 export const premisesName = sql<
 	string | null

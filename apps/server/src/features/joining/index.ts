@@ -9,7 +9,7 @@ import { printing } from './print.ts'
 import { waitingRequests } from './queries.ts'
 
 export { eraseRequests } from './erase.ts'
-export { askingStateOf, requestsInFull, waitingRequests } from './queries.ts'
+export { askingStateOf, requestsInFull } from './queries.ts'
 export { askOne, askSchemes } from './request.ts'
 export { loadJoinLink, loadLinkedScheme } from './tokens.ts'
 

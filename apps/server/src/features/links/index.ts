@@ -5,7 +5,7 @@ import { waitingLinks } from './queries.ts'
 import { endLinksOfErased, lapseOldRequests } from './tidy.ts'
 
 export { visibleLinks } from './present.ts'
-export { FLOWS, GALLERY_FLOWS, sharesFlowTo, waitingLinks } from './queries.ts'
+export { FLOWS, GALLERY_FLOWS, waitingLinks } from './queries.ts'
 
 export const feature: Feature = {
 	endpoints,

@@ -11,8 +11,7 @@ export {
 	SOONEST_FIRST,
 	meetingsToCome,
 	presentMeeting,
-	unansweredMeetings,
-	visibleMeetings
+	unansweredMeetings
 } from './queries.ts'
 
 export const feature: Feature = {

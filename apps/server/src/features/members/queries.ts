@@ -62,7 +62,7 @@ export function statusAt(now: string): RawBuilder<MembershipStatus> {
 		when memberships."suspendedUntil" <= ${now} then 'active' else memberships.status end)`
 }
 
-export function barrierAt(now: string): RawBuilder<Barrier | null> {
+function barrierAt(now: string): RawBuilder<Barrier | null> {
 	return sql`(select barrier from ${standings(now)} as standing where "membershipId" = memberships.id)`
 }
 

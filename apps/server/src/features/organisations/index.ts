@@ -22,8 +22,7 @@ import { trust } from './trust.ts'
 export {
 	AWAITS_VIEWER,
 	claimedPremises,
-	visibleClaims,
-	waitingClaims
+	visibleClaims
 } from './claim-queries.ts'
 export { isLastCoordinator } from './last-coordinator.ts'
 export { hold, keepingHolding } from './holdings.ts'

@@ -6,7 +6,7 @@ import { announceResults } from './closing.ts'
 import { endpoints } from './endpoints.ts'
 import { votesWaiting } from './queries.ts'
 
-export { CLOSING_FIRST, uncastVotes, visibleVotes } from './queries.ts'
+export { CLOSING_FIRST, uncastVotes } from './queries.ts'
 
 /** Takes a person's name off their ballots, and leaves every result as it was. */
 async function unsignBallots(

@@ -68,7 +68,7 @@ function render(source: string, data: object): string {
 	return eta.render(template, data)
 }
 
-export function renderPage({ title, template, data }: Page): string {
+function renderPage({ title, template, data }: Page): string {
 	return render(FRAME, { title, content: render(template, data) })
 }
 

@@ -3,7 +3,7 @@ import type { MemberDetail } from '@crime-watch/contract/members'
 import type { Barrier } from '@crime-watch/contract/membership'
 import { ROLE_LABELS } from '@crime-watch/contract/roles'
 
-export const KEPT_OUT_BECAUSE: Record<Barrier, string> = {
+const KEPT_OUT_BECAUSE: Record<Barrier, string> = {
 	removed: 'No longer a member.',
 	ended: 'Their end date has passed.',
 	suspended: 'Their membership is suspended.',

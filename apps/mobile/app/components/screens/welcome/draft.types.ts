@@ -1,5 +1,5 @@
 /** What is carried from one of Welcome's forms to the next. Never a password. */
-export interface Draft {
+interface Draft {
 	code: string
 	displayName: string
 	email: string
