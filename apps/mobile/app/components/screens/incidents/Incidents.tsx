@@ -14,6 +14,7 @@ import { PagedList } from '@/components/ui/list/PagedList'
 
 import { useList } from '@/hooks/useList'
 import { useOutbox } from '@/hooks/useOutbox'
+import { useScrollToWritten } from '@/hooks/useScrollToWritten'
 import type { ScreenProps } from '@/navigation/navigation.types'
 
 import { IncidentRow } from './IncidentRow'
@@ -38,6 +39,10 @@ export function Incidents({
 		query: { status }
 	})
 	const pending = useOutbox(reportIncident, { schemeId }, list.items)
+	const view = useScrollToWritten<(typeof list.items)[number]>(
+		pending.at(-1)?.clientId,
+		'scrollToTop'
+	)
 
 	function report(): void {
 		// Another filter would hide the report once it was sent.
@@ -58,6 +63,7 @@ export function Incidents({
 			}
 		>
 			<PagedList
+				ref={view}
 				list={list}
 				keyOf={incident => incident.id}
 				header={
