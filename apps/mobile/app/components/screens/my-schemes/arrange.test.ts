@@ -63,5 +63,9 @@ test('a post that waits in several schemes is not counted several times', () => 
 	const shared = ['Abbey', 'Bridge', 'Castle'].map(name =>
 		mine(name, { posts: 1 })
 	)
-	expect(waitingElsewhere([...shared, schemes[3]], null, 1)).toBe(2)
+	const elm = mine('Elm', { posts: 4 })
+	const alerts = { unread: 5, calling: 5, onlyFrom: { Elm: 4 } }
+	expect(waitingElsewhere([...shared, elm], null, alerts)).toBe(5)
+	expect(waitingElsewhere([...shared, elm], elm, alerts)).toBe(1)
+	expect(waitingElsewhere([...shared, elm, schemes[3]], elm, alerts)).toBe(2)
 })
