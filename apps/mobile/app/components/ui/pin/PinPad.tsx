@@ -4,6 +4,7 @@ import {
 	type ReactNode,
 	useEffect,
 	useEffectEvent,
+	useLayoutEffect,
 	useRef,
 	useState
 } from 'react'
@@ -54,7 +55,8 @@ export function PinPad({ onPin, error, extraKey }: Props): ReactNode {
 	}
 
 	const hearKey = useEffectEvent(press)
-	useEffect(() => {
+	// Before the pad is painted, or a quick first digit would be lost.
+	useLayoutEffect(() => {
 		if (focused) return watchKeys(key => void hearKey(key))
 	}, [focused])
 
