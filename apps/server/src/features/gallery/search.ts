@@ -69,22 +69,41 @@ async function galleriesOf(db: Db, scope: Scope): Promise<Gallery[]> {
 	return rows
 }
 
-/** Best first. An entry seen in several schemes comes once, from its own if that is among them. */
-function matchesIn(galleries: Gallery[], search: string): Match[] {
+/** The best few after a rank. An entry seen in several schemes comes once, from its own if that is among them. */
+function matchesIn(
+	galleries: Gallery[],
+	search: string,
+	after: string,
+	count: number
+): Match[] {
 	const scoreOf = nameScorer(search)
-	const matches = new Map<string, Match>()
+	let matches = new Map<string, Match>()
+	let worst: string | undefined
+
+	// A loose search matches thousands, and sorting them all would take longest.
+	function keepBest(): Match[] {
+		const best = [...matches.values()]
+			.sort((a, b) => (a.rank < b.rank ? -1 : 1))
+			.slice(0, count)
+		matches = new Map(best.map(match => [match.id, match]))
+		worst = best.at(-1)?.rank
+		return best
+	}
+
 	for (const { schemeId, name: schemeName, names } of galleries)
 		for (const line of names?.split('\r') ?? []) {
 			const tab = line.indexOf('\t')
 			const score = scoreOf(line.slice(tab + 3))
 			if (score === Infinity) continue
 			const id = line.slice(0, tab)
-			if (line[tab + 2] !== '+' && matches.has(id)) continue
 			const status = STATUS_ORDER.indexOf(line.charAt(tab + 1))
 			const rank = `${String(score).padStart(4, '0')}.${status}.${id}`
+			if (rank <= after || (worst && rank > worst)) continue
+			if (line[tab + 2] !== '+' && matches.has(id)) continue
 			matches.set(id, { id, schemeId, schemeName, score, rank })
+			if (matches.size === 2 * count) keepBest()
 		}
-	return [...matches.values()].sort((a, b) => (a.rank < b.rank ? -1 : 1))
+	return keepBest()
 }
 
 /** Those of these entries that the viewer may see in the scheme named with each. */
@@ -125,9 +144,7 @@ export const search: Endpoint[] = [
 		const { q = '', cursor = '', limit } = call.query
 		if (cursor && !RANK.test(cursor)) throw badCursor()
 		const galleries = await galleriesOf(change.trx, call.scope)
-		const matches = matchesIn(galleries, q).filter(
-			match => match.rank > cursor
-		)
+		const matches = matchesIn(galleries, q, cursor, limit + 1)
 		const page = matches.slice(0, limit)
 		const entries = await lookUp(change.trx, call.scope, page)
 		const items = page.flatMap(({ id, schemeName, score }) =>
