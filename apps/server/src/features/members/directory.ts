@@ -73,7 +73,18 @@ export async function directoryPage(
 	).where(
 		status ? sql<boolean>`${statusAt(now)} = ${status}` : isListed(sight)
 	)
-	return await paginate(rows, page, BY_NAME)
+	// Thousands can match, so their keys alone are sorted.
+	const { items: keys, next } = await paginate(
+		rows.clearSelect().select(['users.nameKey', 'memberships.id']),
+		page,
+		BY_NAME
+	)
+	const items = await members(db, sight)
+		.where(sql<boolean>`memberships.id = any(${keys.map(key => key.id)})`)
+		.orderBy('users.nameKey')
+		.orderBy('memberships.id')
+		.execute()
+	return { items, next }
 }
 
 export async function loadMember(
