@@ -13,7 +13,7 @@ import {
 } from '#features/attachments'
 import type { Db, Tables } from '#platform/database/tables'
 
-import type { Board } from './tables.ts'
+import type { Board, StoredPost } from './tables.ts'
 
 /** `fresh` if the post came after the viewer joined that scheme. */
 type SeenBoard = Board & { fresh: boolean }
@@ -27,7 +27,7 @@ const FRESH = sql<boolean>`"postBoards"."createdAt" >= mine."joinedAt"`
 export function isUnread(scope: Scope): RawBuilder<boolean> {
 	return sql`(board.fresh and exists (
 		select from notifications
-		where "targetId" = posts.id and "userId" = ${scope.userId} and type = 'post' and "readAt" is null
+		where "targetId" = board."postId" and "userId" = ${scope.userId} and type = 'post' and "readAt" is null
 	))`
 }
 
@@ -40,6 +40,9 @@ export function visibleBoards(db: Db, scope: Scope): Boards {
 		.select(FRESH.as('fresh'))
 }
 
+// Every board has its post. As an outer join, it is skipped where only a page's keys are read.
+const POST = sql<StoredPost>`(select posts.* from (select) as one left join posts on posts.id = board."postId")`
+
 export function postsOn(
 	db: Db,
 	scope: Scope
@@ -50,7 +53,7 @@ export function postsOn(
 > {
 	return db
 		.selectFrom(visibleBoards(db, scope).as('board'))
-		.innerJoin('posts', 'posts.id', 'board.postId')
+		.innerJoinLateral(POST.as('posts'), join => join.onTrue())
 		.select([
 			'posts.id',
 			'posts.authorId',
