@@ -9,8 +9,6 @@ export default defineConfig({
 	// Node runs this TypeScript as it is.
 	build: { external: ['**/apps/**', '**/packages/**'] },
 	forbidOnly: true,
-	// A journey that passes only on its second try is listed as flaky.
-	retries: process.env.CI ? 1 : 0,
 	workers: Math.ceil(availableParallelism() / 2),
 	timeout: 180_000,
 	expect: { timeout: 15_000 },
